@@ -1,0 +1,7 @@
+import * as v from 'valibot';
+
+export const coordinatesSchema = v.object({
+  lat: v.pipe(v.number(), v.minValue(-90), v.maxValue(90)),
+  lng: v.pipe(v.number(), v.minValue(-180), v.maxValue(180)),
+});
+export type Coordinates = v.InferOutput<typeof coordinatesSchema>;
