@@ -1,0 +1,4 @@
+export interface SplashScreen {
+  /** The splash screen stays visible from launch until this is called. */
+  hide(): void;
+}
