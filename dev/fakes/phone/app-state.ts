@@ -1,0 +1,22 @@
+import type { AppState, AppStatus } from '@daily-routine/mobile/src/platform/app-state';
+import { createStore, type StoreApi } from 'zustand/vanilla';
+
+export interface FakeAppState extends AppState {
+  store: StoreApi<{ status: AppStatus }>;
+  setStatus(status: AppStatus): void;
+}
+
+export function createFakeAppState(): FakeAppState {
+  const store = createStore<{ status: AppStatus }>(() => ({ status: 'foreground' }));
+  return {
+    store,
+    setStatus: (status) => store.setState({ status }),
+    getStatus: () => store.getState().status,
+    subscribe: (listener) =>
+      store.subscribe((state, previousState) => {
+        if (state.status !== previousState.status) {
+          listener(state.status);
+        }
+      }),
+  };
+}
