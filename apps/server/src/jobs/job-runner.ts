@@ -1,0 +1,90 @@
+import {
+  parseCronItems,
+  run,
+  runOnce,
+  type Runner,
+  type RunnerOptions,
+  type Task,
+  type TaskList,
+} from 'graphile-worker';
+import * as v from 'valibot';
+import type { ServerContext } from '../context';
+import { createPool } from '../database/pool';
+import type { Feature } from '../feature';
+import type { CronJob, UntypedJob, WorkerPoolName } from './job';
+import { createWorkerLogger } from './worker-logger';
+
+const CONCURRENCY_BY_POOL: Record<WorkerPoolName, number> = { alerts: 10, email: 5, general: 5 };
+
+export interface JobRunner {
+  /** Starts the workers and the cron schedule. */
+  start(): Promise<void>;
+  /** Waits for the running jobs, then releases the workers' connections. */
+  stop(): Promise<void>;
+  /** Runs every cron job once, whatever its schedule, and rejects if one fails. */
+  runCronJobs(): Promise<void>;
+  /** Runs queued jobs one at a time until none is due. A failed job stays queued for its retry. */
+  drainQueue(): Promise<void>;
+}
+
+export function createJobRunner(context: ServerContext, features: Feature[]): JobRunner {
+  const jobs = features.flatMap((feature) => feature.jobs ?? []);
+  const cronJobs = features.flatMap((feature) => feature.cron ?? []);
+  const pgPool = createPool({ connectionString: context.config.databaseUrl });
+  const sharedOptions = {
+    pgPool,
+    logger: createWorkerLogger(context.logger),
+    noHandleSignals: true,
+  };
+  let runners: Runner[] = [];
+
+  function createRunnerOptions(workerPool: string, concurrency: number): RunnerOptions {
+    const poolJobs = jobs.filter((job) => job.workerPool === workerPool);
+    const poolCronJobs = cronJobs.filter((job) => job.workerPool === workerPool);
+    return {
+      ...sharedOptions,
+      concurrency,
+      taskList: createTaskList(context, poolJobs, poolCronJobs),
+      parsedCronItems: parseCronItems(
+        poolCronJobs.map(({ name, schedule }) => ({
+          task: name,
+          match: schedule,
+          options: { jobKey: name, maxAttempts: 1, backfillPeriod: 0 },
+        })),
+      ),
+    };
+  }
+
+  return {
+    async start() {
+      runners = await Promise.all(
+        Object.entries(CONCURRENCY_BY_POOL).map(([workerPool, concurrency]) =>
+          run(createRunnerOptions(workerPool, concurrency)),
+        ),
+      );
+    },
+    async stop() {
+      await Promise.all(runners.map((runner) => runner.stop()));
+      await pgPool.end();
+    },
+    async runCronJobs() {
+      for (const cronJob of cronJobs) {
+        await cronJob.run(context);
+      }
+    },
+    async drainQueue() {
+      await runOnce({ ...sharedOptions, taskList: createTaskList(context, jobs, cronJobs) });
+    },
+  };
+}
+
+function createTaskList(context: ServerContext, jobs: UntypedJob[], cronJobs: CronJob[]): TaskList {
+  const taskList: Record<string, Task> = {};
+  for (const job of jobs) {
+    taskList[job.name] = (payload) => job.run(context, v.parse(job.payloadSchema, payload));
+  }
+  for (const cronJob of cronJobs) {
+    taskList[cronJob.name] = () => cronJob.run(context);
+  }
+  return taskList;
+}

@@ -1,0 +1,41 @@
+import { SOCKET_PATH } from '@daily-routine/domain/realtime/messages';
+import fastifyWebsocket from '@fastify/websocket';
+import type { FastifyInstance } from 'fastify';
+import type { ServerContext } from '../context';
+import { startNotificationListener } from './notification-listener';
+import { handleConnection, SOCKET_CLOSE_TRY_AGAIN_LATER } from './socket-connection';
+import { createSocketRegistry } from './socket-registry';
+
+const MAX_CLIENT_MESSAGE_BYTES = 4096;
+
+/**
+ * Serves the WebSocket. A socket stays open only while this process receives notifications, so a
+ * client that syncs on every `ready` message misses no change.
+ */
+export async function registerRealtime(
+  server: FastifyInstance,
+  context: ServerContext,
+): Promise<void> {
+  await server.register(fastifyWebsocket, { options: { maxPayload: MAX_CLIENT_MESSAGE_BYTES } });
+
+  const registry = createSocketRegistry();
+  const listener = await startNotificationListener({
+    databaseUrl: context.config.databaseUrl,
+    onNotification: registry.dispatch,
+    onDisconnect(error) {
+      context.logger.warn({ err: error }, 'The LISTEN connection failed');
+      for (const socket of server.websocketServer.clients) {
+        socket.close(SOCKET_CLOSE_TRY_AGAIN_LATER);
+      }
+    },
+  });
+  server.addHook('onClose', () => listener.stop());
+
+  server.get(SOCKET_PATH, { websocket: true, config: { access: 'public' } }, (socket) => {
+    if (listener.isListening()) {
+      handleConnection(context, registry, socket);
+    } else {
+      socket.close(SOCKET_CLOSE_TRY_AGAIN_LATER);
+    }
+  });
+}
