@@ -54,6 +54,7 @@ export function createFakeMapsClient(): FakeMapsClient {
     setMode,
     getTileConfig: () => ({
       tileUrl: 'https://maps.invalid/{z}/{x}/{y}.png',
+      darkTileUrl: 'https://maps.invalid/dark/{z}/{x}/{y}.png',
       attribution: '©TomTom',
       attributionUrl: 'https://maps.invalid/copyrights',
     }),

@@ -1,14 +1,16 @@
 /** `hanging` holds every call until the mode changes. */
 export type ServiceMode = 'working' | 'failing' | 'hanging';
 
-interface ModeSwitch {
-  setMode(mode: ServiceMode): void;
+interface ModeSwitch<Mode> {
+  setMode(mode: Mode): void;
   /** Resolves with the mode as soon as it is not `hanging`. */
-  waitForMode(): Promise<Exclude<ServiceMode, 'hanging'>>;
+  waitForMode(): Promise<Mode>;
 }
 
-export function createModeSwitch(): ModeSwitch {
-  let mode: ServiceMode = 'working';
+export function createModeSwitch<Mode extends string = ServiceMode>(): ModeSwitch<
+  Mode | ServiceMode
+> {
+  let mode: Mode | ServiceMode = 'working';
   const pendingCalls: (() => void)[] = [];
 
   return {

@@ -1,19 +1,19 @@
 import type { Coordinates } from '@daily-routine/domain/maps/schemas';
-import { convertToCoordinates, type Point } from './town-grid';
+import { convertToCoordinates, warpPoint, type Point } from './town-grid';
 
 export const TOWN_NAME = 'Millbrook';
 
-export interface Landmark {
+interface Landmark {
   name: string;
   address: string;
   coordinates: Coordinates;
 }
 
-function createLandmark(name: string, streetAddress: string, point: Point): Landmark {
+function createLandmark(name: string, streetAddress: string, planPoint: Point): Landmark {
   return {
     name,
     address: `${streetAddress}, ${TOWN_NAME}`,
-    coordinates: convertToCoordinates(point),
+    coordinates: convertToCoordinates(warpPoint(planPoint)),
   };
 }
 
@@ -21,11 +21,11 @@ function createLandmark(name: string, streetAddress: string, point: Point): Land
 export const publicLandmarks = {
   school: createLandmark('Oakfield School', '2 School Lane', [640, 560]),
   park: createLandmark('Mill Park', 'Park Road', [-520, -170]),
-  library: createLandmark('Millbrook Library', '31 High Street', [250, -395]),
+  library: createLandmark('Millbrook Library', '31 High Street', [270, -410]),
   station: createLandmark('Millbrook Station', '1 Station Road', [930, -770]),
   pool: createLandmark('Riverside Swimming Pool', '8 River Walk', [-420, -800]),
   surgery: createLandmark('Elm Tree Surgery', '12 Church Street', [-230, 520]),
-  supermarket: createLandmark('Greenway Supermarket', '70 High Street', [700, -340]),
+  supermarket: createLandmark('Greenway Supermarket', '70 High Street', [700, -320]),
 };
 
 /** Locations in the fictional town, for the demo seed, the preview's position control and tests. */

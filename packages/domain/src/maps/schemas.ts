@@ -46,6 +46,7 @@ export type RouteResult = v.InferOutput<typeof routeResultSchema>;
 export const tileConfigSchema = v.object({
   /** A raster tile URL template with `{z}`, `{x}` and `{y}`. */
   tileUrl: v.string(),
+  darkTileUrl: v.string(),
   attribution: v.string(),
   /** The provider's full copyright text, which the attribution links to. */
   attributionUrl: v.string(),
