@@ -67,7 +67,7 @@ export const pictureCatalog = {
     ['microscope', 'Science', 'green', 'experiment'],
     ['clipboard', 'Checklist', 'orange', 'list plan'],
     ['spiral-calendar', 'Calendar', 'purple', 'timetable date plan'],
-    ['teacher', 'Teacher', 'green', 'lesson tutor'],
+    ['graduation-cap', 'Lesson', 'green', 'teacher tutor exam'],
     ['scissors', 'Scissors', 'pink', 'craft cut nails'],
   ],
   home: [

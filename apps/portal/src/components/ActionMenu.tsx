@@ -1,0 +1,52 @@
+import type { IconName } from '@daily-routine/design/icons';
+import { ActionIcon, Menu } from '@mantine/core';
+import { useRef, type ReactElement } from 'react';
+import { Icon } from './Icon';
+
+interface MenuAction {
+  label: string;
+  icon: IconName;
+  onClick: () => void;
+  isDestructive?: boolean;
+  isDisabled?: boolean;
+}
+
+interface ActionMenuProps {
+  /** The accessible name of the button, such as "Options for Brush teeth". */
+  label: string;
+  actions: MenuAction[];
+}
+
+/** The three-dot menu of a row. */
+export function ActionMenu({ label, actions }: ActionMenuProps): ReactElement {
+  const buttonRef = useRef<HTMLButtonElement>(null);
+
+  function runAction(action: MenuAction): void {
+    // The menu item unmounts, so a dialog that `action` opens must return focus to the button.
+    buttonRef.current?.focus();
+    action.onClick();
+  }
+
+  return (
+    <Menu withInitialFocusPlaceholder={false}>
+      <Menu.Target>
+        <ActionIcon ref={buttonRef} aria-label={label}>
+          <Icon name="dots-three" size={24} />
+        </ActionIcon>
+      </Menu.Target>
+      <Menu.Dropdown>
+        {actions.map((action) => (
+          <Menu.Item
+            key={action.label}
+            c={action.isDestructive ? 'urgent' : undefined}
+            disabled={action.isDisabled}
+            leftSection={<Icon name={action.icon} />}
+            onClick={() => runAction(action)}
+          >
+            {action.label}
+          </Menu.Item>
+        ))}
+      </Menu.Dropdown>
+    </Menu>
+  );
+}

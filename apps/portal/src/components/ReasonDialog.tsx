@@ -1,0 +1,61 @@
+import { Button, Group, Text, TextInput } from '@mantine/core';
+import { useState, type ReactElement } from 'react';
+import { FormDialog } from './FormDialog';
+
+interface ReasonDialogProps {
+  title: string;
+  /** Says what will happen and who sees the reason. */
+  description: string;
+  submitLabel: string;
+  maxLength: number;
+  /** Reasons that fill the field in one click. */
+  suggestions?: readonly string[];
+  isSaving: boolean;
+  errorMessage?: string | null;
+  /** `reason` is trimmed and can be empty. */
+  onSubmit: (reason: string) => unknown;
+  onClose: () => void;
+}
+
+/** Asks for the optional reason that goes with a refusal. */
+export function ReasonDialog({
+  description,
+  maxLength,
+  suggestions,
+  onSubmit,
+  ...dialogProps
+}: ReasonDialogProps): ReactElement {
+  const [reason, setReason] = useState('');
+
+  return (
+    <FormDialog
+      {...dialogProps}
+      isDirty={reason.trim() !== ''}
+      onSubmit={() => onSubmit(reason.trim())}
+    >
+      <Text c="dimmed">{description}</Text>
+      <TextInput
+        label="Reason (optional)"
+        maxLength={maxLength}
+        value={reason}
+        onChange={(event) => setReason(event.currentTarget.value)}
+        data-autofocus
+      />
+      {suggestions && (
+        <Group gap="sm">
+          {suggestions.map((suggestion) => (
+            <Button
+              key={suggestion}
+              variant="default"
+              size="sm"
+              fw={400}
+              onClick={() => setReason(suggestion)}
+            >
+              {suggestion}
+            </Button>
+          ))}
+        </Group>
+      )}
+    </FormDialog>
+  );
+}

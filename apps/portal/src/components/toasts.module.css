@@ -1,0 +1,16 @@
+.toast {
+  padding: var(--mantine-spacing-md) var(--mantine-spacing-md) var(--mantine-spacing-md)
+    var(--mantine-spacing-lg);
+  border: 1px solid var(--color-divider);
+  border-radius: var(--mantine-radius-lg);
+  box-shadow: var(--mantine-shadow-md);
+}
+
+.icon {
+  background: none;
+}
+
+.message {
+  color: var(--color-text);
+  font-size: 0.9375rem;
+}

@@ -1,0 +1,3 @@
+export function AlertsNavBadge(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function RecentAlertsCard(): null {
+  return null;
+}

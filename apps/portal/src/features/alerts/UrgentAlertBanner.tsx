@@ -1,0 +1,3 @@
+export function UrgentAlertBanner(): null {
+  return null;
+}

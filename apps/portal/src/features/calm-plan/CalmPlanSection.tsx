@@ -1,0 +1,3 @@
+export function CalmPlanSection(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function DeviceWarnings(): null {
+  return null;
+}

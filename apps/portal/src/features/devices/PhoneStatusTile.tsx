@@ -1,0 +1,3 @@
+export function PhoneStatusTile(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function CustomTagsSection(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function FeelingsTodayCard(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function FeelingsWeekCard(): null {
+  return null;
+}

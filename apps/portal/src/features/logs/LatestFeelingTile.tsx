@@ -1,0 +1,3 @@
+export function LatestFeelingTile(): null {
+  return null;
+}

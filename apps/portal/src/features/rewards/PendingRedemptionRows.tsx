@@ -1,0 +1,3 @@
+export function PendingRedemptionRows(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function HelpCardSection(): null {
+  return null;
+}

@@ -1,0 +1,18 @@
+@import '@fontsource-variable/lexend';
+@import '@mantine/core/styles.layer.css';
+@import '@mantine/dates/styles.layer.css';
+@import '@mantine/notifications/styles.layer.css';
+
+body {
+  background: var(--color-background);
+  overflow-wrap: break-word;
+}
+
+h1 {
+  letter-spacing: -0.02em;
+}
+
+:where(a, button, summary, [tabindex='0']):focus-visible {
+  outline: 2px solid var(--color-primary);
+  outline-offset: 2px;
+}
