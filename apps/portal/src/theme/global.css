@@ -3,6 +3,15 @@
 @import '@mantine/dates/styles.layer.css';
 @import '@mantine/notifications/styles.layer.css';
 
+:root {
+  /* The distance between the cards of a page. */
+  --page-gap: 1.125rem;
+
+  @media (width < 36em) {
+    --page-gap: 0.75rem;
+  }
+}
+
 body {
   background: var(--color-background);
   overflow-wrap: break-word;

@@ -1,0 +1,6 @@
+import type { ReactElement } from 'react';
+import { PageHeader } from '../../components/PageHeader';
+
+export function HouseholdPage(): ReactElement {
+  return <PageHeader title="Household" />;
+}
