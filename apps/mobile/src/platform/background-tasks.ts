@@ -1,6 +1,6 @@
 import type { GeofenceEvent } from './geofencing';
 
-export type WakeReason = 'periodic' | 'push';
+export type WakeReason = 'periodic' | 'push' | 'geofence_error';
 
 /**
  * Work that the operating system starts, possibly with no UI mounted. An event that arrives before

@@ -1,11 +1,7 @@
+import type { LocationStatus } from '@daily-routine/domain/devices/schemas';
 import type { Coordinates } from '@daily-routine/domain/maps/schemas';
 
-/**
- * The first obstacle to geofencing, in the order listed, or `always` if there is none. Positions are
- * available with `approximate`, `foreground_only` and `always`.
- */
-export type LocationStatus =
-  'not_asked' | 'denied' | 'switched_off' | 'approximate' | 'foreground_only' | 'always';
+export type { LocationStatus };
 
 export interface Position extends Coordinates {
   accuracyM: number | null;

@@ -1,4 +1,6 @@
-export type NotificationPermission = 'not_asked' | 'denied' | 'granted';
+import type { NotificationPermission } from '@daily-routine/domain/devices/schemas';
+
+export type { NotificationPermission };
 
 export interface ScheduledNotification {
   /** Scheduling an existing `id` replaces that notification. */
