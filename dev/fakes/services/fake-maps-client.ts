@@ -1,7 +1,6 @@
-import type { Coordinates, WalkingRoute } from '@daily-routine/domain/maps/schemas';
+import type { AddressQuery, Coordinates, WalkingRoute } from '@daily-routine/domain/maps/schemas';
 import {
   MapsUnavailableError,
-  type AddressQuery,
   type MapsClient,
 } from '@daily-routine/server/src/services/maps-client';
 import { getDistance } from 'geolib';

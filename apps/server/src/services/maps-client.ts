@@ -1,17 +1,10 @@
 import type {
   Address,
+  AddressQuery,
   Coordinates,
   TileConfig,
   WalkingRoute,
 } from '@daily-routine/domain/maps/schemas';
-
-export interface AddressQuery {
-  text: string;
-  /** Ranks results by their distance from this point. */
-  near?: Coordinates;
-  /** Limits results to one ISO 3166-1 alpha-2 country. */
-  countryCode?: string;
-}
 
 /** The provider failed, timed out or is over its rate limit. The message holds no location. */
 export class MapsUnavailableError extends Error {

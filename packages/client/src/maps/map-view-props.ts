@@ -1,4 +1,7 @@
+import type { Palette } from '@daily-routine/design/tokens';
 import type { Coordinates } from '@daily-routine/domain/maps/schemas';
+
+export type MapBounds = [west: number, south: number, east: number, north: number];
 
 export interface MapMarker {
   id: string;
@@ -14,12 +17,16 @@ export interface MapMarker {
 export interface MapViewProps {
   /** A raster tile URL template with `{z}`, `{x}` and `{y}`. */
   tileUrl: string;
+  /** Colours the markers, circles and route. */
+  palette: Palette;
   accessibilityLabel: string;
-  /** `[west, south, east, north]`. The camera fits it whenever its values change. */
-  bounds: [number, number, number, number];
+  /** The camera fits it whenever its values change. */
+  bounds: MapBounds;
   markers: MapMarker[];
   routePoints?: Coordinates[];
   /** False for a static picture that does not capture scrolling. */
   isInteractive: boolean;
   onPress?: (coordinates: Coordinates) => void;
+  /** Called when the map cannot be drawn, or its tiles cannot be loaded. */
+  onError?: () => void;
 }

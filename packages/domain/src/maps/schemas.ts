@@ -1,10 +1,22 @@
 import * as v from 'valibot';
+import { countryCodeSchema, createTextSchema } from '../common/schemas';
+
+export const MAX_SEARCH_TEXT_LENGTH = 150;
 
 export const coordinatesSchema = v.object({
   lat: v.pipe(v.number(), v.minValue(-90), v.maxValue(90)),
   lng: v.pipe(v.number(), v.minValue(-180), v.maxValue(180)),
 });
 export type Coordinates = v.InferOutput<typeof coordinatesSchema>;
+
+export const addressQuerySchema = v.object({
+  text: createTextSchema('an address', MAX_SEARCH_TEXT_LENGTH),
+  /** Ranks results by their distance from this point. */
+  near: v.optional(coordinatesSchema),
+  /** Limits results to one country. */
+  countryCode: v.optional(countryCodeSchema),
+});
+export type AddressQuery = v.InferOutput<typeof addressQuerySchema>;
 
 export const addressSchema = v.object({
   id: v.string(),
