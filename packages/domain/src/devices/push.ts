@@ -5,7 +5,8 @@ import { uuidSchema } from '../common/schemas';
  * The Android notification channels that the app creates. A channel's importance is fixed when it is
  * created, and a push that names an unknown channel is not displayed.
  */
-export type NotificationChannelId = 'alerts' | 'places' | 'reminders' | 'updates';
+export const notificationChannelIdSchema = v.picklist(['alerts', 'places', 'reminders', 'updates']);
+export type NotificationChannelId = v.InferOutput<typeof notificationChannelIdSchema>;
 
 /** The `data` of every push. `sync_hint` is data-only: it wakes the app and displays nothing. */
 export const pushDataSchema = v.variant('type', [

@@ -1,0 +1,50 @@
+import { uuidSchema } from '@daily-routine/domain/common/schemas';
+import * as v from 'valibot';
+import type { ServerContext } from '../../context';
+import type { Database } from '../../database/database';
+import { defineJob, enqueueJob } from '../../jobs/job';
+import { householdPushSchema, listPushRecipients, type HouseholdPush } from './household-push';
+import { sendPushToRecipients } from './send-push';
+
+/** The queue's backoff spreads these over about three and a half hours. */
+const MAX_ATTEMPTS = 10;
+
+const payloadSchema = v.object({ sessionId: uuidSchema, push: householdPushSchema });
+
+async function sendQueuedPush(
+  context: ServerContext,
+  { sessionId, push }: v.InferOutput<typeof payloadSchema>,
+): Promise<void> {
+  // The session may have ended, or its user may have left the household, since the job was queued.
+  const currentRecipients = await listPushRecipients(context.database, push);
+  const recipients = currentRecipients.filter((recipient) => recipient.sessionId === sessionId);
+  const { shouldRetry } = await sendPushToRecipients(context, push, recipients);
+  if (shouldRetry) {
+    throw new Error(`The push was not accepted: type=${push.data.type}, sessionId=${sessionId}`);
+  }
+}
+
+const sendPushJob = defineJob({
+  name: 'send_push',
+  workerPool: 'general',
+  payloadSchema,
+  run: sendQueuedPush,
+});
+const sendUrgentPushJob = defineJob({
+  ...sendPushJob,
+  name: 'send_urgent_push',
+  workerPool: 'alerts',
+});
+
+export const pushJobs = [sendPushJob, sendUrgentPushJob];
+
+/**
+ * Sends `push` once `transaction` commits. Each phone has its own job, so a retry for one does not
+ * repeat the push on another.
+ */
+export async function enqueuePush(transaction: Database, push: HouseholdPush): Promise<void> {
+  const job = 'alertId' in push.data ? sendUrgentPushJob : sendPushJob;
+  for (const { sessionId } of await listPushRecipients(transaction, push)) {
+    await enqueueJob(transaction, job, { sessionId, push }, { maxAttempts: MAX_ATTEMPTS });
+  }
+}
