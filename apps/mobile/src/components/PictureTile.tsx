@@ -1,0 +1,57 @@
+import { pictureSvgs } from '@daily-routine/design/picture-svgs.generated';
+import { getPicture } from '@daily-routine/design/pictures';
+import { memo, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { SvgXml } from 'react-native-svg';
+import { PhotoImage } from '../features/photos/PhotoImage';
+import { desaturateSvg } from '../theme/desaturate-svg';
+import { useAppTheme, type ColorName } from '../theme/theme';
+
+const PHOTO_PREFIX = 'photo:';
+const ARTWORK_RATIO = 0.62;
+const CORNER_RATIO = 0.29;
+
+interface PictureTileProps {
+  /** A catalog id, or `photo:<uuid>`. */
+  picture: string;
+  size?: number;
+  shape?: 'square' | 'circle';
+  /** Defaults to the picture's own tint. */
+  background?: ColorName;
+}
+
+/** Decorative: the label beside it carries the accessible name. */
+export const PictureTile = memo(function PictureTile({
+  picture,
+  size = 52,
+  shape = 'square',
+  background,
+}: PictureTileProps): ReactElement {
+  const { colors, isMuted } = useAppTheme();
+  const { id, tint } = getPicture(picture);
+  const artworkSize = Math.round(size * ARTWORK_RATIO);
+  const tileStyle = {
+    width: size,
+    height: size,
+    borderRadius: shape === 'circle' ? size / 2 : size * CORNER_RATIO,
+    backgroundColor: colors[background ?? tint],
+  };
+
+  return (
+    <View aria-hidden style={[styles.tile, tileStyle]}>
+      {picture.startsWith(PHOTO_PREFIX) ? (
+        <PhotoImage photoId={picture.slice(PHOTO_PREFIX.length)} size={size} />
+      ) : (
+        <SvgXml
+          xml={isMuted ? desaturateSvg(pictureSvgs[id]) : pictureSvgs[id]}
+          width={artworkSize}
+          height={artworkSize}
+        />
+      )}
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  tile: { alignItems: 'center', justifyContent: 'center', overflow: 'hidden' },
+});

@@ -1,0 +1,139 @@
+import { radius, spacing } from '@daily-routine/design/tokens';
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { Animated, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { MAX_CONTENT_WIDTH, useAppTheme } from '../theme/theme';
+import { IconButton } from './IconButton';
+import { Column, Row } from './Layout';
+import { Text } from './Text';
+
+const SLIDE_DISTANCE = 48;
+const SLIDE_DURATION_MS = 180;
+
+interface SheetProps {
+  isOpen: boolean;
+  title: string;
+  /** Called by the Close button, a tap outside the sheet and Android's Back. */
+  onClose: () => void;
+  /** Buttons that stay visible under the content. With large text they scroll with it. */
+  footer?: ReactNode;
+  /** `fixed` makes the sheet full height and leaves scrolling to a child, such as a FlatList. */
+  layout?: 'scroll' | 'fixed';
+  children?: ReactNode;
+}
+
+function SheetContent({ title, onClose, footer, layout, children }: SheetProps): ReactElement {
+  const { isLargeText } = useAppTheme();
+  const header = (
+    <Row justify="space-between" align="flex-start">
+      <Text role="heading" variant="title" style={styles.title}>
+        {title}
+      </Text>
+      <IconButton icon="x" label="Close" onPress={onClose} />
+    </Row>
+  );
+  const buttons = footer && <Column gap="sm">{footer}</Column>;
+
+  if (layout === 'fixed') {
+    return (
+      <>
+        {header}
+        <Column flex={1} gap="md">
+          {children}
+        </Column>
+        {buttons}
+      </>
+    );
+  }
+  return (
+    <>
+      {!isLargeText && header}
+      <ScrollView
+        alwaysBounceVertical={false}
+        keyboardShouldPersistTaps="handled"
+        style={styles.scrollView}
+        contentContainerStyle={styles.scrollContent}
+      >
+        {isLargeText && header}
+        {children}
+        {isLargeText && buttons}
+      </ScrollView>
+      {!isLargeText && buttons}
+    </>
+  );
+}
+
+function OpenSheet(props: SheetProps): ReactElement {
+  const { colors, isMotionReduced } = useAppTheme();
+  const insets = useSafeAreaInsets();
+  const [translateY] = useState(() => new Animated.Value(isMotionReduced ? 0 : SLIDE_DISTANCE));
+  const sheetStyle = {
+    flexGrow: props.layout === 'fixed' ? 1 : 0,
+    backgroundColor: colors.background,
+    paddingBottom: Math.max(insets.bottom, spacing.lg),
+    transform: [{ translateY }],
+  };
+
+  function startSlide(): void {
+    Animated.timing(translateY, {
+      toValue: 0,
+      duration: SLIDE_DURATION_MS,
+      useNativeDriver: true,
+    }).start();
+  }
+
+  // The Modal itself is not animated: iOS cannot present one while another is animating out.
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={props.title}
+      onShow={startSlide}
+      onRequestClose={props.onClose}
+    >
+      <View style={[styles.backdrop, { backgroundColor: colors.backdrop }]}>
+        <KeyboardAvoidingView
+          behavior="padding"
+          style={[styles.container, { paddingTop: insets.top + spacing.md }]}
+        >
+          <Pressable
+            aria-hidden
+            tabIndex={-1}
+            style={StyleSheet.absoluteFill}
+            onPress={props.onClose}
+          />
+          <Animated.View style={[styles.sheet, sheetStyle]} onAccessibilityEscape={props.onClose}>
+            <SheetContent {...props} />
+          </Animated.View>
+        </KeyboardAvoidingView>
+      </View>
+    </Modal>
+  );
+}
+
+/**
+ * A modal bottom sheet. Its content is mounted only while it is open. To open a sheet over another,
+ * render it among that sheet's children, because iOS presents one modal per parent.
+ */
+export function Sheet(props: SheetProps): ReactElement | null {
+  return props.isOpen ? <OpenSheet {...props} /> : null;
+}
+
+const styles = StyleSheet.create({
+  backdrop: { flex: 1 },
+  container: { flex: 1, alignItems: 'center', justifyContent: 'flex-end' },
+  sheet: {
+    flexShrink: 1,
+    gap: spacing.md,
+    width: '100%',
+    maxWidth: MAX_CONTENT_WIDTH,
+    padding: spacing.lg,
+    borderTopLeftRadius: radius.hero,
+    borderTopRightRadius: radius.hero,
+  },
+  title: { paddingLeft: spacing.xs, paddingTop: 10 },
+  scrollView: { flexGrow: 0, marginHorizontal: -spacing.lg },
+  scrollContent: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingBottom: spacing.xs },
+});

@@ -1,0 +1,44 @@
+import { minTouchTarget, spacing } from '@daily-routine/design/tokens';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { useAppTheme } from '../theme/theme';
+import { Column, Row } from './Layout';
+import { Screen, type ScreenLayoutProps } from './Screen';
+import { Text } from './Text';
+
+interface TabScreenProps extends ScreenLayoutProps {
+  title: string;
+  subtitle?: string;
+  /** A badge or small button beside the title. */
+  action?: ReactNode;
+}
+
+/** The screen of a tab. Its large title scrolls with the content. */
+export function TabScreen({
+  title,
+  subtitle,
+  action,
+  children,
+  ...layoutProps
+}: TabScreenProps): ReactElement {
+  const { isLargeText } = useAppTheme();
+  return (
+    <Screen {...layoutProps}>
+      <Row wrap={isLargeText} justify="space-between" style={styles.header}>
+        <Column style={styles.titles}>
+          <Text role="heading" variant="display">
+            {title}
+          </Text>
+          {subtitle !== undefined && <Text color="textMuted">{subtitle}</Text>}
+        </Column>
+        {action}
+      </Row>
+      {children}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { minHeight: minTouchTarget, marginTop: spacing.sm, paddingHorizontal: spacing.xs },
+  titles: { flexShrink: 1 },
+});

@@ -1,0 +1,84 @@
+import type { IconName } from '@daily-routine/design/icons';
+import { spacing } from '@daily-routine/design/tokens';
+import { useState, type ReactElement, type Ref } from 'react';
+import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
+import { useAppTheme } from '../theme/theme';
+import { Field, useFieldBoxStyle, type FieldProps } from './Field';
+import { Icon } from './Icon';
+
+export interface TextFieldProps extends FieldProps, Omit<TextInputProps, 'style'> {
+  icon?: IconName;
+  ref?: Ref<TextInput>;
+}
+
+export function TextField({
+  label,
+  isLabelHidden,
+  hint,
+  error,
+  icon,
+  onFocus,
+  onBlur,
+  ...inputProps
+}: TextFieldProps): ReactElement {
+  const { colors, typography, dark } = useAppTheme();
+  const boxStyle = useFieldBoxStyle(error);
+  const [isFocused, setIsFocused] = useState(false);
+  // A line height would misalign the text of a single-line input on iOS.
+  const { fontFamily, fontSize } = typography.body.style;
+  const focusColor = error ? colors.urgent : colors.primary;
+
+  return (
+    <Field label={label} isLabelHidden={isLabelHidden} hint={hint} error={error}>
+      <View
+        style={[
+          boxStyle,
+          isFocused && [styles.focused, { borderColor: focusColor, outlineColor: focusColor }],
+        ]}
+      >
+        {icon && (
+          <View style={styles.icon}>
+            <Icon name={icon} size={20} color="textMuted" />
+          </View>
+        )}
+        <TextInput
+          aria-label={label}
+          accessibilityHint={error ?? hint}
+          keyboardAppearance={dark ? 'dark' : 'light'}
+          maxFontSizeMultiplier={typography.body.maxFontSizeMultiplier}
+          placeholderTextColor={colors.textMuted}
+          cursorColor={colors.primary}
+          style={[
+            styles.input,
+            inputProps.multiline && styles.multiline,
+            { fontFamily, fontSize, color: colors.text },
+          ]}
+          onFocus={(event) => {
+            setIsFocused(true);
+            onFocus?.(event);
+          }}
+          onBlur={(event) => {
+            setIsFocused(false);
+            onBlur?.(event);
+          }}
+          {...inputProps}
+        />
+      </View>
+    </Field>
+  );
+}
+
+const styles = StyleSheet.create({
+  focused: { outlineWidth: 1, outlineStyle: 'solid' },
+  icon: { paddingLeft: spacing.md },
+  // The box around the input draws the focus outline.
+  input: {
+    flex: 1,
+    minWidth: 0,
+    alignSelf: 'stretch',
+    padding: spacing.md,
+    outlineWidth: 0,
+    outlineStyle: 'solid',
+  },
+  multiline: { minHeight: 104, textAlignVertical: 'top' },
+});
