@@ -1,0 +1,5 @@
+import type { ScreenMap } from '../../navigation/types';
+
+export type FeelingsParamList = Record<never, never>;
+
+export const feelingsScreens: ScreenMap<FeelingsParamList> = {};

@@ -1,0 +1,3 @@
+import type { FunctionComponent } from 'react';
+
+export const RemindLaterButton: FunctionComponent<{ taskId: string; date: string }> = () => null;

@@ -1,0 +1,5 @@
+import type { ScreenMap } from '../../navigation/types';
+
+export type StarsParamList = Record<never, never>;
+
+export const starsScreens: ScreenMap<StarsParamList> = {};
