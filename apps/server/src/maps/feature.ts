@@ -1,3 +1,4 @@
 import type { Feature } from '../feature';
+import { registerMapsRoutes } from './routes';
 
-export const mapsFeature: Feature = {};
+export const mapsFeature: Feature = { registerRoutes: registerMapsRoutes };

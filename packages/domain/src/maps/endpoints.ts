@@ -4,8 +4,8 @@ import {
   addressQuerySchema,
   addressSchema,
   coordinatesSchema,
-  routeResultSchema,
   tileConfigSchema,
+  walkingRouteSchema,
 } from './schemas';
 
 export const getTileConfigEndpoint = defineEndpoint({
@@ -46,5 +46,6 @@ export const findWalkingRouteEndpoint = defineEndpoint({
   access: 'member',
   params: householdParamsSchema,
   body: v.object({ origin: coordinatesSchema, destination: coordinatesSchema }),
-  response: routeResultSchema,
+  /** `route` is null if there is no way to walk. */
+  response: v.object({ route: v.nullable(walkingRouteSchema) }),
 });

@@ -39,21 +39,13 @@ const routeStepSchema = v.object({
 });
 export type RouteStep = v.InferOutput<typeof routeStepSchema>;
 
-const walkingRouteSchema = v.object({
+export const walkingRouteSchema = v.object({
   distanceM: v.number(),
   durationSeconds: v.number(),
   points: v.array(coordinatesSchema),
   steps: v.array(routeStepSchema),
 });
 export type WalkingRoute = v.InferOutput<typeof walkingRouteSchema>;
-
-/** `no_route` is final for these two points; `unavailable` is worth retrying. */
-export const routeResultSchema = v.variant('status', [
-  v.object({ status: v.literal('success'), route: walkingRouteSchema }),
-  v.object({ status: v.literal('no_route') }),
-  v.object({ status: v.literal('unavailable') }),
-]);
-export type RouteResult = v.InferOutput<typeof routeResultSchema>;
 
 export const tileConfigSchema = v.object({
   /** A raster tile URL template with `{z}`, `{x}` and `{y}`. */
