@@ -22,8 +22,24 @@ function restrictImports(files, workspaceNames) {
 }
 
 const hermesMessage = 'Not available on Hermes, the JavaScript engine of the phone app.';
-const missingHermesGlobals = ['crypto', 'Buffer', 'TextDecoder', 'Temporal', 'window', 'document', 'localStorage', 'navigator'];
-const missingIntlProperties = ['RelativeTimeFormat', 'PluralRules', 'ListFormat', 'DisplayNames', 'Segmenter', 'supportedValuesOf'];
+const missingHermesGlobals = [
+  'crypto',
+  'Buffer',
+  'TextDecoder',
+  'Temporal',
+  'window',
+  'document',
+  'localStorage',
+  'navigator',
+];
+const missingIntlProperties = [
+  'RelativeTimeFormat',
+  'PluralRules',
+  'ListFormat',
+  'DisplayNames',
+  'Segmenter',
+  'supportedValuesOf',
+];
 const missingHermesProperties = [
   { property: 'toSorted' },
   { object: 'Object', property: 'groupBy' },
@@ -32,7 +48,15 @@ const missingHermesProperties = [
 ];
 
 export default defineConfig(
-  globalIgnores(['**/dist', '**/.expo', '**/.cache', '**/*.generated.*', 'playwright-report', 'test-results', 'screenshots']),
+  globalIgnores([
+    '**/dist',
+    '**/.expo',
+    '**/.cache',
+    '**/*.generated.*',
+    'playwright-report',
+    'test-results',
+    'screenshots',
+  ]),
   eslint.configs.recommended,
   typescriptEslint.configs.recommendedTypeChecked,
   {
@@ -42,7 +66,10 @@ export default defineConfig(
       eqeqeq: 'error',
       'no-nested-ternary': 'error',
       '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }],
-      '@typescript-eslint/no-misused-promises': ['error', { checksVoidReturn: { attributes: false } }],
+      '@typescript-eslint/no-misused-promises': [
+        'error',
+        { checksVoidReturn: { attributes: false } },
+      ],
       '@typescript-eslint/no-non-null-assertion': 'error',
       '@typescript-eslint/no-unused-vars': ['error', { ignoreRestSiblings: true }],
       // An async function without await is how a synchronous body implements an async interface.
@@ -62,8 +89,14 @@ export default defineConfig(
     files: ['apps/mobile/{index.ts,src/**}', 'packages/*/src/**'],
     ignores: [...testFiles, ...testSupportFiles],
     rules: {
-      'no-restricted-globals': ['error', ...missingHermesGlobals.map((name) => ({ name, message: hermesMessage }))],
-      'no-restricted-properties': ['error', ...missingHermesProperties.map((entry) => ({ ...entry, message: hermesMessage }))],
+      'no-restricted-globals': [
+        'error',
+        ...missingHermesGlobals.map((name) => ({ name, message: hermesMessage })),
+      ],
+      'no-restricted-properties': [
+        'error',
+        ...missingHermesProperties.map((entry) => ({ ...entry, message: hermesMessage })),
+      ],
     },
   },
   {

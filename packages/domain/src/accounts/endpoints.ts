@@ -47,7 +47,8 @@ export const signInEndpoint = defineEndpoint({
 export const signInChildEndpoint = defineEndpoint({
   method: 'POST',
   path: '/api/auth/sign-in-child',
-  summary: "Exchange a code that a parent displays for the child's session. `email` is that parent's.",
+  summary:
+    "Exchange a code that a parent displays for the child's session. `email` is that parent's.",
   access: 'public',
   body: v.object({ email: emailSchema, ...signInEntries }),
   response: signInResponseSchema,

@@ -4,7 +4,10 @@ import { isValidDate, isValidTimeZone } from './dates';
 export const uuidSchema = v.pipe(v.string(), v.uuid('Expected a UUID.'), v.toLowerCase());
 
 /** A calendar date, `YYYY-MM-DD`. Dates in this form sort as strings. */
-export const dateSchema = v.pipe(v.string('Choose a date.'), v.check(isValidDate, 'Choose a date.'));
+export const dateSchema = v.pipe(
+  v.string('Choose a date.'),
+  v.check(isValidDate, 'Choose a date.'),
+);
 
 /** A wall-clock time, `HH:mm`. */
 export const timeSchema = v.pipe(v.string('Choose a time.'), v.isoTime('Choose a time.'));
@@ -67,7 +70,10 @@ function removeUnstorableCharacters(text: string): string {
 }
 
 /** Trimmed text of up to `maxLength` code points, possibly empty. `label` is like "a note". */
-export function createOptionalTextSchema(label: string, maxLength: number): v.GenericSchema<string> {
+export function createOptionalTextSchema(
+  label: string,
+  maxLength: number,
+): v.GenericSchema<string> {
   return v.pipe(
     v.string(`Enter ${label}.`),
     v.transform(removeUnstorableCharacters),

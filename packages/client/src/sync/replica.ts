@@ -1,0 +1,182 @@
+import type { EndpointResponse } from '@daily-routine/domain/api/endpoint';
+import type { Clock } from '@daily-routine/domain/common/clock';
+import { applyChanges } from '@daily-routine/domain/household/changes';
+import { getHouseholdDate } from '@daily-routine/domain/household/selectors';
+import type { HouseholdState } from '@daily-routine/domain/household/state';
+import type { syncEndpoint } from '@daily-routine/domain/sync/endpoints';
+import { rejectMutation, type MutatorResult } from '@daily-routine/domain/sync/mutator';
+import { runMutation } from '@daily-routine/domain/sync/run-mutation';
+import type { Envelope, Outcome } from '@daily-routine/domain/sync/schemas';
+import { closePastDays } from '@daily-routine/domain/tasks/day-close';
+import { createStore, type StoreApi } from 'zustand/vanilla';
+import type { JsonStorage } from '../storage/json-storage';
+import { createPersistentQueue } from '../storage/persistent-queue';
+import { syncMessages } from './messages';
+import { getSnapshotKey } from './storage-keys';
+import {
+  outboxEntrySchema,
+  rejectedMutationSchema,
+  snapshotSchema,
+  type OutboxEntry,
+  type RejectedMutation,
+} from './stored-schemas';
+
+/** The state that screens show, and the household's date when it was computed. */
+export interface VisibleState {
+  state: HouseholdState;
+  today: string;
+}
+
+export interface ReplicaState {
+  /** The snapshot with past days closed and the outbox replayed. Null until the first sync. */
+  visible: VisibleState | null;
+  /** The snapshot as the server sent it. */
+  confirmedState: HouseholdState | null;
+  version: string | null;
+  pendingCount: number;
+  /** Queued mutations that the server refused and that the user has not dismissed. */
+  rejectedMutations: RejectedMutation[];
+}
+
+/** A device's copy of one household: the last snapshot and the mutations made since. */
+export interface Replica {
+  store: StoreApi<ReplicaState>;
+  listEnvelopes(): Envelope[];
+  /** Stores `entry`, then shows its effect. A rejected entry is not stored. */
+  enqueueMutation(entry: OutboxEntry): Outcome;
+  applySyncResponse(response: EndpointResponse<typeof syncEndpoint>): void;
+  /** Closes the previous day if the household's date has changed. */
+  updateToday(): void;
+  dismissRejection(mutationId: string): void;
+}
+
+interface ReplicaOptions {
+  storage: JsonStorage;
+  keyPrefix: string;
+  clock: Clock;
+  userId: string;
+}
+
+export function createReplica({ storage, keyPrefix, clock, userId }: ReplicaOptions): Replica {
+  const outbox = createPersistentQueue(storage, `${keyPrefix}outbox/`, outboxEntrySchema);
+  const rejections = createPersistentQueue(
+    storage,
+    `${keyPrefix}rejections/`,
+    rejectedMutationSchema,
+  );
+  let snapshot = storage.readValue(getSnapshotKey(keyPrefix), snapshotSchema);
+  const store = createStore<ReplicaState>(computeReplicaState);
+
+  function runEntry(
+    { state, today }: VisibleState,
+    { mutation, authority }: OutboxEntry,
+    now: string,
+  ): MutatorResult {
+    return runMutation(state, mutation, { now, today, userId, authority });
+  }
+
+  function replayOutbox(): VisibleState | null {
+    if (snapshot === null) {
+      return null;
+    }
+    const now = clock.getNow();
+    const answeredIds = new Set(snapshot.answeredMutationIds);
+    return outbox
+      .listItems()
+      .filter((entry) => !answeredIds.has(entry.id))
+      .reduce(
+        (visible, entry) => applyResult(visible, runEntry(visible, entry, now), now),
+        openToday(snapshot.state, now),
+      );
+  }
+
+  function computeReplicaState(): ReplicaState {
+    return {
+      visible: replayOutbox(),
+      confirmedState: snapshot?.state ?? null,
+      version: snapshot?.version ?? null,
+      pendingCount: outbox.listItems().length,
+      rejectedMutations: rejections.listItems(),
+    };
+  }
+
+  function updateToday(): void {
+    const { visible } = store.getState();
+    if (visible !== null && visible.today !== getHouseholdDate(visible.state, clock.getNow())) {
+      store.setState({ visible: replayOutbox() });
+    }
+  }
+
+  /** Removes an answered entry from the outbox, after recording it if it was rejected. */
+  function resolveEntry({ id, mutation }: OutboxEntry, outcome: Outcome): void {
+    if (outcome.status === 'applied' || rejections.putItem({ id, mutation, rejection: outcome })) {
+      outbox.removeItem(id);
+    }
+  }
+
+  return {
+    store,
+    updateToday,
+    listEnvelopes: () => outbox.listItems().map((entry) => entry.envelope),
+
+    enqueueMutation(entry) {
+      updateToday();
+      const { visible, pendingCount } = store.getState();
+      if (visible === null) {
+        return rejectMutation('offline', syncMessages.offline);
+      }
+      const now = clock.getNow();
+      const result = runEntry(visible, entry, now);
+      if (result.status === 'rejected') {
+        return result;
+      }
+      if (!outbox.putItem(entry)) {
+        return rejectMutation('storage_failed', syncMessages.storageFailures.write_failed);
+      }
+      store.setState({
+        visible: applyResult(visible, result, now),
+        pendingCount: pendingCount + 1,
+      });
+      return { status: 'applied' };
+    },
+
+    applySyncResponse({ version, results, state = snapshot?.state }) {
+      if (state === undefined || (version === snapshot?.version && results.length === 0)) {
+        return;
+      }
+      // The snapshot is stored first, with the ids that it contains. If the app stops before the
+      // entries are removed, they are sent again but not replayed.
+      snapshot = { version, state, answeredMutationIds: results.map((result) => result.id) };
+      if (storage.writeValue(getSnapshotKey(keyPrefix), snapshot)) {
+        const outcomesById = new Map(results.map(({ id, outcome }) => [id, outcome]));
+        for (const entry of outbox.listItems()) {
+          const outcome = outcomesById.get(entry.id);
+          if (outcome !== undefined) {
+            resolveEntry(entry, outcome);
+          }
+        }
+      }
+      store.setState(computeReplicaState());
+    },
+
+    dismissRejection(mutationId) {
+      rejections.removeItem(mutationId);
+      store.setState({ rejectedMutations: rejections.listItems() });
+    },
+  };
+}
+
+function openToday(state: HouseholdState, now: string): VisibleState {
+  const today = getHouseholdDate(state, now);
+  return { state: applyChanges(state, closePastDays(state, today)), today };
+}
+
+/** A mutation that is rejected on replay has no effect; the server decides what happens to it. */
+function applyResult(visible: VisibleState, result: MutatorResult, now: string): VisibleState {
+  if (result.status === 'rejected') {
+    return visible;
+  }
+  const state = applyChanges(visible.state, result.changes);
+  const isSameZone = state.household.timeZone === visible.state.household.timeZone;
+  return isSameZone ? { state, today: visible.today } : openToday(state, now);
+}
