@@ -1,3 +1,33 @@
+import { syncEndpoint } from '@daily-routine/domain/sync/endpoints';
+import type { FastifyInstance } from 'fastify';
+import type { ServerContext } from '../context';
 import type { Feature } from '../feature';
+import { registerEndpoint } from '../http/register-endpoint';
+import { applyMutations } from './apply-mutations';
+import { getSnapshotScope, loadHousehold } from './load-household';
+import { recordContact } from './record-contact';
 
-export const syncFeature: Feature = {};
+function registerRoutes(server: FastifyInstance, context: ServerContext): void {
+  const { database, clock } = context;
+
+  registerEndpoint(server, syncEndpoint, async ({ body, session }) => {
+    const hasMutations = body.mutations.length > 0;
+    const results = hasMutations ? await applyMutations(context, session, body.mutations) : [];
+
+    const now = clock.getNow();
+    const isUpToDate = !hasMutations && body.version === session.householdVersion;
+    const { version, state } = isUpToDate
+      ? { version: session.householdVersion, state: undefined }
+      : await loadHousehold(database, session.householdId, getSnapshotScope(now));
+
+    await recordContact(database, session, version, now);
+    return {
+      version,
+      serverTime: now,
+      results,
+      state: version === body.version ? undefined : state,
+    };
+  });
+}
+
+export const syncFeature: Feature = { registerRoutes };

@@ -1,0 +1,3 @@
+import type { MutationEffect } from '../sync/mutation-effect';
+
+export const photoMutationEffects: MutationEffect[] = [];
