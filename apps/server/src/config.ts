@@ -9,6 +9,8 @@ export interface ServerConfig {
   logLevel: LogLevel;
   /** The addresses or CIDR ranges of the proxies whose `X-Forwarded-*` headers are trusted. */
   trustedProxies?: string[];
+  /** Per session, or per IP address on a public route. The default is 600. */
+  maxRequestsPerMinute?: number;
   /** The directory of the built portal. Without it, only the API is served. */
   portalDirectory?: string;
 }

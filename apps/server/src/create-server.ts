@@ -1,3 +1,4 @@
+import { MINUTE_MS } from '@daily-routine/domain/common/dates';
 import Fastify, { type FastifyInstance } from 'fastify';
 import { registerAccessControl } from './auth/access-control';
 import { createAccessTokens } from './auth/access-tokens';
@@ -5,10 +6,15 @@ import type { ServerContext, ServerDependencies } from './context';
 import { createDatabase } from './database/database';
 import { features } from './feature-list';
 import { handleError } from './http/handle-error';
+import { registerHttpPlugins } from './http/plugins';
+import { registerPortal } from './http/portal';
 import { registerSchemaCompilers } from './http/validation';
 import { createJobRunner, type JobRunner } from './jobs/job-runner';
 import { logSerializers } from './logging/serializers';
 import { registerRealtime } from './realtime/register-realtime';
+
+const BODY_LIMIT_BYTES = 1024 * 1024;
+const REQUEST_TIMEOUT_MS = 2 * MINUTE_MS;
 
 declare module 'fastify' {
   interface FastifyInstance {
@@ -26,6 +32,8 @@ export async function createServer(dependencies: ServerDependencies): Promise<Fa
   const server: FastifyInstance = Fastify({
     logger: { level: config.logLevel, serializers: logSerializers },
     trustProxy: config.trustedProxies ?? false,
+    bodyLimit: BODY_LIMIT_BYTES,
+    requestTimeout: REQUEST_TIMEOUT_MS,
   });
   const context: ServerContext = {
     ...dependencies,
@@ -45,7 +53,9 @@ export async function createServer(dependencies: ServerDependencies): Promise<Fa
 
   server.setErrorHandler(handleError);
   registerSchemaCompilers(server);
+  await registerHttpPlugins(server, context);
   registerAccessControl(server, context);
+  await registerPortal(server, config.portalDirectory);
   await registerRealtime(server, context);
   for (const feature of features) {
     // A plugin per feature keeps its hooks and content type parsers away from the other features.

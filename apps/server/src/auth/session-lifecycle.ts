@@ -1,5 +1,7 @@
 import { createHash, randomBytes } from 'node:crypto';
 import type { ClientKind } from '@daily-routine/domain/accounts/schemas';
+import { addMilliseconds, DAY_MS, HOUR_MS } from '@daily-routine/domain/common/dates';
+import { sql, type Expression, type SqlBool } from 'kysely';
 import { listHouseholdIds } from '../accounts/memberships';
 import type { Database } from '../database/database';
 import {
@@ -7,6 +9,13 @@ import {
   closeUserSockets,
   publishHouseholdMessage,
 } from '../realtime/notifications';
+import type { AccessTokenClaims } from './access-tokens';
+
+export const INACTIVITY_LIMITS_MS = {
+  admin: 12 * HOUR_MS,
+  portal: 30 * DAY_MS,
+  phone: 90 * DAY_MS,
+};
 
 interface NewSession {
   userId: string;
@@ -14,8 +23,18 @@ interface NewSession {
   deviceName: string;
 }
 
-export function hashRefreshToken(refreshToken: string): string {
+function hashRefreshToken(refreshToken: string): string {
   return createHash('sha256').update(refreshToken).digest('hex');
+}
+
+/** Builds the condition "has been inactive for too long" over `sessions` joined with `users`. */
+export function buildExpiredCondition(now: string): Expression<SqlBool> {
+  const { admin, portal, phone } = INACTIVITY_LIMITS_MS;
+  return sql`(sessions.last_contact_at <= case
+    when users.role = 'admin' then ${addMilliseconds(now, -admin)}::timestamptz
+    when sessions.client_kind = 'portal' then ${addMilliseconds(now, -portal)}::timestamptz
+    else ${addMilliseconds(now, -phone)}::timestamptz
+  end)`;
 }
 
 export async function createSession(
@@ -42,6 +61,40 @@ export async function createSession(
     .execute();
   await publishDevicesChanged(transaction, session.userId);
   return { sessionId: id, refreshToken };
+}
+
+/**
+ * Restarts the session's inactivity period. The token does not rotate, because a lost response must
+ * never sign a child out.
+ * @returns Undefined if the session has ended or expired, or its user is disabled.
+ */
+export function renewSession(
+  database: Database,
+  refreshToken: string,
+  now: string,
+): Promise<AccessTokenClaims | undefined> {
+  return database
+    .updateTable('sessions')
+    .from('users')
+    .set({ lastContactAt: now })
+    .whereRef('users.id', '=', 'sessions.userId')
+    .where('sessions.refreshTokenHash', '=', hashRefreshToken(refreshToken))
+    .where('users.active', '=', true)
+    .where((eb) => eb.not(buildExpiredCondition(now)))
+    .returning(['sessions.id as sessionId', 'sessions.userId'])
+    .executeTakeFirst();
+}
+
+export async function findSessionId(
+  database: Database,
+  refreshToken: string,
+): Promise<string | undefined> {
+  const session = await database
+    .selectFrom('sessions')
+    .select('id')
+    .where('refreshTokenHash', '=', hashRefreshToken(refreshToken))
+    .executeTakeFirst();
+  return session?.id;
 }
 
 /** Deletes the session with its push token and closes its sockets. Ignores an unknown `sessionId`. */

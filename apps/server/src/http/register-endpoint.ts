@@ -3,7 +3,7 @@ import type {
   EndpointResponse,
   ParsedEndpointRequest,
 } from '@daily-routine/domain/api/endpoint';
-import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
+import type { FastifyContextConfig, FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 import type { HouseholdSession, Session } from '../auth/session';
 
 interface SessionByAccess {
@@ -21,17 +21,27 @@ type HandlerInput<E extends Endpoint> = ParsedEndpointRequest<E> & {
   reply: FastifyReply;
 };
 
+interface EndpointLimits {
+  /** In bytes. */
+  bodyLimit?: number;
+  /** `false` exempts the route. An object gives it its own counter, per minute unless stated. */
+  rateLimit?: FastifyContextConfig['rateLimit'];
+}
+
 /** Adds a JSON route. `handler` runs only if the caller has access and the input is valid. */
 export function registerEndpoint<E extends Endpoint>(
   server: FastifyInstance,
   endpoint: E,
   handler: (input: HandlerInput<E>) => Promise<EndpointResponse<E>>,
+  { bodyLimit, rateLimit }: EndpointLimits = {},
 ): void {
   server.route({
     method: endpoint.method,
     url: endpoint.path,
-    config: { access: endpoint.access },
+    bodyLimit,
+    config: { access: endpoint.access, rateLimit },
     schema: {
+      summary: endpoint.summary,
       // Fastify warns about a part that is present but undefined.
       ...(endpoint.params && { params: endpoint.params }),
       ...(endpoint.query && { querystring: endpoint.query }),

@@ -1,8 +1,6 @@
 import {
   parseCronItems,
-  run,
   runOnce,
-  type Runner,
   type RunnerOptions,
   type Task,
   type TaskList,
@@ -13,6 +11,7 @@ import { createPool } from '../database/pool';
 import type { Feature } from '../feature';
 import type { CronJob, UntypedJob, WorkerPoolName } from './job';
 import { createWorkerLogger } from './worker-logger';
+import { startWorkerPool, type WorkerPool } from './worker-pool';
 
 const CONCURRENCY_BY_POOL: Record<WorkerPoolName, number> = { alerts: 10, email: 5, general: 5 };
 
@@ -31,12 +30,15 @@ export function createJobRunner(context: ServerContext, features: Feature[]): Jo
   const jobs = features.flatMap((feature) => feature.jobs ?? []);
   const cronJobs = features.flatMap((feature) => feature.cron ?? []);
   const pgPool = createPool({ connectionString: context.config.databaseUrl });
-  const sharedOptions = {
+  const sharedOptions: RunnerOptions = {
     pgPool,
     logger: createWorkerLogger(context.logger),
     noHandleSignals: true,
+    // Only in batch mode does the library retry and await the query that records a job's result.
+    // Otherwise a connection that is terminated at that moment causes an unhandled rejection.
+    preset: { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } },
   };
-  let runners: Runner[] = [];
+  let workerPools: WorkerPool[] = [];
 
   function createRunnerOptions(workerPool: string, concurrency: number): RunnerOptions {
     const poolJobs = jobs.filter((job) => job.workerPool === workerPool);
@@ -57,14 +59,14 @@ export function createJobRunner(context: ServerContext, features: Feature[]): Jo
 
   return {
     async start() {
-      runners = await Promise.all(
+      workerPools = await Promise.all(
         Object.entries(CONCURRENCY_BY_POOL).map(([workerPool, concurrency]) =>
-          run(createRunnerOptions(workerPool, concurrency)),
+          startWorkerPool(createRunnerOptions(workerPool, concurrency), context.logger),
         ),
       );
     },
     async stop() {
-      await Promise.all(runners.map((runner) => runner.stop()));
+      await Promise.all(workerPools.map((workerPool) => workerPool.stop()));
       await pgPool.end();
     },
     async runCronJobs() {

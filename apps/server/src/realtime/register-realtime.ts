@@ -6,6 +6,12 @@ import { startNotificationListener } from './notification-listener';
 import { handleConnection, SOCKET_CLOSE_TRY_AGAIN_LATER } from './socket-connection';
 import { createSocketRegistry } from './socket-registry';
 
+declare module 'fastify' {
+  interface FastifyInstance {
+    isReceivingNotifications(): boolean;
+  }
+}
+
 const MAX_CLIENT_MESSAGE_BYTES = 4096;
 
 /**
@@ -29,6 +35,7 @@ export async function registerRealtime(
       }
     },
   });
+  server.decorate('isReceivingNotifications', listener.isListening);
   server.addHook('onClose', () => listener.stop());
 
   server.get(SOCKET_PATH, { websocket: true, config: { access: 'public' } }, (socket) => {

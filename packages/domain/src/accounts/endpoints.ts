@@ -1,6 +1,6 @@
 import * as v from 'valibot';
-import { defineEndpoint, emptyResponseSchema } from '../api/endpoint';
-import { createTextSchema, emailSchema } from '../common/schemas';
+import { defineEndpoint, emptyResponseSchema, householdParamsSchema } from '../api/endpoint';
+import { createTextSchema, emailSchema, timestampSchema } from '../common/schemas';
 import { accountSchema, clientKindSchema, signInCodeSchema } from './schemas';
 
 /** A phone sends its refresh token in the body. The portal's is in an HttpOnly cookie. */
@@ -41,6 +41,16 @@ export const signInEndpoint = defineEndpoint({
   access: 'public',
   body: v.object({ email: emailSchema, ...signInEntries }),
   response: signInResponseSchema,
+});
+
+/** Answers 409 `no_child` if the household has no child with an enabled account. */
+export const createChildCodeEndpoint = defineEndpoint({
+  method: 'POST',
+  path: '/api/households/:householdId/child-code',
+  summary: "Create a one-time code that signs the child in together with this parent's address.",
+  access: 'parent',
+  params: householdParamsSchema,
+  response: v.object({ code: v.string(), expiresAt: timestampSchema }),
 });
 
 /** Error codes are those of `signInEndpoint`. */

@@ -1,0 +1,77 @@
+import { MINUTE_MS } from '@daily-routine/domain/common/dates';
+import fastifyCompress from '@fastify/compress';
+import fastifyCookie from '@fastify/cookie';
+import fastifyHelmet, { type FastifyHelmetOptions } from '@fastify/helmet';
+import fastifyRateLimit, { normalizeIP } from '@fastify/rate-limit';
+import fastifySwagger from '@fastify/swagger';
+import type { FastifyInstance, FastifyRequest } from 'fastify';
+import type { ServerContext } from '../context';
+import { RateLimitedError } from './errors';
+import { openApiOptions } from './openapi';
+
+const DEFAULT_MAX_REQUESTS_PER_MINUTE = 600;
+/** A smaller response fits in one TCP packet anyway. */
+const COMPRESSION_THRESHOLD_BYTES = 1400;
+
+export async function registerHttpPlugins(
+  server: FastifyInstance,
+  context: ServerContext,
+): Promise<void> {
+  await server.register(fastifyHelmet, createSecurityHeaderOptions(context));
+  await server.register(fastifyCookie);
+  await server.register(fastifySwagger, openApiOptions);
+  await server.register(fastifyCompress, {
+    encodings: ['br', 'gzip'],
+    threshold: COMPRESSION_THRESHOLD_BYTES,
+    globalDecompression: false,
+  });
+  await server.register(fastifyRateLimit, {
+    max: context.config.maxRequestsPerMinute ?? DEFAULT_MAX_REQUESTS_PER_MINUTE,
+    timeWindow: MINUTE_MS,
+    allowList: (request) => !isApiRequest(request),
+    // Counting per session keeps the users behind one IP address from limiting each other.
+    keyGenerator: (request) => request.session?.id ?? normalizeIP(request.ip),
+    errorResponseBuilder: (_, { after }) =>
+      new RateLimitedError(`Too many requests. Retry in ${after}.`),
+  });
+  server.addHook('onRequest', async (request, reply) => {
+    if (isApiRequest(request)) {
+      // A shared computer must keep no household data.
+      reply.header('cache-control', 'no-store');
+    }
+  });
+}
+
+function isApiRequest(request: FastifyRequest): boolean {
+  return request.routeOptions.config.access !== undefined;
+}
+
+function createSecurityHeaderOptions({ config, mapsClient }: ServerContext): FastifyHelmetOptions {
+  const isHttps = config.publicUrl.startsWith('https:');
+  const socketOrigin = config.publicUrl.replace(/^http/, 'ws');
+  const tileOrigin = new URL(mapsClient.getTileConfig().tileUrl).origin;
+  return {
+    contentSecurityPolicy: {
+      useDefaults: false,
+      directives: {
+        defaultSrc: ["'self'"],
+        baseUri: ["'none'"],
+        objectSrc: ["'none'"],
+        frameAncestors: ["'none'"],
+        formAction: ["'self'"],
+        // Mantine writes its theme into style elements.
+        styleSrc: ["'self'", "'unsafe-inline'"],
+        // Vite inlines small font files.
+        fontSrc: ["'self'", 'data:'],
+        // MapLibre fetches tiles, decodes them from blobs and runs a worker.
+        connectSrc: ["'self'", socketOrigin, tileOrigin],
+        imgSrc: ["'self'", 'data:', 'blob:', tileOrigin],
+        workerSrc: ["'self'", 'blob:'],
+      },
+    },
+    strictTransportSecurity: isHttps,
+    xFrameOptions: { action: 'deny' },
+    // A tile key that is restricted to the portal's domain is checked against the referrer.
+    referrerPolicy: { policy: 'strict-origin' },
+  };
+}
