@@ -10,11 +10,17 @@ import {
 
 export const MAX_CONTACT_COUNT = 5;
 
-export const contactSchema = v.object({
-  id: uuidSchema,
+export const contactFieldsSchema = v.object({
   name: createTextSchema('a name', 40),
   phone: phoneNumberSchema,
   icon: v.nullable(pictureSchema),
+});
+export type ContactFields = v.InferOutput<typeof contactFieldsSchema>;
+
+export const contactSchema = v.object({
+  id: uuidSchema,
+  ...contactFieldsSchema.entries,
+  /** A household's priorities run from 1 with no gaps. */
   priority: createIntegerSchema(1, MAX_CONTACT_COUNT),
   updatedAt: timestampSchema,
 });

@@ -22,6 +22,7 @@ export async function up(database: Kysely<unknown>): Promise<void> {
       icon text not null,
       lat double precision not null,
       lng double precision not null,
+      address text,
       radius_m integer not null,
       is_home boolean not null,
       alert_on text not null,
