@@ -16,22 +16,25 @@ const digitRows = [
 const MIN_WINDOW_HEIGHT_FOR_TALL_KEYS = 780;
 
 interface PinPadProps {
-  /** The digits entered so far. */
-  value: string;
-  /** The number of dots, and the most digits that can be entered. */
+  /** The number of dots. */
   length: number;
-  onChange: (value: string) => void;
+  enteredCount: number;
+  onDigit: (digit: string) => void;
+  onDelete: () => void;
   isDisabled?: boolean;
 }
 
-function PinDots({ value, length }: Pick<PinPadProps, 'value' | 'length'>): ReactElement {
+function PinDots({
+  length,
+  enteredCount,
+}: Pick<PinPadProps, 'length' | 'enteredCount'>): ReactElement {
   const { colors } = useAppTheme();
   const filledStyle = { borderColor: colors.primary, backgroundColor: colors.primary };
   return (
     <Row
       accessible
       role="img"
-      aria-label={`${value.length} of ${length} numbers entered`}
+      aria-label={`${enteredCount} of ${length} numbers entered`}
       gap="lg"
       justify="center"
       style={styles.dots}
@@ -39,25 +42,24 @@ function PinDots({ value, length }: Pick<PinPadProps, 'value' | 'length'>): Reac
       {Array.from({ length }, (_, index) => (
         <View
           key={index}
-          style={[styles.dot, index < value.length ? filledStyle : { borderColor: colors.outline }]}
+          style={[styles.dot, index < enteredCount ? filledStyle : { borderColor: colors.outline }]}
         />
       ))}
     </Row>
   );
 }
 
-export function PinPad({ value, length, onChange, isDisabled = false }: PinPadProps): ReactElement {
+export function PinPad({
+  length,
+  enteredCount,
+  onDigit,
+  onDelete,
+  isDisabled = false,
+}: PinPadProps): ReactElement {
   const { colors } = useAppTheme();
   const playHaptic = useHaptics();
   const { height } = useWindowDimensions();
   const keyStyle = [styles.key, { height: height < MIN_WINDOW_HEIGHT_FOR_TALL_KEYS ? 50 : 66 }];
-
-  function changeValue(nextValue: string): void {
-    if (nextValue.length <= length) {
-      playHaptic('selection');
-      onChange(nextValue);
-    }
-  }
 
   function renderDigitKey(digit: string): ReactElement {
     return (
@@ -66,7 +68,10 @@ export function PinPad({ value, length, onChange, isDisabled = false }: PinPadPr
         aria-label={digit}
         isDisabled={isDisabled}
         style={[keyStyle, { backgroundColor: colors.surface }]}
-        onPress={() => changeValue(value + digit)}
+        onPress={() => {
+          playHaptic('selection');
+          onDigit(digit);
+        }}
       >
         <Text allowFontScaling={false} style={styles.digit}>
           {digit}
@@ -77,7 +82,7 @@ export function PinPad({ value, length, onChange, isDisabled = false }: PinPadPr
 
   return (
     <View style={[styles.pad, isDisabled && styles.disabled]}>
-      <PinDots value={value} length={length} />
+      <PinDots length={length} enteredCount={enteredCount} />
       {digitRows.map((digits) => (
         <View key={digits.join('')} style={styles.row}>
           {digits.map(renderDigitKey)}
@@ -88,9 +93,9 @@ export function PinPad({ value, length, onChange, isDisabled = false }: PinPadPr
         {renderDigitKey('0')}
         <Touchable
           aria-label="Delete last number"
-          isDisabled={isDisabled || value === ''}
+          isDisabled={isDisabled || enteredCount === 0}
           style={keyStyle}
-          onPress={() => changeValue(value.slice(0, -1))}
+          onPress={onDelete}
         >
           <Icon name="backspace" size={28} />
         </Touchable>

@@ -10,6 +10,8 @@ import { StyleSheet, View } from 'react-native';
 import { Badge } from 'react-native-paper';
 import { Text } from '../components/Text';
 import { Touchable } from '../components/Touchable';
+import { OfflineNote } from '../features/sync/OfflineNote';
+import { SyncNoticeBar } from '../features/sync/SyncNoticeBar';
 import { fontFamilies } from '../theme/fonts';
 import { MAX_CONTENT_WIDTH, useAppTheme } from '../theme/theme';
 
@@ -84,6 +86,8 @@ export function TabBar({
       style={[styles.bar, barStyle]}
       onLayout={(event) => reportHeight?.(event.nativeEvent.layout.height)}
     >
+      <SyncNoticeBar />
+      <OfflineNote />
       <View role="tablist" style={styles.tabs}>
         {state.routes.map((route, index) => (
           <TabButton

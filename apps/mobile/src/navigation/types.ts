@@ -11,6 +11,7 @@ export type ParentTabName = 'Dashboard' | 'Tasks' | 'Alerts' | 'More';
 export type RootParamList = ChildParamList &
   ParentParamList & {
     SignIn: undefined;
+    ParentCode: undefined;
     SignedOutHelp: undefined;
     ChildTabs: NavigatorScreenParams<Record<ChildTabName, undefined>> | undefined;
     ParentTabs: NavigatorScreenParams<Record<ParentTabName, undefined>> | undefined;

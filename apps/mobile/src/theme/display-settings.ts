@@ -1,4 +1,5 @@
 import type { KeyValueStorage } from '@daily-routine/client/dependencies';
+import type { JsonStorage } from '@daily-routine/client/storage/json-storage';
 import { createContext, useContext } from 'react';
 import * as v from 'valibot';
 import { createStore, useStore, type StoreApi } from 'zustand';
@@ -20,21 +21,27 @@ const storedSettingsSchema = v.pipe(v.string(), v.parseJson(), displaySettingsSc
 
 interface DisplaySettingsState {
   settings: DisplaySettings;
-  /** Applies `changes` at once, then persists them. Throws if the storage write fails. */
   updateSettings(changes: Partial<DisplaySettings>): void;
 }
 
 export type DisplaySettingsStore = StoreApi<DisplaySettingsState>;
 
 /** The settings belong to the device, so they also apply before sign-in and in parent mode. */
-export function createDisplaySettingsStore(storage: KeyValueStorage): DisplaySettingsStore {
+export function createDisplaySettingsStore(
+  storage: KeyValueStorage,
+  failureStore: JsonStorage['failureStore'],
+): DisplaySettingsStore {
   const stored = v.safeParse(storedSettingsSchema, storage.getItem(STORAGE_KEY));
   return createStore((set, get) => ({
     settings: stored.success ? stored.output : v.getFallbacks(displaySettingsSchema),
     updateSettings(changes) {
       const settings = { ...get().settings, ...changes };
       set({ settings });
-      storage.setItem(STORAGE_KEY, JSON.stringify(settings));
+      try {
+        storage.setItem(STORAGE_KEY, JSON.stringify(settings));
+      } catch {
+        failureStore.setState({ failure: 'write_failed' });
+      }
     },
   }));
 }

@@ -1,0 +1,78 @@
+import { SIGN_IN_CODE } from '@daily-routine/client/testing/memory-server';
+import { act, screen } from '@testing-library/react-native';
+import { renderApp } from './testing/render-app';
+import { fillField, pressButton } from './testing/user-actions';
+
+async function requestCode() {
+  await fillField('Email', 'Kid@Example.org ');
+  await pressButton('Send me a code');
+}
+
+describe('sign-in', () => {
+  test('a pasted code with a space signs the child in', async () => {
+    await renderApp({ isSignedIn: false });
+    await requestCode();
+
+    await fillField('Code', '004 217');
+
+    expect(await screen.findByRole('tab', { name: 'Today' })).toBeSelected();
+  });
+
+  test('a wrong code is explained', async () => {
+    await renderApp({ isSignedIn: false });
+    await requestCode();
+
+    await fillField('Code', '111111');
+
+    expect(await screen.findByText(/That code is wrong or has expired/)).toBeOnTheScreen();
+  });
+
+  test('an unreachable server is explained', async () => {
+    await renderApp({
+      isSignedIn: false,
+      beforeStart: ({ platform }) => platform.network.setMode('offline'),
+    });
+
+    await requestCode();
+
+    expect(await screen.findByText("Can't sign in right now.")).toBeOnTheScreen();
+  });
+
+  test("a parent's code signs the child in", async () => {
+    await renderApp({ isSignedIn: false });
+    await pressButton('I have a code from my parent');
+    await fillField("Your parent's email", 'parent@example.org');
+    await pressButton('Next');
+
+    await fillField('Code', SIGN_IN_CODE);
+
+    expect(await screen.findByRole('tab', { name: 'Today' })).toBeSelected();
+  });
+
+  test('an account with no household is told whom to ask', async () => {
+    await renderApp({
+      isSignedIn: false,
+      beforeStart: ({ server }) => (server.account.households = []),
+    });
+    await requestCode();
+
+    await fillField('Code', SIGN_IN_CODE);
+
+    expect(await screen.findByText(/ask your support contact/)).toBeOnTheScreen();
+  });
+
+  test("Help stays reachable after a child's session ends", async () => {
+    const { server, client } = await renderApp();
+
+    server.endSession();
+    await act(client.flushQueues);
+
+    expect(await screen.findByRole('button', { name: 'Open Help' })).toBeOnTheScreen();
+  });
+});
+
+test("a parent's phone opens on the dashboard", async () => {
+  await renderApp({ role: 'parent' });
+
+  expect(screen.getByRole('tab', { name: 'Dashboard' })).toBeSelected();
+});
