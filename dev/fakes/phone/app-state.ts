@@ -1,5 +1,6 @@
 import type { AppState, AppStatus } from '@daily-routine/mobile/src/platform/app-state';
 import { createStore, type StoreApi } from 'zustand/vanilla';
+import { subscribeToValue } from './subscribe-to-value';
 
 export interface FakeAppState extends AppState {
   store: StoreApi<{ status: AppStatus }>;
@@ -12,11 +13,6 @@ export function createFakeAppState(): FakeAppState {
     store,
     setStatus: (status) => store.setState({ status }),
     getStatus: () => store.getState().status,
-    subscribe: (listener) =>
-      store.subscribe((state, previousState) => {
-        if (state.status !== previousState.status) {
-          listener(state.status);
-        }
-      }),
+    subscribe: (listener) => subscribeToValue(store, ({ status }) => status, listener),
   };
 }

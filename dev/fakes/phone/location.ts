@@ -8,6 +8,7 @@ import type {
 } from '@daily-routine/mobile/src/platform/location';
 import type { StoreApi } from 'zustand/vanilla';
 import { createPersistentStore } from './persistent-store';
+import { subscribeToValue } from './subscribe-to-value';
 
 interface FakeLocationState {
   status: LocationStatus;
@@ -84,6 +85,7 @@ export function createFakeLocation(clock: Clock, systemStorage: KeyValueStorage)
       store.setState({ coordinates: { lat, lng }, accuracyM });
       acquireFix();
     },
+    subscribeToStatus: (listener) => subscribeToValue(store, ({ status }) => status, listener),
     getStatus: async () => store.getState().status,
     async requestForegroundPermission() {
       const { status, grantsPermission } = store.getState();

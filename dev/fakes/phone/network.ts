@@ -6,6 +6,7 @@ import type {
 } from '@daily-routine/client/dependencies';
 import type { StoreApi } from 'zustand/vanilla';
 import { createPersistentStore } from './persistent-store';
+import { subscribeToValue } from './subscribe-to-value';
 
 /** With `no_internet` the phone reports a connection, but every request fails. */
 export type NetworkMode = 'online' | 'offline' | 'no_internet';
@@ -67,12 +68,6 @@ export function createFakeNetwork(
     fetch: (url, init) => getTransport().fetch(url, init),
     openSocket,
     subscribeToStatus: (listener) =>
-      store.subscribe((state, previousState) => {
-        const isConnected = state.mode !== 'offline';
-        const wasConnected = previousState.mode !== 'offline';
-        if (isConnected !== wasConnected) {
-          listener(isConnected);
-        }
-      }),
+      subscribeToValue(store, ({ mode }) => mode !== 'offline', listener),
   };
 }

@@ -11,6 +11,7 @@ import type { FakeClock } from '../clock';
 import type { FakeBackgroundTasks } from './background-tasks';
 import type { FakeNetwork } from './network';
 import { createPersistentStore } from './persistent-store';
+import { subscribeToValue } from './subscribe-to-value';
 
 interface FakeNotificationsState {
   permission: NotificationPermission;
@@ -125,6 +126,8 @@ export function createFakeNotifications({
       store.setState({ pendingResponse: { action, notificationId, data: notification.data } });
       flushPendingResponse();
     },
+    subscribeToPermission: (listener) =>
+      subscribeToValue(store, ({ permission }) => permission, listener),
     getPermission: async () => store.getState().permission,
     async requestPermission() {
       const { permission, grantsPermission } = store.getState();

@@ -15,6 +15,8 @@ export interface Location {
   requestForegroundPermission(): Promise<LocationStatus>;
   /** Requires foreground permission. Android 11 and later open Settings instead of a dialog. */
   requestBackgroundPermission(): Promise<LocationStatus>;
+  /** Calls `listener` whenever the status may have changed. Returns the unsubscribe function. */
+  subscribeToStatus(listener: () => void): () => void;
   /** Returns the cached fix, of any age, or null. */
   getLastKnownPosition(): Promise<Position | null>;
   /** Returns a fresh fix, or null if none arrives within `timeoutMs`. */

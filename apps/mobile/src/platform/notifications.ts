@@ -25,6 +25,8 @@ export interface Notifications {
   getPermission(): Promise<NotificationPermission>;
   /** Shows the system's dialog if it still can; after `denied`, only Settings can grant it. */
   requestPermission(): Promise<NotificationPermission>;
+  /** Calls `listener` whenever the permission may have changed. Returns the unsubscribe function. */
+  subscribeToPermission(listener: () => void): () => void;
   /** iOS keeps only the earliest 64 scheduled notifications. */
   schedule(notification: ScheduledNotification): Promise<void>;
   listScheduledIds(): Promise<string[]>;

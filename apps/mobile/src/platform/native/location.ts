@@ -1,5 +1,6 @@
 import * as ExpoLocation from 'expo-location';
 import type { Location, LocationStatus, Position } from '../location';
+import { runPermissionRequest, subscribeToPermissionChanges } from './permission-changes';
 
 /** Android's "improve accuracy" dialog would interrupt a lost child, and cannot open in a task. */
 const fixOptions = { accuracy: ExpoLocation.Accuracy.High, mayShowUserSettingsDialog: false };
@@ -52,12 +53,13 @@ function createUnsubscribe(pendingWatch: Promise<ExpoLocation.LocationSubscripti
 
 export const nativeLocation: Location = {
   getStatus,
+  subscribeToStatus: subscribeToPermissionChanges,
   async requestForegroundPermission() {
-    await ExpoLocation.requestForegroundPermissionsAsync();
+    await runPermissionRequest(ExpoLocation.requestForegroundPermissionsAsync);
     return getStatus();
   },
   async requestBackgroundPermission() {
-    await ExpoLocation.requestBackgroundPermissionsAsync();
+    await runPermissionRequest(ExpoLocation.requestBackgroundPermissionsAsync);
     return getStatus();
   },
   async getLastKnownPosition() {

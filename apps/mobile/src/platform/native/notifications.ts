@@ -7,6 +7,7 @@ import type {
   ScheduledNotification,
 } from '../notifications';
 import { setUpNotifications, SNOOZE_ACTION_ID, SNOOZE_CATEGORY_ID } from './notification-setup';
+import { runPermissionRequest, subscribeToPermissionChanges } from './permission-changes';
 
 function convertPermission({
   status,
@@ -83,8 +84,11 @@ export function createNativeNotifications(easProjectId: string | undefined): Not
     getPermission: async () => convertPermission(await ExpoNotifications.getPermissionsAsync()),
     async requestPermission() {
       await setupFinished;
-      return convertPermission(await ExpoNotifications.requestPermissionsAsync());
+      return convertPermission(
+        await runPermissionRequest(ExpoNotifications.requestPermissionsAsync),
+      );
     },
+    subscribeToPermission: subscribeToPermissionChanges,
     async schedule(notification) {
       await setupFinished;
       await ExpoNotifications.scheduleNotificationAsync(createRequest(notification));
