@@ -5,7 +5,8 @@ import { emptyCollections, type HouseholdState } from '../household/state';
 import type { MutationInput, MutationName } from '../sync/mutators';
 import { processBatch, type ServerHousehold } from '../sync/process-batch';
 import type { Envelope, Outcome } from '../sync/schemas';
-import type { Task, TaskFields } from '../tasks/schemas';
+import { listInstancesOn } from '../tasks/instances';
+import type { Task, TaskFields, TaskInstance } from '../tasks/schemas';
 
 /** Monday 11 January 2027, 07:00 in Europe/London. */
 export const START_TIME = '2027-01-11T07:00:00.000Z';
@@ -74,6 +75,11 @@ export function buildTask(overrides: Partial<Task> = {}): Task {
   };
 }
 
+/** Builds a `setPin` input for a test that signs with `key` directly and types no digits. */
+export function buildPinInput(key: string): MutationInput<'setPin'> {
+  return { key, salt: crypto.randomUUID(), iterationCount: 1, length: 4 };
+}
+
 interface EnvelopeOptions {
   createdAt?: string;
   /** Signs the envelope with this PIN or card key. */
@@ -99,6 +105,7 @@ type RunMutation = <Name extends MutationName>(
 interface HouseholdFixture extends ServerHousehold {
   /** Moves the server's clock to `timestamp` and runs the day close. */
   advanceTo(timestamp: string): void;
+  listStatesOn(date: string): TaskInstance['state'][];
   runAsChild: RunMutation;
   runAsParent: RunMutation;
 }
@@ -123,6 +130,7 @@ export function createHouseholdFixture(overrides: StateOverrides = {}): Househol
   const fixture: HouseholdFixture = {
     state: buildState(overrides),
     keys: [],
+    listStatesOn: (date) => listInstancesOn(fixture.state, date).map(({ state }) => state),
     advanceTo(timestamp) {
       now = new Date(timestamp).toISOString();
       runBatch('parent', []);

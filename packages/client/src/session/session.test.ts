@@ -1,0 +1,98 @@
+import { refreshSessionEndpoint } from '@daily-routine/domain/accounts/endpoints';
+import { buildState, buildTask, START_TIME } from '@daily-routine/domain/testing/household-fixture';
+import { beforeEach, describe, expect, test, vi } from 'vitest';
+import { createDeviceFixture } from '../testing/device-fixture';
+
+const task = buildTask();
+const contact = {
+  id: crypto.randomUUID(),
+  name: 'Mum',
+  phone: '+442079460120',
+  icon: null,
+  priority: 1,
+  updatedAt: START_TIME,
+};
+let device;
+
+function getSessionState() {
+  return device.client.session.store.getState();
+}
+
+beforeEach(async () => {
+  device = await createDeviceFixture({ state: buildState({ tasks: [task], contacts: [contact] }) });
+});
+
+test.each(['drop_requests', 'drop_responses'])(
+  'a token refresh under %s keeps the user signed in',
+  async (mode) => {
+    device.server.setFailureMode(mode);
+    device.restartClient();
+
+    await device.client.flushQueues();
+
+    expect(getSessionState().status).toBe('signed_in');
+  },
+);
+
+test('a locked keychain keeps the user signed in', async () => {
+  vi.spyOn(device.dependencies.secureStorage, 'getItem').mockRejectedValue(new Error('Locked'));
+  device.restartClient();
+
+  await device.client.flushQueues();
+
+  expect(getSessionState().status).toBe('signed_in');
+});
+
+test('concurrent refreshes share one request', async () => {
+  const handleRefresh = vi.fn(() => ({ accessToken: 'token', account: device.server.account }));
+  device.server.handleEndpoint(refreshSessionEndpoint, handleRefresh);
+
+  await Promise.all([
+    device.client.session.refreshAccessToken(),
+    device.client.session.refreshAccessToken(),
+  ]);
+
+  expect(handleRefresh).toHaveBeenCalledOnce();
+});
+
+test('a phone signs out while offline', async () => {
+  device.server.setFailureMode('drop_requests');
+
+  await device.client.session.signOut();
+
+  expect(getSessionState()).toEqual({ status: 'signed_out', hasEnded: false });
+});
+
+describe('when the server ends the session', () => {
+  beforeEach(async () => {
+    device.server.endSession();
+    await device
+      .getHousehold()
+      .submitMutation('completeTask', { taskId: task.id, date: '2027-01-11' });
+    await device.client.flushQueues();
+  });
+
+  test('the user is told that it ended', () => {
+    expect(getSessionState()).toEqual({ status: 'signed_out', hasEnded: true });
+  });
+
+  test('the snapshot is erased', () => {
+    const { storage } = device.dependencies;
+
+    expect(storage.listKeys().map(storage.getItem).join()).not.toContain(task.title);
+  });
+
+  test('the contacts survive a restart', () => {
+    device.restartClient();
+
+    expect(device.client.households.store.getState().signedOutHelpState.contacts).toEqual([
+      contact,
+    ]);
+  });
+
+  test('the outbox is sent after the next sign-in', async () => {
+    await device.signIn();
+
+    expect(device.server.getState().taskInstances).toMatchObject([{ state: 'awaiting' }]);
+  });
+});
