@@ -26,3 +26,14 @@ export function showErrorToast(message: string): void {
     icon: <Icon name="warning-circle" weight="fill" size={26} color="var(--color-urgent)" />,
   });
 }
+
+/** Reports the result of an action that has no dialog of its own. */
+export const toastFeedback = { onSuccess: showSuccessToast, onError: showErrorToast };
+
+/** Returns a success handler that shows its message and calls `closeDialog`. */
+export function createSuccessHandler(closeDialog: () => void): (message: string) => void {
+  return (message) => {
+    showSuccessToast(message);
+    closeDialog();
+  };
+}

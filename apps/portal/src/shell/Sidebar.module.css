@@ -26,6 +26,7 @@
 }
 
 .text {
+  display: grid;
   flex: 1;
   min-width: 0;
 }
@@ -39,7 +40,10 @@
   border-radius: 1rem;
 }
 
-.child {
+.switcher {
+  display: grid;
+  grid-template-columns: minmax(0, 1fr);
+  border-radius: 1rem;
   background: var(--color-background);
 }
 

@@ -1,0 +1,48 @@
+import { getApproveAllLabel } from '@daily-routine/client/dashboard/messages';
+import { useDashboard } from '@daily-routine/client/dashboard/use-dashboard';
+import { useTaskReview } from '@daily-routine/client/dashboard/use-task-review';
+import { Button } from '@mantine/core';
+import type { ReactElement } from 'react';
+import { IconTile } from '../../components/IconTile';
+import { ListRow, RowList } from '../../components/ListRow';
+import { SectionCard } from '../../components/SectionCard';
+import { toastFeedback } from '../../components/toasts';
+import { PendingRedemptionRows } from '../rewards/PendingRedemptionRows';
+import { AwaitingTaskRow } from './AwaitingTaskRow';
+
+export function WaitingCard(): ReactElement {
+  const { awaitingInstances, isNothingWaiting } = useDashboard();
+  const { approveInstances, isPending } = useTaskReview(toastFeedback);
+
+  return (
+    <SectionCard
+      title="Waiting for you"
+      action={
+        awaitingInstances.length > 1 && (
+          <Button
+            variant="subtle"
+            size="sm"
+            loading={isPending}
+            onClick={() => approveInstances(awaitingInstances)}
+          >
+            {getApproveAllLabel(awaitingInstances.length)}
+          </Button>
+        )
+      }
+    >
+      <RowList>
+        {awaitingInstances.map((instance) => (
+          <AwaitingTaskRow key={instance.id} instance={instance} />
+        ))}
+        <PendingRedemptionRows />
+        {isNothingWaiting && (
+          <ListRow
+            leading={<IconTile name="check" />}
+            title="Nothing is waiting"
+            subtitle="Finished tasks and reward swaps appear here for you to approve."
+          />
+        )}
+      </RowList>
+    </SectionCard>
+  );
+}
