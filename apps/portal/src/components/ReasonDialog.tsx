@@ -1,6 +1,7 @@
-import { Button, Group, Text, TextInput } from '@mantine/core';
+import { Text, TextInput } from '@mantine/core';
 import { useState, type ReactElement } from 'react';
 import { FormDialog } from './FormDialog';
+import { Suggestions } from './Suggestions';
 
 interface ReasonDialogProps {
   title: string;
@@ -41,21 +42,7 @@ export function ReasonDialog({
         onChange={(event) => setReason(event.currentTarget.value)}
         data-autofocus
       />
-      {suggestions && (
-        <Group gap="sm">
-          {suggestions.map((suggestion) => (
-            <Button
-              key={suggestion}
-              variant="default"
-              size="sm"
-              fw={400}
-              onClick={() => setReason(suggestion)}
-            >
-              {suggestion}
-            </Button>
-          ))}
-        </Group>
-      )}
+      {suggestions && <Suggestions suggestions={suggestions} onSelect={setReason} />}
     </FormDialog>
   );
 }

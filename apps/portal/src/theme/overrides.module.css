@@ -21,6 +21,11 @@
   gap: var(--mantine-spacing-xs);
 }
 
+.actionIcon[data-variant='subtle']:disabled:not([data-loading]) {
+  background: none;
+  opacity: 0.35;
+}
+
 .badge {
   flex-shrink: 0;
   font-weight: 500;

@@ -24,7 +24,10 @@ const inputNames = [
 // Plain objects, because `Component.extend` would put every themed component in the entry chunk.
 const components: MantineThemeComponents = {
   ...Object.fromEntries(inputNames.map((name) => [name, { defaultProps: { size: 'md' } }])),
-  ActionIcon: { defaultProps: { size: 44, radius: 'xl', variant: 'subtle', color: 'gray' } },
+  ActionIcon: {
+    defaultProps: { size: 44, radius: 'xl', variant: 'subtle', color: 'gray' },
+    classNames: { root: classes.actionIcon },
+  },
   Anchor: { defaultProps: { fw: 500 } },
   Badge: { defaultProps: { variant: 'light', size: 'lg' }, classNames: { root: classes.badge } },
   Button: {

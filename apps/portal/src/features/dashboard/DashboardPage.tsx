@@ -9,6 +9,7 @@ import { FeelingsTodayCard } from '../logs/FeelingsTodayCard';
 import { FeelingsWeekCard } from '../logs/FeelingsWeekCard';
 import { LatestFeelingTile } from '../logs/LatestFeelingTile';
 import { SetupChecklist } from '../setup/SetupChecklist';
+import { NewTaskButton } from '../tasks/NewTaskButton';
 import classes from './DashboardPage.module.css';
 import { DayTasksCard } from './DayTasksCard';
 import { TaskTiles } from './TaskTiles';
@@ -20,7 +21,11 @@ export function DashboardPage(): ReactElement {
 
   return (
     <>
-      <PageHeader title={`${childName}'s day`} subtitle={formatLongDate(today)} />
+      <PageHeader
+        title={`${childName}'s day`}
+        subtitle={formatLongDate(today)}
+        actions={<NewTaskButton />}
+      />
       <DeviceWarnings />
       <SetupChecklist />
       <div className={classes.tiles}>

@@ -4,28 +4,35 @@ import { Group } from '@mantine/core';
 import type { ReactElement } from 'react';
 import { Icon } from '../../components/Icon';
 
-const stylesByState = {
-  todo: { color: 'dimmed', icon: null },
-  awaiting: {
-    color: 'var(--color-on-star-container)',
-    icon: <Icon name="hourglass-medium" size={15} />,
-  },
-  done: { color: 'primary', icon: <Icon name="check-circle" weight="fill" size={15} /> },
-  missed: { color: 'dimmed', icon: <Icon name="minus-circle" size={15} /> },
-};
+type InstanceStateProps = Pick<TaskInstance, 'state'>;
 
-export function InstanceState({ state }: Pick<TaskInstance, 'state'>): ReactElement {
+const stylesByState = {
+  todo: { color: 'var(--color-text-muted)', icon: null },
+  awaiting: { color: 'var(--color-on-star-container)', icon: 'hourglass-medium' },
+  done: { color: 'var(--color-primary)', icon: 'check-circle' },
+  missed: { color: 'var(--color-text-muted)', icon: 'minus-circle' },
+} as const;
+
+export function InstanceStateIcon({ state }: InstanceStateProps): ReactElement | null {
   const { color, icon } = stylesByState[state];
+  return (
+    icon && (
+      <Icon name={icon} weight={state === 'done' ? 'fill' : 'regular'} size={16} color={color} />
+    )
+  );
+}
+
+export function InstanceState({ state }: InstanceStateProps): ReactElement {
   return (
     <Group
       component="span"
       display="inline-flex"
       gap="xs"
       wrap="nowrap"
-      c={color}
+      c={stylesByState[state].color}
       style={{ verticalAlign: 'top' }}
     >
-      {icon}
+      <InstanceStateIcon state={state} />
       {instanceStateLabels[state]}
     </Group>
   );

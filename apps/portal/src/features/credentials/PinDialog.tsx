@@ -1,0 +1,48 @@
+import { usePinForm } from '@daily-routine/client/credentials/use-pin-form';
+import { useChildName } from '@daily-routine/client/household/hooks';
+import { Text, TextInput } from '@mantine/core';
+import type { ReactElement } from 'react';
+import { FormDialog } from '../../components/FormDialog';
+import { createSuccessHandler } from '../../components/toasts';
+
+const pinInputProps = { type: 'password', inputMode: 'numeric', autoComplete: 'off' } as const;
+
+interface PinDialogProps {
+  title: string;
+  onClose: () => void;
+}
+
+export function PinDialog({ title, onClose }: PinDialogProps): ReactElement {
+  const { form, submitForm, ...status } = usePinForm(createSuccessHandler(onClose));
+  const { errors } = form.formState;
+  const childName = useChildName();
+
+  return (
+    <FormDialog
+      {...status}
+      title={title}
+      size="sm"
+      submitLabel="Save PIN"
+      onSubmit={submitForm}
+      onClose={onClose}
+    >
+      <Text c="dimmed">
+        Choose 4 to 6 numbers that {childName} will not guess. The phone gets the new PIN the next
+        time it connects.
+      </Text>
+      <TextInput
+        {...pinInputProps}
+        {...form.register('pin')}
+        label="New PIN"
+        error={errors.pin?.message}
+        data-autofocus
+      />
+      <TextInput
+        {...pinInputProps}
+        {...form.register('confirmation')}
+        label="Type it again"
+        error={errors.confirmation?.message}
+      />
+    </FormDialog>
+  );
+}
