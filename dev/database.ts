@@ -27,13 +27,13 @@ function getDefaultDatabaseUrl(): string {
 }
 
 export async function createDatabaseIfMissing(databaseUrl: string): Promise<void> {
+  const name = decodeURIComponent(new URL(databaseUrl).pathname.slice(1));
   try {
     await executeStatement(databaseUrl, 'SELECT 1');
   } catch (error) {
     if (!(error instanceof pg.DatabaseError) || error.code !== DATABASE_MISSING_CODE) {
       throw error;
     }
-    const name = decodeURIComponent(new URL(databaseUrl).pathname.slice(1));
     await executeStatement(
       replaceDatabaseName(databaseUrl, 'postgres'),
       `CREATE DATABASE ${pg.escapeIdentifier(name)} TEMPLATE template0 ENCODING 'UTF8'`,

@@ -1,0 +1,73 @@
+import { spawn } from 'node:child_process';
+import { once } from 'node:events';
+import { join } from 'node:path';
+import { EXPO_ENVIRONMENT, getExecutablePath, LOOPBACK_HOST, ROOT_DIRECTORY } from '../environment';
+import type { DevPorts } from './ports';
+
+interface ServiceOptions {
+  name: string;
+  executable: string;
+  args: string[];
+  env?: NodeJS.ProcessEnv;
+  stdout?: 'inherit' | 'ignore';
+}
+
+export interface Service {
+  name: string;
+  exited: Promise<unknown>;
+  stop(): Promise<void>;
+}
+
+/** Starts each development server as a child process that reloads when its sources change. */
+export function startServices(ports: DevPorts): Service[] {
+  return [
+    startService({
+      name: 'API',
+      executable: 'tsx',
+      args: ['watch', '--clear-screen=false', 'dev/runner/api-process.ts'],
+    }),
+    startService({
+      name: 'portal',
+      executable: 'vite',
+      args: [
+        'apps/portal',
+        `--config=${join(import.meta.dirname, 'vite.config.ts')}`,
+        `--host=${LOOPBACK_HOST}`,
+        `--port=${ports.portal}`,
+        '--strictPort',
+        '--logLevel=warn',
+      ],
+      env: { API_URL: `http://${LOOPBACK_HOST}:${ports.api}` },
+    }),
+    startService({
+      name: 'phone preview',
+      executable: 'expo',
+      args: ['start', 'dev/preview', '--localhost', `--port=${ports.preview}`],
+      env: { ...EXPO_ENVIRONMENT, EXPO_PUBLIC_CONTROL_PORT: String(ports.inbox) },
+      stdout: 'ignore',
+    }),
+  ];
+}
+
+function startService({
+  name,
+  executable,
+  args,
+  env,
+  stdout = 'inherit',
+}: ServiceOptions): Service {
+  const childProcess = spawn(getExecutablePath(executable), args, {
+    cwd: ROOT_DIRECTORY,
+    env: { ...process.env, ...env },
+    stdio: ['pipe', stdout, 'inherit'],
+  });
+  const exited = once(childProcess, 'exit');
+  return {
+    name,
+    exited,
+    async stop() {
+      childProcess.kill();
+      await exited;
+    },
+  };
+}

@@ -1,0 +1,3 @@
+import type { SeedModule } from '../seed-module';
+
+export const feelingsSeed: SeedModule = {};
