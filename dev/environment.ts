@@ -8,11 +8,10 @@ export const LOOPBACK_HOST = '127.0.0.1';
 
 export const LOOPBACK_ORIGIN_PATTERN = /^http:\/\/(localhost|127\.0\.0\.1):\d+$/;
 
-/** Keeps Expo's commands from contacting Expo's servers, editing files or opening a window. */
+/** Keeps Expo's commands from contacting Expo's servers or opening a window. */
 export const EXPO_ENVIRONMENT = {
   EXPO_OFFLINE: '1',
   EXPO_NO_TELEMETRY: '1',
-  EXPO_NO_TYPESCRIPT_SETUP: '1',
   EXPO_UNSTABLE_HEADLESS: '1',
 };
 

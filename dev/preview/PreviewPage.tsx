@@ -12,7 +12,7 @@ import { NfcCard } from './panel/NfcCard';
 import { NotificationsCard } from './panel/NotificationsCard';
 import { PanelHeader } from './panel/PanelHeader';
 import { autofillInput } from './panel/autofill-input';
-import { browserStorage, eraseDevice } from './phone/device-storage';
+import { browserStorage, eraseDevice } from '../fakes/device-storage';
 import { FAKES_EXPOSED_EVENT } from './phone/exposed-fakes';
 import type { PreviewOptions } from './preview-options';
 import './panel/panel.css';

@@ -1,5 +1,5 @@
 import { once } from 'node:events';
-import { createServer } from 'node:net';
+import { createServer, type AddressInfo } from 'node:net';
 import { LOOPBACK_HOST } from '../environment';
 import { StartupError } from './startup-error';
 
@@ -24,23 +24,24 @@ export function getDevPorts(offsetText = '0'): DevPorts {
   };
 }
 
-export async function assertPortsAvailable(ports: Record<string, number>): Promise<void> {
+export async function assertPortsAvailable(ports: DevPorts): Promise<void> {
   for (const [name, port] of Object.entries(ports)) {
-    if (!(await isPortAvailable(port))) {
+    try {
+      await probePort(port);
+    } catch (error) {
       throw new StartupError(
-        `Port ${port} (${name}) is in use. Stop the program that uses it, or move every port with DEV_PORT_OFFSET in .env.`,
+        `Port ${port} (${name}) is in use. Stop the program that uses it, or move every port with DEV_PORT_OFFSET=100 in .env.`,
+        { cause: error },
       );
     }
   }
 }
 
-async function isPortAvailable(port: number): Promise<boolean> {
+/** Binds `port`, releases it and returns it. A `port` of 0 selects an ephemeral port. */
+export async function probePort(port: number): Promise<number> {
   const server = createServer().listen(port, LOOPBACK_HOST);
-  try {
-    await once(server, 'listening');
-  } catch {
-    return false;
-  }
+  await once(server, 'listening');
+  const address = server.address() as AddressInfo;
   await once(server.close(), 'close');
-  return true;
+  return address.port;
 }

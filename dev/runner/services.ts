@@ -1,7 +1,6 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
-import { join } from 'node:path';
-import { EXPO_ENVIRONMENT, getExecutablePath, LOOPBACK_HOST, ROOT_DIRECTORY } from '../environment';
+import { EXPO_ENVIRONMENT, getExecutablePath, ROOT_DIRECTORY } from '../environment';
 import type { DevPorts } from './ports';
 
 interface ServiceOptions {
@@ -28,16 +27,8 @@ export function startServices(ports: DevPorts): Service[] {
     }),
     startService({
       name: 'portal',
-      executable: 'vite',
-      args: [
-        'apps/portal',
-        `--config=${join(import.meta.dirname, 'vite.config.ts')}`,
-        `--host=${LOOPBACK_HOST}`,
-        `--port=${ports.portal}`,
-        '--strictPort',
-        '--logLevel=warn',
-      ],
-      env: { API_URL: `http://${LOOPBACK_HOST}:${ports.api}` },
+      executable: 'tsx',
+      args: ['dev/runner/portal-process.ts'],
     }),
     startService({
       name: 'phone preview',

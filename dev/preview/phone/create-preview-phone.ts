@@ -5,7 +5,7 @@ import { createMapView } from '@daily-routine/portal/src/features/maps/create-ma
 import { createFakePlatform, type FakePlatform } from '../../fakes/phone/platform';
 import type { ControlClient } from '../control-client';
 import type { PreviewOptions } from '../preview-options';
-import { browserStorage, createDeviceStorages } from './device-storage';
+import { browserStorage, createDeviceStorages } from '../../fakes/device-storage';
 import { createFilePhotoPicker } from './file-photo-picker';
 import { createAudibleSpeech } from './audible-speech';
 import { DatePicker, TimePicker } from './Pickers';

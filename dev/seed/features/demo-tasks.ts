@@ -4,7 +4,10 @@ import type { TaskFields, TaskStep } from '@daily-routine/domain/tasks/schemas';
 
 type DemoTask = Partial<TaskFields> & { icon: PictureId };
 
-const onSchoolDays: Partial<TaskFields> = { repeat: 'weekly', weekdays: [1, 2, 3, 4, 5] };
+const onSchoolDays: Pick<TaskFields, 'repeat' | 'weekdays'> = {
+  repeat: 'weekly',
+  weekdays: [1, 2, 3, 4, 5],
+};
 
 function createStep(title: string, icon: PictureId, timerSeconds: number | null = null): TaskStep {
   return { id: randomUUID(), title, icon, timerSeconds };

@@ -1,6 +1,6 @@
 import type { KeyValueStorage } from '@daily-routine/client/dependencies';
 import { adaptToSecureStorage } from '@daily-routine/client/storage/memory-storage';
-import type { FakePlatformOverrides } from '../../fakes/phone/platform';
+import type { FakePlatformOverrides } from './phone/platform';
 
 type DeviceStorages = Required<
   Pick<FakePlatformOverrides, 'storage' | 'secureStorage' | 'systemStorage'>

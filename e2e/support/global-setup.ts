@@ -1,0 +1,5 @@
+import { buildPortal, buildPreview } from './builds';
+
+export default async function buildApps(): Promise<void> {
+  await Promise.all([buildPortal(), buildPreview()]);
+}
