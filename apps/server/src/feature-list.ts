@@ -1,3 +1,4 @@
+import { adminFeature } from './admin/feature';
 import { alertsFeature } from './alerts/feature';
 import { authFeature } from './auth/feature';
 import { devicesFeature } from './devices/feature';
@@ -15,6 +16,7 @@ import { syncFeature } from './sync/feature';
 import { tasksFeature } from './tasks/feature';
 
 export const features: Feature[] = [
+  adminFeature,
   alertsFeature,
   authFeature,
   devicesFeature,

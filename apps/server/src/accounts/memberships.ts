@@ -2,6 +2,8 @@ import type { Selectable } from 'kysely';
 import type { Database } from '../database/database';
 import type { Users } from '../database/tables.generated';
 
+export type User = Selectable<Users>;
+
 /** Returns the ids in a fixed order, so that transactions which lock these rows cannot deadlock. */
 export async function listHouseholdIds(database: Database, userId: string): Promise<string[]> {
   const memberships = await database
@@ -13,7 +15,7 @@ export async function listHouseholdIds(database: Database, userId: string): Prom
   return memberships.map((membership) => membership.householdId);
 }
 
-export function listMembers(database: Database, householdId: string): Promise<Selectable<Users>[]> {
+export function listMembers(database: Database, householdId: string): Promise<User[]> {
   return database
     .selectFrom('householdMembers')
     .innerJoin('users', 'users.id', 'householdMembers.userId')

@@ -1,10 +1,8 @@
 import { runMigrations } from 'graphile-worker';
 import { Kysely, Migrator, PostgresDialect, sql, type MigrationProvider } from 'kysely';
+import { ADVISORY_LOCK_KEYS } from './advisory-lock-keys';
 import { migrations } from './migration-list';
 import { createPool } from './pool';
-
-/** An arbitrary PostgreSQL advisory lock key that all server processes agree on. */
-const MIGRATION_LOCK_KEY = 20270101;
 
 /** Brings the job queue's schema and ours up to date. Concurrent callers run one after another. */
 export async function migrateDatabase(url: string): Promise<void> {
@@ -13,10 +11,12 @@ export async function migrateDatabase(url: string): Promise<void> {
   try {
     // This transaction only holds the lock. The migrations run on other connections.
     await database.transaction().execute(async (transaction) => {
-      await sql`select pg_advisory_xact_lock(${MIGRATION_LOCK_KEY})`.execute(transaction);
+      await sql`select pg_advisory_xact_lock(${ADVISORY_LOCK_KEYS.migration})`.execute(transaction);
       await runMigrations({ pgPool: pool });
       await applyMigrations(database);
     });
+  } catch (error) {
+    throw new Error('Cannot migrate the database at DATABASE_URL', { cause: error });
   } finally {
     await database.destroy();
   }
@@ -27,7 +27,6 @@ async function applyMigrations(database: Kysely<unknown>): Promise<void> {
   const { error, results } = await new Migrator({ db: database, provider }).migrateToLatest();
   if (error !== undefined) {
     const name = results?.find((result) => result.status === 'Error')?.migrationName ?? 'set-up';
-    const reason = error instanceof Error ? error.message : 'unknown error';
-    throw new Error(`Migration ${name} failed: ${reason}`, { cause: error });
+    throw new Error(`Migration ${name} failed`, { cause: error });
   }
 }

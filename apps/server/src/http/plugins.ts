@@ -61,8 +61,6 @@ function createSecurityHeaderOptions({ config, mapsClient }: ServerContext): Fas
         formAction: ["'self'"],
         // Mantine writes its theme into style elements.
         styleSrc: ["'self'", "'unsafe-inline'"],
-        // Vite inlines small font files.
-        fontSrc: ["'self'", 'data:'],
         // MapLibre fetches tiles, decodes them from blobs and runs a worker.
         connectSrc: ["'self'", socketOrigin, tileOrigin],
         imgSrc: ["'self'", 'data:', 'blob:', tileOrigin],

@@ -32,7 +32,7 @@ function getSafeMessage(error: Error): string {
 }
 
 /** Keeps only listed properties. Others, such as PostgreSQL's `detail`, hold personal data. */
-export function serializeError(error: unknown): SerializedError {
+function serializeError(error: unknown): SerializedError {
   if (!(error instanceof Error)) {
     return { type: typeof error, message: 'The thrown value is not an Error', stack: '' };
   }

@@ -33,11 +33,13 @@ export const test = baseTest
     onCleanup(drop);
     return url;
   })
-  .extend('config', ({ databaseUrl }): ServerConfig => ({
+  .extend('configOverrides', (): Partial<ServerConfig> => ({}))
+  .extend('config', ({ databaseUrl, configOverrides }): ServerConfig => ({
     databaseUrl,
     secret: 'a-secret-that-only-the-tests-use',
     publicUrl: 'https://routine.example.org',
     logLevel: 'error',
+    ...configOverrides,
   }))
   .extend('clock', () => createFakeClock(TEST_START_TIME))
   .extend('emailSender', () => createFakeEmailSender())
@@ -54,6 +56,16 @@ export const test = baseTest
     const server = await createServer(dependencies);
     onCleanup(() => server.close());
     await deleteAllRows(server.context.database);
+    return server;
+  })
+  .extend('serverWithoutDatabase', async ({ dependencies, config }, { onCleanup }) => {
+    const databaseUrl = new URL(config.databaseUrl);
+    databaseUrl.pathname += '_missing';
+    const server = await createServer({
+      ...dependencies,
+      config: { ...config, databaseUrl: databaseUrl.href, logLevel: 'silent' },
+    });
+    onCleanup(() => server.close());
     return server;
   })
   .extend('context', ({ server }) => server.context)

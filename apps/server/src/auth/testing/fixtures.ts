@@ -8,7 +8,8 @@ export const test = serverTest
   .extend('requestCode', ({ anonymous, runJobs, emailSender }) => async (email: string) => {
     await anonymous.call(requestCodeEndpoint, { body: { email } });
     await runJobs();
-    const code = emailSender.sentEmails.at(-1)?.text.match(/\b\d{6}\b/)?.[0];
+    const codeEmail = emailSender.sentEmails.findLast(({ subject }) => subject.includes('code'));
+    const code = codeEmail?.text.match(/\b\d{6}\b/)?.[0];
     if (code === undefined) {
       throw new Error(`No code was emailed: email=${email}`);
     }
