@@ -1,3 +1,4 @@
 import type { Feature } from '../feature';
+import { registerFeelingRoutes } from './routes';
 
-export const feelingsFeature: Feature = {};
+export const feelingsFeature: Feature = { registerRoutes: registerFeelingRoutes };

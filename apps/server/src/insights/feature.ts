@@ -1,3 +1,4 @@
 import type { Feature } from '../feature';
+import { registerInsightRoutes } from './routes';
 
-export const insightsFeature: Feature = {};
+export const insightsFeature: Feature = { registerRoutes: registerInsightRoutes };

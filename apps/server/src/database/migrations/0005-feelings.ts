@@ -9,15 +9,16 @@ export async function up(database: Kysely<unknown>): Promise<void> {
       household_id uuid not null references households on delete cascade,
       id uuid not null,
       emotion emotion not null,
-      intensity integer not null,
+      intensity integer not null check (intensity between 1 and 5),
       tags text[] not null,
       note text not null,
       date date not null,
+      time text not null,
       created_at timestamptz not null,
       updated_at timestamptz not null,
       primary key (household_id, id)
     );
-    create index on log_entries (household_id, date, created_at, id);
+    create index log_entries_by_date on log_entries (household_id, date, created_at, id);
 
     create table custom_tags (
       household_id uuid not null references households on delete cascade,
