@@ -1,6 +1,10 @@
 import type { ReactElement } from 'react';
-import { StackScreen } from '../../components/StackScreen';
+import type { ScreenProps } from '../../navigation/types';
+import { useTaskInstance } from '../today/use-task-instance';
+import { TaskOverview } from './TaskOverview';
+import { UnplannedTask } from './UnplannedTask';
 
-export function TaskScreen(): ReactElement {
-  return <StackScreen title="Task" />;
+export function TaskScreen({ route }: ScreenProps<'Task'>): ReactElement {
+  const instance = useTaskInstance(route.params);
+  return instance ? <TaskOverview instance={instance} /> : <UnplannedTask />;
 }

@@ -2,10 +2,8 @@ import { useSyncNotices } from '@daily-routine/client/sync/hooks';
 import { minTouchTarget, spacing } from '@daily-routine/design/tokens';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { Button } from '../../components/Button';
-import { Card } from '../../components/Card';
 import { Icon } from '../../components/Icon';
-import { Sheet } from '../../components/Sheet';
+import { MessageSheet } from '../../components/MessageSheet';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { useAnnouncement } from '../../components/use-announcement';
@@ -47,16 +45,9 @@ export function SyncNoticeBar(): ReactElement | null {
         </Text>
         <Icon name="caret-right" size={20} color="onStarContainer" />
       </Touchable>
-      <Sheet
-        isOpen={isOpen}
-        title={notice.title}
-        footer={<Button label="OK" onPress={dismissNotice} />}
-        onClose={() => setIsOpen(false)}
-      >
-        <Card>
-          <Text>{notice.message}</Text>
-        </Card>
-      </Sheet>
+      {isOpen && (
+        <MessageSheet title={notice.title} message={notice.message} onClose={dismissNotice} />
+      )}
     </>
   );
 }

@@ -1,6 +1,88 @@
-import type { ReactElement } from 'react';
+import { formatDayAndMonth, formatWeekday } from '@daily-routine/client/format/dates';
+import { useHouseholdState, useToday } from '@daily-routine/client/household/hooks';
+import { useNow } from '@daily-routine/client/time/hooks';
+import { listAwaitingInstances, listInstancesOn } from '@daily-routine/domain/tasks/instances';
+import type { TaskInstance } from '@daily-routine/domain/tasks/schemas';
+import { useState, type ReactElement } from 'react';
+import { Button } from '../../components/Button';
+import { ListGroup } from '../../components/ListGroup';
+import { SectionHeader } from '../../components/SectionHeader';
+import { StarBadge } from '../../components/StarBadge';
 import { TabScreen } from '../../components/TabScreen';
+import { useDisplaySettings } from '../../theme/display-settings';
+import { OpenAlertBanner } from '../help/OpenAlertBanner';
+import { ReminderBanner } from '../reminders/ReminderBanner';
+import { AllFinishedCard } from './AllFinishedCard';
+import { CurrentTaskCard } from './CurrentTaskCard';
+import { findCurrentTask } from './day-plan';
+import { DayList } from './DayList';
+import { DayOffBanners } from './DayOffBanners';
+import { EmptyDay } from './EmptyDay';
+import { TaskRow } from './TaskRow';
+import { TomorrowRow } from './TomorrowRow';
+
+function formatSubtitle(today: string, instances: TaskInstance[]): string {
+  const doneCount = instances.filter((instance) => instance.state === 'done').length;
+  const progress = instances.length === 0 ? '' : ` · ${doneCount} of ${instances.length} done`;
+  return formatDayAndMonth(today) + progress;
+}
+
+function EarlierAwaitingTasks({ today }: { today: string }): ReactElement | null {
+  const instances = listAwaitingInstances(useHouseholdState()).filter(({ date }) => date < today);
+  if (instances.length === 0) {
+    return null;
+  }
+  return (
+    <>
+      <SectionHeader icon="clock-counter-clockwise" title="From earlier days" />
+      <ListGroup>
+        {instances.map((instance) => (
+          <TaskRow key={instance.id} instance={instance} />
+        ))}
+      </ListGroup>
+    </>
+  );
+}
 
 export function TodayScreen(): ReactElement {
-  return <TabScreen title="Today" />;
+  const state = useHouseholdState();
+  const today = useToday();
+  const { showsOneTask, hidesStars } = useDisplaySettings().settings;
+  // Holds a date, so that each new day starts with one task again.
+  const [expandedDate, setExpandedDate] = useState<string | null>(null);
+
+  const instances = listInstancesOn(state, today);
+  const currentTask = findCurrentTask(instances, useNow(), state.household.timeZone);
+  const isCollapsible = showsOneTask && currentTask !== undefined;
+  const isCollapsed = isCollapsible && expandedDate !== today;
+
+  return (
+    <TabScreen
+      title={formatWeekday(today)}
+      subtitle={formatSubtitle(today, instances)}
+      action={!hidesStars && <StarBadge count={state.household.starBalance} />}
+    >
+      <OpenAlertBanner />
+      <ReminderBanner />
+      <DayOffBanners date={today} />
+      {currentTask && <CurrentTaskCard {...currentTask} hasLargePicture={showsOneTask} />}
+      {!currentTask && instances.length > 0 && <AllFinishedCard instances={instances} />}
+      {instances.length === 0 && <EmptyDay date={today} title="Nothing planned today." />}
+      {isCollapsible && (
+        <Button
+          variant="text"
+          icon={isCollapsed ? 'caret-down' : 'caret-up'}
+          label={isCollapsed ? 'Show the whole day' : 'Show one task'}
+          onPress={() => setExpandedDate(isCollapsed ? today : null)}
+        />
+      )}
+      {!isCollapsed && (
+        <>
+          <DayList instances={instances} currentTask={currentTask} />
+          <EarlierAwaitingTasks today={today} />
+          <TomorrowRow />
+        </>
+      )}
+    </TabScreen>
+  );
 }

@@ -1,6 +1,129 @@
-import type { ReactElement } from 'react';
+import { formatCount, formatList } from '@daily-routine/client/format/text';
+import { useFormatters } from '@daily-routine/client/format/use-formatters';
+import { useMutationAction } from '@daily-routine/client/forms/use-mutation-action';
+import { useHouseholdState, useParentNames, useToday } from '@daily-routine/client/household/hooks';
+import type { ParentKey } from '@daily-routine/domain/credentials/keys';
+import type { TaskInstance } from '@daily-routine/domain/tasks/schemas';
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, type ReactElement } from 'react';
+import { Banner } from '../../components/Banner';
+import { Button } from '../../components/Button';
+import { EmptyState } from '../../components/EmptyState';
+import { EqualColumns, Spacer } from '../../components/Layout';
+import { ListGroup } from '../../components/ListGroup';
+import { ListRow } from '../../components/ListRow';
+import { PictureTile } from '../../components/PictureTile';
+import { PinEntry } from '../../components/PinEntry';
+import { ReadAloudButton } from '../../components/ReadAloudButton';
 import { StackScreen } from '../../components/StackScreen';
+import { StarBadge } from '../../components/StarBadge';
+import { Text } from '../../components/Text';
+import { useHaptics } from '../../components/use-haptics';
+import type { ScreenProps } from '../../navigation/types';
+import { usePlatform } from '../../platform/platform-context';
+import { UnplannedTask } from '../steps/UnplannedTask';
+import { useReturnToToday } from '../today/use-return-to-today';
+import { useTaskInstance } from '../today/use-task-instance';
+import { CardButton } from './CardButton';
+import { useNfcStatus } from './use-nfc-status';
 
-export function ValidateScreen(): ReactElement {
-  return <StackScreen title="Ask a parent to check" />;
+/** Returns to Today once the task is checked or reopened, whether on this phone or a parent's. */
+function useReturnWhenResolved({ state, stars }: TaskInstance): void {
+  const { toast } = usePlatform();
+  const playHaptic = useHaptics();
+  const returnToToday = useReturnToToday();
+  useFocusEffect(
+    useCallback(() => {
+      if (state === 'done') {
+        playHaptic('success');
+        toast.show(`You earned ${formatCount(stars, 'star')}`);
+      }
+      if (state === 'done' || state === 'todo') {
+        returnToToday();
+      }
+    }, [state, stars, toast, playHaptic, returnToToday]),
+  );
+}
+
+function TaskSummary({ instance }: { instance: TaskInstance }): ReactElement {
+  const today = useToday();
+  const { formatDate, formatTimeOf } = useFormatters();
+  const { date, completedAt } = instance;
+  const details = [
+    date !== today && formatDate(date),
+    completedAt !== null && `You finished at ${formatTimeOf(completedAt)}`,
+  ];
+  return (
+    <ListGroup>
+      <ListRow
+        title={instance.title}
+        subtitle={details.filter(Boolean).join(' · ')}
+        leading={<PictureTile picture={instance.icon} size={60} />}
+        trailing={<StarBadge count={instance.stars} isSigned />}
+      />
+    </ListGroup>
+  );
+}
+
+function Validation({ instance }: { instance: TaskInstance }): ReactElement {
+  const { pin, card } = useHouseholdState().household;
+  const parentNames = formatList(useParentNames(), 'or') || 'A parent';
+  const { submitMutation, errorMessage } = useMutationAction();
+  const returnToToday = useReturnToToday();
+  const canUseCard = useNfcStatus() === 'available' && card !== null;
+  const { taskId, date, stars } = instance;
+  useReturnWhenResolved(instance);
+
+  function validateTask(parentKey: ParentKey): void {
+    void submitMutation('validateTask', { taskId, date, stars }, parentKey);
+  }
+
+  return (
+    <StackScreen
+      title="Ask a parent to check"
+      action={<ReadAloudButton text={`Ask ${parentNames} to check this task: ${instance.title}`} />}
+    >
+      <TaskSummary instance={instance} />
+      {errorMessage !== null && <Banner title={errorMessage} />}
+      {canUseCard && <CardButton onRecognised={validateTask} />}
+      {pin === null ? (
+        <EmptyState
+          picture="hourglass-not-done"
+          title="There is no PIN yet."
+          message={`Your task is saved. ${parentNames} can check it, and make a PIN, on their own phone or computer.`}
+        />
+      ) : (
+        <>
+          <PinEntry prompt="Parent enters PIN" onCorrect={validateTask} />
+          <Spacer />
+          <Text variant="caption" color="textMuted" align="center">
+            {parentNames} can also check from their phone.
+          </Text>
+        </>
+      )}
+      <EqualColumns gap="sm">
+        {instance.state === 'awaiting' && (
+          <Button
+            variant="surface"
+            size="small"
+            icon="arrow-u-up-left"
+            label="Not finished"
+            onPress={() => submitMutation('undoCompletion', { taskId, date })}
+          />
+        )}
+        <Button
+          variant="surface"
+          size="small"
+          icon="clock"
+          label="Check it later"
+          onPress={returnToToday}
+        />
+      </EqualColumns>
+    </StackScreen>
+  );
+}
+
+export function ValidateScreen({ route }: ScreenProps<'Validate'>): ReactElement {
+  const instance = useTaskInstance(route.params);
+  return instance ? <Validation key={instance.id} instance={instance} /> : <UnplannedTask />;
 }

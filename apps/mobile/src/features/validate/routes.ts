@@ -1,8 +1,9 @@
 import type { ScreenMap } from '../../navigation/types';
+import type { InstanceKey } from '../today/use-task-instance';
 import { ValidateScreen } from './ValidateScreen';
 
 export type ValidateParamList = {
-  Validate: { taskId: string; date: string };
+  Validate: InstanceKey;
 };
 
 export const validateScreens: ScreenMap<ValidateParamList> = {
