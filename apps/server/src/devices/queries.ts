@@ -68,3 +68,14 @@ async function publishDevicesChanged(database: Database, userId: string): Promis
     await publishHouseholdMessage(database, { type: 'devices_changed', householdId });
   }
 }
+
+export async function getChildName(database: Database, householdId: string): Promise<string> {
+  const child = await database
+    .selectFrom('householdMembers')
+    .innerJoin('users', 'users.id', 'householdMembers.userId')
+    .select('users.displayName')
+    .where('householdMembers.householdId', '=', householdId)
+    .where('householdMembers.role', '=', 'child')
+    .executeTakeFirst();
+  return child?.displayName ?? 'Your child';
+}
