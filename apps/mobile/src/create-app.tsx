@@ -2,6 +2,7 @@ import { createClient } from '@daily-routine/client/create-client';
 import type { ComponentType } from 'react';
 import { App } from './App';
 import type { Platform } from './platform/platform';
+import { startRuntime } from './runtime/start-runtime';
 
 /**
  * Starts the app on `platform` and returns its root component. The client and the runtime start
@@ -9,7 +10,7 @@ import type { Platform } from './platform/platform';
  */
 export function createApp(platform: Platform): ComponentType {
   const client = createClient(platform);
-  client.enterForeground();
+  startRuntime(platform, client);
   return function Root() {
     return <App platform={platform} client={client} />;
   };

@@ -7,6 +7,7 @@ import {
 } from '@daily-routine/client/testing/memory-server';
 import { createFakeClock } from '@daily-routine/dev/fakes/clock';
 import { createFakePlatform, type FakePlatform } from '@daily-routine/dev/fakes/phone/platform';
+import { reportDeviceStatusEndpoint } from '@daily-routine/domain/devices/endpoints';
 import type { HouseholdState } from '@daily-routine/domain/household/state';
 import { START_TIME } from '@daily-routine/domain/testing/household-fixture';
 import { CommonActions } from '@react-navigation/native';
@@ -14,6 +15,7 @@ import { act, render, screen } from '@testing-library/react-native';
 import { App } from '../App';
 import { navigationRef } from '../navigation/navigation-ref';
 import type { RootParamList, RouteName } from '../navigation/types';
+import { startRuntime } from '../runtime/start-runtime';
 import { createDisplaySettingsStore, type DisplaySettings } from '../theme/display-settings';
 
 export const TEST_PIN = '0042';
@@ -39,9 +41,9 @@ export interface RenderedApp {
   restartApp(): Promise<RenderedApp>;
 }
 
-let runningClient: Client | undefined;
+let stopApp: (() => void) | undefined;
 
-afterEach(() => runningClient?.dispose());
+afterEach(() => stopApp?.());
 
 async function setTestPin({ cryptography }: FakePlatform, server: MemoryServer): Promise<void> {
   const salt = cryptography.createUuid();
@@ -70,20 +72,24 @@ export async function renderApp(options: RenderOptions = {}): Promise<RenderedAp
   const { role, state, hasPin = true, beforeStart } = options;
   const clock = createFakeClock(START_TIME);
   const server = createMemoryServer({ clock, role, state });
+  server.handleEndpoint(reportDeviceStatusEndpoint, () => ({}));
   const device = { clock, transport: server.network, systemStorage: createMemoryStorage() };
   const firstPlatform = createFakePlatform(device);
   const { storage, secureStorage } = firstPlatform;
 
   async function startApp(platform: FakePlatform): Promise<RenderedApp> {
     const client = createClient(platform);
-    runningClient = client;
-    client.enterForeground();
+    const stopRuntime = startRuntime(platform, client);
+    stopApp = () => {
+      stopRuntime();
+      client.dispose();
+    };
     render(<App platform={platform} client={client} />);
     await act(client.flushQueues);
 
     function restartApp(): Promise<RenderedApp> {
       screen.unmount();
-      client.dispose();
+      stopApp?.();
       return startApp(createFakePlatform({ ...device, storage, secureStorage }));
     }
     return { platform, client, server, restartApp };

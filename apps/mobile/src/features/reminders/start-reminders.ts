@@ -1,5 +1,5 @@
 import type { Client } from '@daily-routine/client/create-client';
-import { addMilliseconds, MINUTE_MS } from '@daily-routine/domain/common/dates';
+import { addDays, addMilliseconds, MINUTE_MS } from '@daily-routine/domain/common/dates';
 import { listInstancesOn } from '@daily-routine/domain/tasks/instances';
 import type { ScheduledNotification } from '../../platform/notifications';
 import type { Platform } from '../../platform/platform';
@@ -32,7 +32,12 @@ function planNotifications({ deviceInfo }: Platform, client: Client): ScheduledN
 /** A snooze is stored only as its scheduled notification, which stays while its task is to do. */
 function listValidSnoozeIds(client: Client): string[] {
   const visible = getChildVisibleState(client);
-  const instances = visible === null ? [] : listInstancesOn(visible.state, visible.today);
+  if (visible === null) {
+    return [];
+  }
+  // A reminder whose offset crosses midnight is for one of tomorrow's tasks.
+  const dates = [visible.today, addDays(visible.today, 1)];
+  const instances = dates.flatMap((date) => listInstancesOn(visible.state, date));
   return instances.filter(({ state }) => state === 'todo').map(getSnoozeId);
 }
 
