@@ -10,11 +10,12 @@ import { coordinatesSchema } from '../maps/schemas';
 
 /** iOS monitors at most 20 regions for an app. */
 export const MAX_PLACE_COUNT = 20;
+export const MAX_PLACE_NAME_LENGTH = 40;
 export const MIN_RADIUS_M = 100;
 export const MAX_RADIUS_M = 1000;
 
 export const placeFieldsSchema = v.object({
-  name: createTextSchema('a name', 40),
+  name: createTextSchema('a name', MAX_PLACE_NAME_LENGTH),
   icon: pictureSchema,
   ...coordinatesSchema.entries,
   /** For display only. Null if the maps provider knew none when the centre was chosen. */

@@ -1,0 +1,38 @@
+import { placeMessages } from '@daily-routine/client/places/messages';
+import type { PlaceItem } from '@daily-routine/client/places/use-places';
+import { Badge } from '@mantine/core';
+import type { ReactElement } from 'react';
+import { ActionMenu } from '../../components/ActionMenu';
+import { ListRow } from '../../components/ListRow';
+import { PictureTile } from '../../components/PictureTile';
+
+interface PlaceRowProps extends PlaceItem {
+  onEdit: () => void;
+  onDelete: () => void;
+}
+
+export function PlaceRow({ place, summary, onEdit, onDelete }: PlaceRowProps): ReactElement {
+  return (
+    <ListRow
+      leading={<PictureTile picture={place.icon} size={52} />}
+      title={place.name}
+      subtitle={
+        <>
+          <div>{place.address}</div>
+          <div>{summary}</div>
+          {place.isHome && <Badge mt="xs">{placeMessages.homeBadge}</Badge>}
+        </>
+      }
+      onClick={onEdit}
+      trailing={
+        <ActionMenu
+          label={`Options for ${place.name}`}
+          actions={[
+            { label: 'Edit', icon: 'pencil-simple', onClick: onEdit },
+            { label: 'Delete', icon: 'trash', isDestructive: true, onClick: onDelete },
+          ]}
+        />
+      }
+    />
+  );
+}
