@@ -11,12 +11,15 @@ interface PictureTileProps {
   picture: string;
   size?: number;
   shape?: 'tile' | 'circle';
+  /** A CSS colour. Defaults to the picture's tint. */
+  background?: string;
 }
 
 export function PictureTile({
   picture,
   size = 48,
   shape = 'tile',
+  background,
 }: PictureTileProps): ReactElement {
   const { id, tint } = getPicture(picture);
   const artworkSize = shape === 'circle' ? '54%' : '64%';
@@ -27,7 +30,7 @@ export function PictureTile({
       w={size}
       h={size}
       flex="none"
-      bg={`var(--tint-${tint})`}
+      bg={background ?? `var(--tint-${tint})`}
       style={{ borderRadius: shape === 'circle' ? '50%' : '29%', overflow: 'hidden' }}
       aria-hidden
     >
