@@ -22,7 +22,7 @@ export function App({ client }: { client: Client }): ReactElement {
       <ClientProvider client={client} uses24HourClock={uses24HourClock}>
         <RouterProvider router={router} />
       </ClientProvider>
-      <Notifications position="top-center" limit={3} />
+      <Notifications position="bottom-center" limit={3} />
     </MantineProvider>
   );
 }

@@ -31,7 +31,7 @@ export function ActionMenu({ label, actions }: ActionMenuProps): ReactElement {
     <Menu withInitialFocusPlaceholder={false}>
       <Menu.Target>
         <ActionIcon ref={buttonRef} aria-label={label}>
-          <Icon name="dots-three" size={24} />
+          <Icon name="dots-three" size={28} color="var(--color-text)" />
         </ActionIcon>
       </Menu.Target>
       <Menu.Dropdown>

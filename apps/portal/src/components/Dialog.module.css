@@ -35,6 +35,7 @@
   margin: var(--mantine-spacing-sm) calc(-1 * var(--dialog-padding)) 0;
   padding: var(--mantine-spacing-lg) var(--dialog-padding) var(--mantine-spacing-xl);
   background: var(--color-surface);
+  box-shadow: 0 -0.25rem 0.375rem var(--color-surface);
 }
 
 .buttons {

@@ -1,4 +1,5 @@
 import { Modal } from '@mantine/core';
+import { notifications } from '@mantine/notifications';
 import { createContext, use, useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import classes from './Dialog.module.css';
 import { Icon } from './Icon';
@@ -33,6 +34,8 @@ export function Dialog({ title, size = 'md', onClose, children }: DialogProps): 
   const [hasNestedDialog, setHasNestedDialog] = useState(false);
   const reportToParent = use(NestedDialogContext);
   useRestoreFocus();
+  // An earlier toast would cover the dialog's buttons.
+  useEffect(() => notifications.clean(), []);
 
   useEffect(() => {
     reportToParent?.(true);

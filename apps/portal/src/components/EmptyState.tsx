@@ -21,7 +21,13 @@ export function EmptyState({
   isCompact = false,
 }: EmptyStateProps): ReactElement {
   return (
-    <Stack align="center" ta="center" gap="xs" py={isCompact ? 'md' : 48}>
+    <Stack
+      align="center"
+      ta="center"
+      style={{ textWrap: 'balance' }}
+      gap="xs"
+      py={isCompact ? 'md' : 48}
+    >
       <PictureTile picture={picture} shape="circle" size={isCompact ? 72 : 136} />
       <Text
         size={isCompact ? 'lg' : 'xl'}

@@ -14,8 +14,8 @@
   bottom: -0.25rem;
   display: grid;
   place-items: center;
-  width: 1.5rem;
-  height: 1.5rem;
+  width: min(1.625rem, 44%);
+  aspect-ratio: 1;
   border: 2px solid var(--color-surface);
   border-radius: 50%;
   background: var(--color-primary);

@@ -45,7 +45,7 @@ export function PicturePicker({
           <PictureTile picture={value} size={size} />
         )}
         <span className={classes.editBadge}>
-          <Icon name="pencil-simple" weight="fill" size={11} />
+          <Icon name="pencil-simple" weight="fill" size={Math.min(12, size / 5)} />
         </span>
       </UnstyledButton>
       {isOpen && <PicturePickerDialog value={value} onSelect={selectPicture} onClose={close} />}

@@ -2,6 +2,8 @@
   display: grid;
   grid-template-columns: 16rem minmax(0, 1fr);
   align-items: start;
+  /* Continues the sidebar's colour to the end of a long page. */
+  background: linear-gradient(to right, var(--color-surface) 16rem, transparent 0);
 }
 
 .skipLink {
@@ -76,6 +78,7 @@
 @media (width < 62em) {
   .frame {
     display: block;
+    background: none;
   }
 
   .sidebar {

@@ -5,7 +5,6 @@
   --button-height-md: 2.875rem;
 
   flex-shrink: 0;
-  max-width: 100%;
   font-weight: 500;
 
   &[data-size='sm'] {

@@ -3,6 +3,8 @@ import type { TaskFields } from '@daily-routine/domain/tasks/schemas';
 import { formatShortDate, getWeekdayName } from '../format/dates';
 import { formatCount } from '../format/text';
 
+const NO_BREAK_SPACE = '\u00A0';
+
 export const taskMessages = {
   emptyTitle: 'No tasks yet',
   emptyDescription:
@@ -18,7 +20,7 @@ const weekdaySetLabels: Record<string, string> = {
 };
 
 /** Returns "Weekdays", "Every Monday" or "Mon, Wed, Fri". */
-export function describeWeekdays(weekdays: number[]): string {
+function describeWeekdays(weekdays: number[]): string {
   const sortedWeekdays = sortByKey(weekdays, (weekday) => weekday);
   const names = sortedWeekdays.map(getWeekdayName);
   if (names.length === 1) {
@@ -48,7 +50,7 @@ export function describeTask(
 ): string {
   const parts = [formatTime(task.dueTime), describeRepeat(task, today)];
   if (task.steps.length > 0) {
-    parts.push(formatCount(task.steps.length, 'step'));
+    parts.push(formatCount(task.steps.length, 'step').replace(' ', NO_BREAK_SPACE));
   }
   return parts.join(' · ');
 }

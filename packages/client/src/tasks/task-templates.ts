@@ -137,7 +137,7 @@ const teenagerTemplates: TaskTemplate[] = [
       { title: 'Wash your hair with shampoo', icon: 'lotion-bottle', timerSeconds: 60 },
       { title: 'Wash your body with soap', icon: 'soap', timerSeconds: 120 },
       { title: 'Rinse off all the bubbles', icon: 'shower', timerSeconds: 60 },
-      { title: 'Dry yourself with a towel', icon: 'scarf' },
+      { title: 'Dry yourself with a towel', icon: 'person-in-steamy-room' },
       { title: 'Put on deodorant', icon: 'lotion-bottle' },
     ],
   },

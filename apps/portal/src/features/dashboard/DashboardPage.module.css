@@ -3,8 +3,13 @@
 .column {
   display: grid;
   grid-template-columns: minmax(0, 1fr);
-  align-content: start;
   gap: var(--page-gap);
+}
+
+/* The last card stretches, so both columns end on one line. */
+.column {
+  grid-template-rows: auto;
+  grid-auto-rows: 1fr;
 }
 
 .tiles {
@@ -18,5 +23,15 @@
 
   .columns {
     grid-template-columns: minmax(0, 7fr) minmax(0, 4fr);
+  }
+
+  .dayTasks {
+    columns: 2;
+    column-gap: 2.5rem;
+
+    & li {
+      border-top: 1px solid var(--color-divider);
+      break-inside: avoid;
+    }
   }
 }

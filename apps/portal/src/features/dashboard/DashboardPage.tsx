@@ -36,7 +36,6 @@ export function DashboardPage(): ReactElement {
       <div className={classes.columns}>
         <div className={classes.column}>
           <WaitingCard />
-          <DayTasksCard />
           <FeelingsWeekCard />
         </div>
         <div className={classes.column}>
@@ -44,6 +43,7 @@ export function DashboardPage(): ReactElement {
           <RecentAlertsCard />
         </div>
       </div>
+      <DayTasksCard />
     </>
   );
 }

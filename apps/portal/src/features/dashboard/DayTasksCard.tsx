@@ -6,6 +6,7 @@ import { EmptyState } from '../../components/EmptyState';
 import { Icon } from '../../components/Icon';
 import { RowList } from '../../components/ListRow';
 import { SectionCard } from '../../components/SectionCard';
+import classes from './DashboardPage.module.css';
 import { DayTaskRow } from './DayTaskRow';
 
 export function DayTasksCard(): ReactElement {
@@ -51,11 +52,13 @@ export function DayTasksCard(): ReactElement {
           }
         />
       ) : (
-        <RowList>
-          {day.instances.map((instance) => (
-            <DayTaskRow key={instance.id} instance={instance} />
-          ))}
-        </RowList>
+        <div className={classes.dayTasks}>
+          <RowList>
+            {day.instances.map((instance) => (
+              <DayTaskRow key={instance.id} instance={instance} />
+            ))}
+          </RowList>
+        </div>
       )}
     </SectionCard>
   );

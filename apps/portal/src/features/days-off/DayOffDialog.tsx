@@ -5,6 +5,7 @@ import type { DayOff } from '@daily-routine/domain/days-off/schemas';
 import { SimpleGrid, TextInput } from '@mantine/core';
 import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
+import { DateField } from '../../components/DateField';
 import { FormDialog } from '../../components/FormDialog';
 import { Suggestions } from '../../components/Suggestions';
 import { createSuccessHandler } from '../../components/toasts';
@@ -44,18 +45,16 @@ export function DayOffDialog({ dayOff, onClose }: DayOffDialogProps): ReactEleme
       />
       <Suggestions suggestions={dayOffMessages.labelSuggestions} onSelect={label.field.onChange} />
       <SimpleGrid cols={2} spacing="sm">
-        <TextInput
+        <DateField
           {...startDate.field}
-          type="date"
           label="First day"
           error={startDate.fieldState.error?.message}
-          onChange={(event) => dayOffForm.changeStartDate(event.currentTarget.value)}
+          onChange={dayOffForm.changeStartDate}
         />
-        <TextInput
+        <DateField
           {...endDate.field}
-          type="date"
           label="Last day"
-          min={startDate.field.value}
+          minDate={startDate.field.value}
           error={endDate.fieldState.error?.message}
         />
       </SimpleGrid>

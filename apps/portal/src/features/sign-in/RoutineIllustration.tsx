@@ -25,7 +25,11 @@ const highlights = [
 export function RoutineIllustration(): ReactElement {
   return (
     <aside className={classes.illustration} aria-label="About Daily Routine">
-      <p className={classes.tagline}>Calmer days, one step at a time.</p>
+      <p className={classes.tagline}>
+        Calmer days,
+        <br />
+        one step at a time.
+      </p>
       {highlights.map(({ leading, title, description }) => (
         <Group key={title} className={classes.highlight} gap="lg" wrap="nowrap">
           {leading}

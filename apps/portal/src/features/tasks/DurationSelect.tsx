@@ -20,6 +20,7 @@ export function DurationSelect({
       {...props}
       data={options.map((option) => ({ value: String(option.value), label: option.label }))}
       value={String(value)}
+      rightSectionWidth={30}
       rightSection={<Icon name="caret-down" size={16} />}
       onChange={(event) => onChange(options[event.currentTarget.selectedIndex]?.value ?? null)}
     />

@@ -3,6 +3,7 @@ import type { TaskFields } from '@daily-routine/domain/tasks/schemas';
 import { Input, SegmentedControl, TextInput } from '@mantine/core';
 import type { ReactElement } from 'react';
 import { useController, type Control } from 'react-hook-form';
+import { DateField } from '../../components/DateField';
 import { DurationSelect } from './DurationSelect';
 import { StarStepper } from './StarStepper';
 import classes from './TaskDialog.module.css';
@@ -49,9 +50,8 @@ export function ScheduleFields({ control }: { control: Control<TaskFields> }): R
         />
       )}
       <div className={classes.fieldPair}>
-        <TextInput
+        <DateField
           {...startDate.field}
-          type="date"
           label={repeat.value === 'none' ? 'Date' : 'Starts'}
           error={startDate.fieldState.error?.message}
         />

@@ -31,6 +31,7 @@
 @container (width < 28rem) {
   .steps {
     gap: var(--mantine-spacing-xl);
+    margin-right: 0;
   }
 
   .step {

@@ -4,6 +4,7 @@ import { ActionIcon, Button, Group } from '@mantine/core';
 import type { ReactElement } from 'react';
 import { Icon } from '../../components/Icon';
 import { SectionCard } from '../../components/SectionCard';
+import { InstanceState } from './InstanceState';
 import { WeekDayColumn } from './WeekDayColumn';
 import classes from './WeekView.module.css';
 
@@ -43,6 +44,11 @@ export function WeekView({
           <WeekDayColumn key={day.date} day={day} onOpenTask={onOpenTask} />
         ))}
       </div>
+      <Group justify="center" gap="xl" mt="lg" fz="sm" aria-hidden>
+        <InstanceState state="done" />
+        <InstanceState state="awaiting" />
+        <InstanceState state="missed" />
+      </Group>
     </SectionCard>
   );
 }
