@@ -10,7 +10,7 @@ export function HelpCardPreview({ card }: { card: HelpCardFields }): ReactElemen
       <ul className={classes.lines}>
         {card.lines.map(({ icon, text }, index) => (
           <li key={index} className={classes.line}>
-            <PictureTile picture={icon} size={52} />
+            <PictureTile picture={icon} size={52} background="var(--color-surface)" />
             {text}
           </li>
         ))}
