@@ -6,6 +6,7 @@ import { LoadingPage } from '../shell/LoadingPage';
 import { NotFoundPage } from '../shell/NotFoundPage';
 import { ParentGuard } from '../shell/ParentGuard';
 import { ParentShell } from '../shell/ParentShell';
+import { PrintableLayout } from '../shell/PrintableLayout';
 import { SessionGuard } from '../shell/SessionGuard';
 
 const parentPages: RouteObject[] = [
@@ -113,7 +114,10 @@ function addFallbacks(pages: RouteObject[]): RouteObject[] {
 
 const householdRoute: RouteObject = {
   Component: HouseholdGuard,
-  children: [{ Component: ParentShell, children: addFallbacks(parentPages) }, ...printablePages],
+  children: [
+    { Component: ParentShell, children: addFallbacks(parentPages) },
+    { Component: PrintableLayout, children: printablePages },
+  ],
 };
 
 export const routes: RouteObject[] = [
