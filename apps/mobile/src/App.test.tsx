@@ -1,7 +1,8 @@
 import { SIGN_IN_CODE } from '@daily-routine/client/testing/memory-server';
 import { act, screen } from '@testing-library/react-native';
+import * as dayPlan from './features/today/day-plan';
 import { renderApp } from './testing/render-app';
-import { fillField, pressButton } from './testing/user-actions';
+import { fillField, openTab, pressButton } from './testing/user-actions';
 
 async function requestCode() {
   await fillField('Email', 'Kid@Example.org ');
@@ -75,4 +76,30 @@ test("a parent's phone opens on the dashboard", async () => {
   await renderApp({ role: 'parent' });
 
   expect(screen.getByRole('tab', { name: 'Dashboard' })).toBeSelected();
+});
+
+describe('a render error in Today', () => {
+  let spies: jest.SpyInstance[];
+
+  beforeEach(async () => {
+    spies = [
+      jest.spyOn(console, 'error').mockImplementation(() => undefined),
+      jest.spyOn(dayPlan, 'findCurrentTask').mockImplementation(() => {
+        throw new Error('Render failed');
+      }),
+    ];
+    await renderApp();
+  });
+
+  afterEach(() => spies.forEach((spy) => spy.mockRestore()));
+
+  test('is explained', () => {
+    expect(screen.getByText('This screen did not open.')).toBeOnTheScreen();
+  });
+
+  test('leaves Help working', async () => {
+    await openTab('Help');
+
+    expect(screen.getByRole('heading', { name: 'Help' })).toBeOnTheScreen();
+  });
 });

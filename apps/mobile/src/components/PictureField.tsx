@@ -11,22 +11,27 @@ interface PictureFieldProps {
   /** A catalog id, `photo:<uuid>`, or null if none is chosen yet. */
   value: string | null;
   onChange: (picture: string) => void;
+  /** The accessible name. */
+  label?: string;
+  /** Defaults to the height of a labelled TextField. */
+  size?: number;
 }
 
-/** A picture tile that opens the PicturePicker. It is as tall as a labelled TextField. */
-export function PictureField({ value, onChange }: PictureFieldProps): ReactElement {
+/** A picture tile that opens the PicturePicker. */
+export function PictureField({
+  value,
+  onChange,
+  label = 'Choose a picture',
+  size = 74,
+}: PictureFieldProps): ReactElement {
   const { colors } = useAppTheme();
   const [isOpen, setIsOpen] = useState(false);
   return (
     <>
-      <Touchable
-        aria-label="Choose a picture"
-        style={styles.button}
-        onPress={() => setIsOpen(true)}
-      >
+      <Touchable aria-label={label} style={styles.button} onPress={() => setIsOpen(true)}>
         <PictureTile
           picture={value ?? 'camera'}
-          size={74}
+          size={size}
           background={value === null ? 'surfaceMuted' : undefined}
         />
         <View style={[styles.editMark, { backgroundColor: colors.primary }]}>

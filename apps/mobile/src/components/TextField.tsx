@@ -8,6 +8,8 @@ import { Icon } from './Icon';
 
 export interface TextFieldProps extends FieldProps, Omit<TextInputProps, 'style'> {
   icon?: IconName;
+  /** Makes a `multiline` field start at one line and grow with its text. */
+  isCompact?: boolean;
   ref?: Ref<TextInput>;
 }
 
@@ -17,6 +19,7 @@ export function TextField({
   hint,
   error,
   icon,
+  isCompact = false,
   onFocus,
   onBlur,
   ...inputProps
@@ -50,7 +53,7 @@ export function TextField({
           cursorColor={colors.primary}
           style={[
             styles.input,
-            inputProps.multiline && styles.multiline,
+            inputProps.multiline && !isCompact && styles.multiline,
             { fontFamily, fontSize, color: colors.text },
           ]}
           onFocus={(event) => {

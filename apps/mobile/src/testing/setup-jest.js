@@ -8,3 +8,6 @@ jest.mock(
   () => require('react-native-safe-area-context/jest/mock').default,
 );
 jest.mock('react-native-worklets', () => require('react-native-worklets/lib/module/mock'));
+
+// The default of 1 s is too short for a screen's first render on a busy machine.
+require('@testing-library/react-native').configure({ asyncUtilTimeout: 10_000 });
