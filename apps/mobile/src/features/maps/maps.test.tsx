@@ -102,7 +102,7 @@ describe('useWalkingRoute', () => {
 
   test('a walker who goes offline near the route keeps it', async () => {
     const { result, server, moveEast } = await renderRoute();
-    server.setFailureMode('offline');
+    server.setFailureMode('drop_requests');
 
     await moveEast(80);
 
@@ -111,7 +111,7 @@ describe('useWalkingRoute', () => {
 
   test('a walker who goes offline far from the route loses it', async () => {
     const { result, server, moveEast } = await renderRoute();
-    server.setFailureMode('offline');
+    server.setFailureMode('drop_requests');
 
     await moveEast(500);
 
