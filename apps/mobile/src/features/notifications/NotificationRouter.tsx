@@ -1,7 +1,7 @@
 import { useClient } from '@daily-routine/client/client-context';
 import { useIsParentModeUnlocked } from '@daily-routine/client/credentials/use-is-parent-mode-unlocked';
 import { useHouseholdClient } from '@daily-routine/client/household/hooks';
-import { useEffect, useEffectEvent } from 'react';
+import { useEffect } from 'react';
 import * as v from 'valibot';
 import { navigationRef } from '../../navigation/navigation-ref';
 import type { NotificationResponse } from '../../platform/notifications';
@@ -12,41 +12,11 @@ import {
   notificationDataSchema,
   type NotificationData,
 } from './notification-routes';
+import { openNotificationTarget, pendingTargetStore } from './pending-target';
 
-/** Held outside React because switching household or locking parent mode remounts the router. */
-let pendingData: NotificationData | null = null;
-
-/** Opens the subject of a tapped notification, including a tap that launched the app. */
-export function NotificationRouter(): null {
+function useNotificationResponses(): void {
   const platform = usePlatform();
   const client = useClient();
-  const household = useHouseholdClient();
-  const isParentModeUnlocked = useIsParentModeUnlocked();
-
-  function getHouseholdId(data: NotificationData): string {
-    return 'householdId' in data ? data.householdId : household.householdId;
-  }
-
-  /** False for a notification that an earlier user of this phone received. */
-  function isForCurrentUser(data: NotificationData): boolean {
-    const { all } = client.households.store.getState();
-    const isMember = all.some(({ householdId }) => householdId === getHouseholdId(data));
-    return isMember && getNotificationRoute(data).role === household.role;
-  }
-
-  const openPendingRoute = useEffectEvent(() => {
-    const data = pendingData;
-    if (data === null || !isForCurrentUser(data)) {
-      pendingData = null;
-    } else if (getHouseholdId(data) !== household.householdId) {
-      client.households.selectHousehold(getHouseholdId(data));
-    } else if (isParentModeUnlocked) {
-      household.parentAccess.lockParentMode();
-    } else if (navigationRef.isReady()) {
-      pendingData = null;
-      navigationRef.dispatch(getNotificationRoute(data).action);
-    }
-  });
 
   useEffect(() => {
     function handleResponse(response: NotificationResponse): void {
@@ -59,20 +29,57 @@ export function NotificationRouter(): null {
         void platform.notifications.dismiss(response.notificationId);
         void snoozeTask(platform, client, data);
       } else {
-        pendingData = data;
-        openPendingRoute();
+        openNotificationTarget(data);
+      }
+    }
+    return platform.notifications.subscribeToResponses(handleResponse);
+  }, [client, platform]);
+}
+
+function usePendingTarget(): void {
+  const { households } = useClient();
+  const household = useHouseholdClient();
+  const isParentModeUnlocked = useIsParentModeUnlocked();
+
+  useEffect(() => {
+    function openPendingTarget(): void {
+      const { data } = pendingTargetStore.getState();
+      if (data === null) {
+        return;
+      }
+      const { role, action } = getNotificationRoute(data);
+      const targetId = 'householdId' in data ? data.householdId : household.householdId;
+      const isMember = households.store
+        .getState()
+        .all.some(({ householdId }) => householdId === targetId);
+
+      if (!isMember || role !== household.role) {
+        // The user has left that household, or the notification was for an earlier user of the phone.
+        pendingTargetStore.setState({ data: null });
+      } else if (targetId !== household.householdId) {
+        households.selectHousehold(targetId);
+      } else if (isParentModeUnlocked) {
+        household.parentAccess.lockParentMode();
+      } else if (navigationRef.isReady()) {
+        pendingTargetStore.setState({ data: null });
+        navigationRef.dispatch(action);
       }
     }
 
     // The navigator can mount later than the router, for example after the child's first run.
-    const unsubscribeFromNavigation = navigationRef.addListener('state', () => openPendingRoute());
-    const unsubscribeFromResponses = platform.notifications.subscribeToResponses(handleResponse);
-    openPendingRoute();
+    const unsubscribeFromNavigation = navigationRef.addListener('state', openPendingTarget);
+    const unsubscribeFromTarget = pendingTargetStore.subscribe(openPendingTarget);
+    openPendingTarget();
     return () => {
       unsubscribeFromNavigation();
-      unsubscribeFromResponses();
+      unsubscribeFromTarget();
     };
-  }, [client, platform]);
+  }, [household, households, isParentModeUnlocked]);
+}
 
+/** Opens the subject of a tapped notification, including a tap that launched the app. */
+export function NotificationRouter(): null {
+  useNotificationResponses();
+  usePendingTarget();
   return null;
 }
