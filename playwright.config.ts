@@ -3,6 +3,8 @@ import { getChromiumLaunchOptions } from './e2e/support/chromium';
 
 export default defineConfig({
   testDir: 'e2e',
+  // Playwright adds a file extension to a workspace import only if a tsconfig maps its path.
+  tsconfig: 'e2e/tsconfig.paths.json',
   globalSetup: './e2e/support/global-setup.ts',
   fullyParallel: true,
   workers: 2,

@@ -12,6 +12,7 @@ const SHARED_SOURCE_PATHS = ['package-lock.json', 'packages'];
 const IGNORED_NAME_PATTERN = /^(\.|node_modules$|dist$)|\.(test\.tsx?|tsbuildinfo)$/;
 
 interface Build {
+  workspacePath: string;
   sourcePaths: string[];
   outputDirectory: string;
   executable: string;
@@ -20,15 +21,17 @@ interface Build {
 
 export function buildPortal(): Promise<void> {
   return runBuildIfOutdated({
+    workspacePath: 'apps/portal',
     sourcePaths: [...SHARED_SOURCE_PATHS, 'apps/portal'],
     outputDirectory: PORTAL_BUILD_DIRECTORY,
     executable: 'vite',
-    args: ['build', 'apps/portal', '--emptyOutDir', `--outDir=${PORTAL_BUILD_DIRECTORY}`],
+    args: ['build', '--emptyOutDir', `--outDir=${PORTAL_BUILD_DIRECTORY}`],
   });
 }
 
 export function buildPreview(): Promise<void> {
   return runBuildIfOutdated({
+    workspacePath: 'dev/preview',
     sourcePaths: [
       ...SHARED_SOURCE_PATHS,
       'apps/mobile/src',
@@ -37,17 +40,12 @@ export function buildPreview(): Promise<void> {
     ],
     outputDirectory: PREVIEW_BUILD_DIRECTORY,
     executable: 'expo',
-    args: [
-      'export',
-      'dev/preview',
-      '--platform=web',
-      '--no-minify',
-      `--output-dir=${PREVIEW_BUILD_DIRECTORY}`,
-    ],
+    args: ['export', '--platform=web', '--no-minify', `--output-dir=${PREVIEW_BUILD_DIRECTORY}`],
   });
 }
 
 async function runBuildIfOutdated({
+  workspacePath,
   sourcePaths,
   outputDirectory,
   executable,
@@ -60,7 +58,7 @@ async function runBuildIfOutdated({
   }
   const startedAt = new Date();
   await promisify(execFile)(getExecutablePath(executable), args, {
-    cwd: ROOT_DIRECTORY,
+    cwd: join(ROOT_DIRECTORY, workspacePath),
     env: { ...process.env, ...EXPO_ENVIRONMENT },
   });
   // A source file that was saved during the build must count as newer than the build.

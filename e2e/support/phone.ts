@@ -21,8 +21,12 @@ export function createPhoneOpener(
   pages: BrowserPages,
   previewUrl: string,
 ): OpenPhone {
-  return async (user, { isFirstRun, arrange, ...contextOptions } = {}) => {
-    const localStorage = await preparePhoneStorage(server, user, { isFirstRun, arrange });
+  return async (user, { isFirstRun, systemState, displaySettings, ...contextOptions } = {}) => {
+    const localStorage = await preparePhoneStorage(server, user, {
+      isFirstRun,
+      systemState,
+      displaySettings,
+    });
     const page = await pages.openPage({
       viewport: { width: 390, height: 844 },
       storageState: { cookies: [], origins: [{ origin: previewUrl, localStorage }] },

@@ -24,17 +24,15 @@ export function createPortalOpener(server: DevServer, pages: BrowserPages): Open
         { userId: user.id, clientKind: 'portal', deviceName: 'Chrome on Linux' },
         server.clock.getNow(),
       );
-      await page
-        .context()
-        .addCookies([
-          {
-            name: 'refresh_token',
-            value: refreshToken,
-            domain: 'localhost',
-            path: '/api/auth',
-            httpOnly: true,
-          },
-        ]);
+      await page.context().addCookies([
+        {
+          name: 'refresh_token',
+          value: refreshToken,
+          domain: 'localhost',
+          path: '/api/auth',
+          httpOnly: true,
+        },
+      ]);
     }
     await page.goto(path);
     return page;
