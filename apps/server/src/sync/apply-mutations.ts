@@ -27,6 +27,7 @@ const mutationEffects = [
 
 const analyticsEventNames: Partial<Record<MutationName, AnalyticsEventName>> = {
   validateTask: 'task_validated',
+  createLogEntry: 'log_saved',
 };
 
 /**

@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 import { uuidSchema } from '../common/schemas';
-import { deleteRow, putRow } from '../household/changes';
+import { deleteRow } from '../household/changes';
 import { findRow } from '../household/selectors';
 import { editRow } from '../sync/edit-row';
 import { acceptMutation, defineMutator, rejectMutation } from '../sync/mutator';
