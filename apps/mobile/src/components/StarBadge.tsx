@@ -12,12 +12,15 @@ interface StarBadgeProps {
   isSigned?: boolean;
   /** `outline` is for stars that are not earned yet. */
   variant?: 'filled' | 'outline';
+  /** Defaults to the count and its unit: "3 stars". */
+  accessibilityLabel?: string;
 }
 
 export function StarBadge({
   count,
   isSigned = false,
   variant = 'filled',
+  accessibilityLabel,
 }: StarBadgeProps): ReactElement {
   const { colors, isLargeText } = useAppTheme();
   const isFilled = variant === 'filled';
@@ -26,7 +29,7 @@ export function StarBadge({
     <Row
       accessible
       role="img"
-      aria-label={`${countText} ${Math.abs(count) === 1 ? 'star' : 'stars'}`}
+      aria-label={accessibilityLabel ?? `${countText} ${Math.abs(count) === 1 ? 'star' : 'stars'}`}
       gap="xs"
       style={[styles.badge, isFilled && { backgroundColor: colors.starContainer }]}
     >

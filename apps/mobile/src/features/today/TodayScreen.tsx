@@ -1,4 +1,5 @@
 import { formatDayAndMonth, formatWeekday } from '@daily-routine/client/format/dates';
+import { formatCount } from '@daily-routine/client/format/text';
 import { useHouseholdState, useToday } from '@daily-routine/client/household/hooks';
 import { useNow } from '@daily-routine/client/time/hooks';
 import { listAwaitingInstances, listInstancesOn } from '@daily-routine/domain/tasks/instances';
@@ -51,8 +52,9 @@ export function TodayScreen(): ReactElement {
   // Holds a date, so that each new day starts with one task again.
   const [expandedDate, setExpandedDate] = useState<string | null>(null);
 
+  const { starBalance, timeZone } = state.household;
   const instances = listInstancesOn(state, today);
-  const currentTask = findCurrentTask(instances, useNow(), state.household.timeZone);
+  const currentTask = findCurrentTask(instances, useNow(), timeZone);
   const isCollapsible = showsOneTask && currentTask !== undefined;
   const isCollapsed = isCollapsible && expandedDate !== today;
 
@@ -60,7 +62,14 @@ export function TodayScreen(): ReactElement {
     <TabScreen
       title={formatWeekday(today)}
       subtitle={formatSubtitle(today, instances)}
-      action={!hidesStars && <StarBadge count={state.household.starBalance} />}
+      action={
+        !hidesStars && (
+          <StarBadge
+            count={starBalance}
+            accessibilityLabel={`You have ${formatCount(starBalance, 'star')}`}
+          />
+        )
+      }
     >
       <OpenAlertBanner />
       <ReminderBanner />
