@@ -8,11 +8,12 @@ const DARK_BACKGROUND_COLOR = '#141A1E';
 const DEVELOPMENT_API_URL = 'http://localhost:3000';
 const RELEASE_PROFILES = ['preview', 'production'];
 
-const applicationId = process.env.APPLICATION_ID ?? 'org.example.dailyroutine';
+const environment: Record<string, string | undefined> = process.env;
+const applicationId = environment.APPLICATION_ID ?? 'org.example.dailyroutine';
 
 function getApiUrl(): string {
-  const { protocol, origin } = new URL(process.env.API_URL ?? DEVELOPMENT_API_URL);
-  const profile = process.env.EAS_BUILD_PROFILE ?? 'development';
+  const { protocol, origin } = new URL(environment.API_URL ?? DEVELOPMENT_API_URL);
+  const profile = environment.EAS_BUILD_PROFILE ?? 'development';
   if (RELEASE_PROFILES.includes(profile) && protocol !== 'https:') {
     throw new Error(`API_URL must be an https URL for profile=${profile}, received ${origin}`);
   }
@@ -35,7 +36,7 @@ const config: ExpoConfig = {
   },
   android: {
     package: applicationId,
-    googleServicesFile: process.env.GOOGLE_SERVICES_JSON,
+    googleServicesFile: environment.GOOGLE_SERVICES_JSON,
     adaptiveIcon: {
       foregroundImage: './assets/adaptive-icon.png',
       monochromeImage: './assets/adaptive-icon.png',
@@ -107,7 +108,7 @@ const config: ExpoConfig = {
       },
     ],
   ],
-  extra: { apiUrl: getApiUrl(), eas: { projectId: process.env.EAS_PROJECT_ID } },
+  extra: { apiUrl: getApiUrl(), eas: { projectId: environment.EAS_PROJECT_ID } },
 };
 
 export default config;

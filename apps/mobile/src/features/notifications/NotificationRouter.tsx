@@ -7,11 +7,7 @@ import { navigationRef } from '../../navigation/navigation-ref';
 import type { NotificationResponse } from '../../platform/notifications';
 import { usePlatform } from '../../platform/platform-context';
 import { snoozeTask } from '../reminders/snooze-task';
-import {
-  getNotificationRoute,
-  notificationDataSchema,
-  type NotificationData,
-} from './notification-routes';
+import { getNotificationRoute, notificationDataSchema } from './notification-routes';
 import { openNotificationTarget, pendingTargetStore } from './pending-target';
 
 function useNotificationResponses(): void {
