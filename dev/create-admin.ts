@@ -1,9 +1,11 @@
-import { exitWithError } from '@daily-routine/server/src/startup/exit-with-error';
 import { createDatabaseIfMissing, getDatabaseUrl } from './database';
+import { describeDatabaseError } from './runner/describe-database-error';
 
 // Runs the production command, on the development database unless DATABASE_URL is set.
-process.env.DATABASE_URL = getDatabaseUrl();
-await createDatabaseIfMissing(process.env.DATABASE_URL).catch((error: unknown) =>
-  exitWithError('Cannot use PostgreSQL (start it, or set DATABASE_URL)', error),
-);
+const databaseUrl = getDatabaseUrl();
+await createDatabaseIfMissing(databaseUrl).catch((error: unknown) => {
+  console.error(describeDatabaseError(error, databaseUrl));
+  process.exit(1);
+});
+process.env.DATABASE_URL = databaseUrl;
 await import('@daily-routine/server/src/create-admin');

@@ -54,6 +54,7 @@ export async function listAuditEntries(
 ): Promise<{ entries: AuditEntry[]; totalCount: number }> {
   const searchedColumns = [
     'auditEntries.householdName',
+    'households.name',
     'actors.displayName',
     'actors.email',
     'targets.displayName',
@@ -62,6 +63,7 @@ export async function listAuditEntries(
   const pattern = createContainsPattern(search);
   const matches = database
     .selectFrom('auditEntries')
+    .leftJoin('households', 'households.id', 'auditEntries.householdId')
     .leftJoin('users as actors', 'actors.id', 'auditEntries.actorId')
     .leftJoin('users as targets', 'targets.id', 'auditEntries.targetUserId')
     .$if(search !== '', (query) =>

@@ -1,4 +1,4 @@
-import { createDeletionConfirmationSchema } from '@daily-routine/domain/admin/schemas';
+import { createDeletionInputSchema } from '@daily-routine/domain/admin/schemas';
 import * as v from 'valibot';
 import { publishAccountChange } from '../accounts/publish-account-change';
 import { InvalidInputError } from '../http/errors';
@@ -42,7 +42,7 @@ export async function deleteHousehold(
 ): Promise<void> {
   const { transaction } = change;
   const household = await loadManagedHousehold(transaction, householdId);
-  const { issues } = v.safeParse(createDeletionConfirmationSchema(household.name), confirmation);
+  const { issues } = v.safeParse(createDeletionInputSchema(household.name), { confirmation });
   if (issues !== undefined) {
     throw new InvalidInputError('confirmation', issues[0].message);
   }

@@ -46,14 +46,18 @@ function normalizeTypedName(name: string): string {
   return name.normalize('NFKC').replace(/[‘’]/g, "'").replace(/\s+/g, ' ').trim().toLowerCase();
 }
 
-export function createDeletionConfirmationSchema(householdName: string): v.GenericSchema<string> {
-  return v.pipe(
-    v.string(),
-    v.check(
-      (text) => normalizeTypedName(text) === normalizeTypedName(householdName),
-      'Type the household’s name as it is shown.',
+export function createDeletionInputSchema(
+  householdName: string,
+): v.GenericSchema<{ confirmation: string }> {
+  return v.object({
+    confirmation: v.pipe(
+      v.string(),
+      v.check(
+        (text) => normalizeTypedName(text) === normalizeTypedName(householdName),
+        'Type the household’s name as it is shown.',
+      ),
     ),
-  );
+  });
 }
 
 /** All that an administrator can see of a person. */

@@ -1,0 +1,87 @@
+import { useMutationForm } from '@daily-routine/client/forms/use-mutation-form';
+import { renameHouseholdEndpoint } from '@daily-routine/domain/admin/endpoints';
+import {
+  householdNameInputSchema,
+  type ManagedHousehold,
+} from '@daily-routine/domain/admin/schemas';
+import { Button, TextInput } from '@mantine/core';
+import { useDisclosure } from '@mantine/hooks';
+import type { ReactElement } from 'react';
+import { FormDialog } from '../../components/FormDialog';
+import { Icon } from '../../components/Icon';
+import { IconTile } from '../../components/IconTile';
+import { ListRow, RowList } from '../../components/ListRow';
+import { SectionCard } from '../../components/SectionCard';
+import { showSuccessToast } from '../../components/toasts';
+import { useAdminAction } from './admin-requests';
+import { useLocalFormatters } from './use-local-formatters';
+
+const countryNames = new Intl.DisplayNames('en-GB', { type: 'region' });
+
+export function HouseholdDetailsCard({ household }: { household: ManagedHousehold }): ReactElement {
+  const [isRenaming, renameDialog] = useDisclosure();
+  const { formatDateOf } = useLocalFormatters();
+
+  return (
+    <SectionCard
+      title="Details"
+      action={
+        <Button variant="subtle" size="sm" onClick={renameDialog.open}>
+          Rename
+        </Button>
+      }
+    >
+      <RowList>
+        <ListRow
+          leading={<IconTile name="globe" tint="blue" />}
+          title={countryNames.of(household.countryCode)}
+          subtitle={`Time zone: ${household.timeZone.replaceAll('_', ' ')}`}
+        />
+        <ListRow
+          leading={<IconTile name="clipboard-text" tint="purple" />}
+          title="Changes made"
+          subtitle={`Created ${formatDateOf(household.createdAt)}`}
+          to={`/admin/audit-log?search=${encodeURIComponent(household.name)}`}
+          trailing={<Icon name="caret-right" />}
+        />
+      </RowList>
+      {isRenaming && <RenameHouseholdDialog household={household} onClose={renameDialog.close} />}
+    </SectionCard>
+  );
+}
+
+function RenameHouseholdDialog({
+  household,
+  onClose,
+}: {
+  household: ManagedHousehold;
+  onClose: () => void;
+}): ReactElement {
+  const { submitRequest } = useAdminAction(renameHouseholdEndpoint, () =>
+    showSuccessToast('Household renamed.'),
+  );
+  const { form, submitForm, ...formStatus } = useMutationForm({
+    schema: householdNameInputSchema,
+    defaultValues: { name: household.name },
+    saveValues: (body) => submitRequest({ params: { householdId: household.id }, body }),
+    onSaved: onClose,
+  });
+
+  return (
+    <FormDialog
+      {...formStatus}
+      title="Rename household"
+      size="sm"
+      onSubmit={submitForm}
+      onClose={onClose}
+    >
+      <TextInput
+        {...form.register('name')}
+        label="Household name"
+        autoComplete="off"
+        error={form.formState.errors.name?.message}
+        data-autofocus
+      />
+    </FormDialog>
+  );
+}
