@@ -116,7 +116,7 @@ export async function endUserSessions(transaction: Database, userId: string): Pr
   await publishDevicesChanged(transaction, userId);
 }
 
-async function publishDevicesChanged(transaction: Database, userId: string): Promise<void> {
+export async function publishDevicesChanged(transaction: Database, userId: string): Promise<void> {
   for (const householdId of await listHouseholdIds(transaction, userId)) {
     await publishHouseholdMessage(transaction, { type: 'devices_changed', householdId });
   }

@@ -1,8 +1,7 @@
 import type { Device, DeviceStatus } from '@daily-routine/domain/devices/schemas';
-import { listHouseholdIds } from '../accounts/memberships';
 import type { Session } from '../auth/session';
+import { publishDevicesChanged } from '../auth/session-lifecycle';
 import type { Database } from '../database/database';
-import { publishHouseholdMessage } from '../realtime/notifications';
 
 /** Lists the sessions of the household's active members, most recently connected first. */
 export async function listDevices(database: Database, householdId: string): Promise<Device[]> {
@@ -60,12 +59,6 @@ export async function clearPushToken(database: Database, pushToken: string): Pro
     .executeTakeFirst();
   if (session !== undefined) {
     await publishDevicesChanged(database, session.userId);
-  }
-}
-
-async function publishDevicesChanged(database: Database, userId: string): Promise<void> {
-  for (const householdId of await listHouseholdIds(database, userId)) {
-    await publishHouseholdMessage(database, { type: 'devices_changed', householdId });
   }
 }
 
