@@ -1,6 +1,76 @@
+import { useHouseholdState } from '@daily-routine/client/household/hooks';
 import type { ReactElement } from 'react';
+import { Button } from '../../components/Button';
+import { Card } from '../../components/Card';
+import { Icon } from '../../components/Icon';
+import { Column, EqualColumns, Row } from '../../components/Layout';
 import { TabScreen } from '../../components/TabScreen';
+import { Text } from '../../components/Text';
+import { useAppNavigation } from '../../navigation/use-app-navigation';
+import { useAppTheme } from '../../theme/theme';
+import { ContactList } from './calls/ContactList';
+import { EmergencyCallButton } from './calls/EmergencyCallButton';
+import { GetMeHomeButton } from './GetMeHomeButton';
+import { LocationStatusNote } from './location/LocationStatusNote';
+import { OpenAlertBanner } from './OpenAlertBanner';
+
+const tiles = [
+  { route: 'SendMessage', label: 'Send a message', icon: 'chat-circle-text', background: 'blue' },
+  {
+    route: 'HelpCard',
+    label: 'Show my help card',
+    icon: 'identification-card',
+    background: 'yellow',
+  },
+  { route: 'CalmPlan', label: 'My calm plan', icon: 'wind', background: 'green' },
+] as const;
 
 export function HelpScreen(): ReactElement {
-  return <TabScreen title="Help" />;
+  const navigation = useAppNavigation();
+  const state = useHouseholdState();
+  const TileLayout = useAppTheme().isLargeText ? Row : Column;
+
+  const settingsButton = (
+    <Button
+      variant="surface"
+      size="small"
+      icon="gear"
+      label="Settings"
+      onPress={() => navigation.navigate('ChildSettings')}
+    />
+  );
+
+  return (
+    <TabScreen title="Help" action={settingsButton}>
+      <GetMeHomeButton />
+      <OpenAlertBanner />
+      <ContactList state={state} />
+      <EqualColumns gap="sm">
+        {tiles.map(({ route, label, icon, background }) => (
+          <Card
+            key={route}
+            background={background}
+            padding="md"
+            aria-label={label}
+            style={{ flexGrow: 1 }}
+            onPress={() => navigation.navigate(route)}
+          >
+            <TileLayout gap="sm">
+              <Icon name={icon} size={28} />
+              <Text weight={500}>{label}</Text>
+            </TileLayout>
+          </Card>
+        ))}
+      </EqualColumns>
+      <EmergencyCallButton countryCode={state.household.countryCode} />
+      <LocationStatusNote />
+      <Button
+        variant="text"
+        size="small"
+        icon="play-circle"
+        label="Practise asking for help"
+        onPress={() => navigation.navigate('Practice')}
+      />
+    </TabScreen>
+  );
 }

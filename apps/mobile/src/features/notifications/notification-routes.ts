@@ -35,7 +35,7 @@ export function getNotificationRoute(data: NotificationData): NotificationRoute 
     case 'reminder':
       return createScreenRoute('child', 'Task', { taskId: data.taskId, date: data.date });
     case 'alert_reply':
-      return createChildTabRoute('Help');
+      return createScreenRoute('child', 'AlertReply', { alertId: data.alertId });
     case 'sync_hint':
       return createChildTabRoute('Today');
     case 'alert':

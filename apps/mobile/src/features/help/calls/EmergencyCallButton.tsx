@@ -1,0 +1,46 @@
+import { getEmergencyNumber } from '@daily-routine/domain/help/emergency-number';
+import { type ReactElement, useState } from 'react';
+import { Button } from '../../../components/Button';
+import { ConfirmSheet } from '../../../components/ConfirmSheet';
+import { usePlatform } from '../../../platform/platform-context';
+import { DialFailureSheet } from './DialFailureSheet';
+
+export function EmergencyCallButton({ countryCode }: { countryCode: string }): ReactElement {
+  const { linking } = usePlatform();
+  const [openSheet, setOpenSheet] = useState<'confirmation' | 'failure' | null>(null);
+  const emergencyNumber = getEmergencyNumber(countryCode);
+
+  async function callEmergencyNumber(): Promise<void> {
+    setOpenSheet(null);
+    if (!(await linking.openDialler(emergencyNumber))) {
+      setOpenSheet('failure');
+    }
+  }
+
+  return (
+    <>
+      <Button
+        variant="urgent"
+        icon="first-aid"
+        iconWeight="fill"
+        label={`Emergency: call ${emergencyNumber}`}
+        onPress={() => setOpenSheet('confirmation')}
+      />
+      <ConfirmSheet
+        isOpen={openSheet === 'confirmation'}
+        isDestructive
+        title={`Call ${emergencyNumber}?`}
+        message={`Call ${emergencyNumber} if you or someone else is hurt or in danger.`}
+        confirmLabel={`Call ${emergencyNumber}`}
+        cancelLabel="Do not call"
+        onConfirm={callEmergencyNumber}
+        onCancel={() => setOpenSheet(null)}
+      />
+      <DialFailureSheet
+        isOpen={openSheet === 'failure'}
+        phoneText={emergencyNumber}
+        onClose={() => setOpenSheet(null)}
+      />
+    </>
+  );
+}
