@@ -4,42 +4,49 @@ import {
   type CalmStrategyFields,
 } from '@daily-routine/domain/calm-plan/schemas';
 import { listCalmStrategies } from '@daily-routine/domain/calm-plan/selectors';
+import type { Outcome } from '@daily-routine/domain/sync/schemas';
 import { useClient } from '../client-context';
 import { useMutationAction } from '../forms/use-mutation-action';
 import { useHouseholdState } from '../household/hooks';
 import { suggestedStrategies } from './suggestions';
 
-interface CalmPlanEditor {
+export interface CalmPlanEditor {
   strategies: CalmStrategy[];
   /** The suggestions that are not in the plan. Empty once the plan is full. */
   suggestions: CalmStrategyFields[];
   isFull: boolean;
-  isSaving: boolean;
-  errorMessage: string | null;
   addSuggestion(fields: CalmStrategyFields): void;
   moveStrategy(strategyId: string, targetIndex: number): void;
 }
 
-export function useCalmPlanEditor(): CalmPlanEditor {
+export function useCalmPlanEditor(onError: (message: string) => void): CalmPlanEditor {
   const { createUuid } = useClient().dependencies.cryptography;
-  const { submitMutation, isPending, errorMessage } = useMutationAction();
+  const { submitMutation, isPending } = useMutationAction();
   const strategies = listCalmStrategies(useHouseholdState());
   const titles = new Set(strategies.map((strategy) => strategy.title));
   const isFull = strategies.length >= MAX_STRATEGY_COUNT;
+
+  function reportRejection(outcome: Outcome): void {
+    if (outcome.status === 'rejected') {
+      onError(outcome.message);
+    }
+  }
 
   return {
     strategies,
     suggestions: isFull ? [] : suggestedStrategies.filter(({ title }) => !titles.has(title)),
     isFull,
-    isSaving: isPending,
-    errorMessage,
     addSuggestion(fields) {
-      void submitMutation('createCalmStrategy', { strategyId: createUuid(), fields });
+      // The portal shows a suggestion until the server answers, so a double click would add it twice.
+      if (!isPending) {
+        const input = { strategyId: createUuid(), fields };
+        void submitMutation('createCalmStrategy', input).then(reportRejection);
+      }
     },
     moveStrategy(strategyId, targetIndex) {
       const strategyIds = strategies.map(({ id }) => id).filter((id) => id !== strategyId);
       strategyIds.splice(targetIndex, 0, strategyId);
-      void submitMutation('reorderCalmStrategies', { strategyIds });
+      void submitMutation('reorderCalmStrategies', { strategyIds }).then(reportRejection);
     },
   };
 }

@@ -1,6 +1,5 @@
 import type { IconName } from '@daily-routine/design/icons';
 import { difficultEmotions } from '@daily-routine/domain/feelings/emotions';
-import type { Emotion } from '@daily-routine/domain/feelings/schemas';
 import { countDays, getPeriodUnit } from '@daily-routine/domain/insights/date-range';
 import { MIN_EMOTION_ENTRY_COUNT } from '@daily-routine/domain/insights/difficult-tags';
 import { sumCounts } from '@daily-routine/domain/insights/emotion-counts';
@@ -34,10 +33,6 @@ const trendDisplays: Record<Trend, { label: string; icon: IconName }> = {
   insufficient_data: { label: 'Too few days for a trend', icon: 'hourglass' },
 };
 
-export function getEmotionAdjective(emotion: Emotion): string {
-  return emotion === 'unsure' ? '“not sure”' : emotion;
-}
-
 /** Returns "64 entries on 21 of 28 days, shown by week." */
 export function describeOverview({ emotionCounts, loggedDayCount, range }: Insights): string {
   const entries = formatCount(sumCounts(emotionCounts), 'entry', 'entries');
@@ -47,7 +42,7 @@ export function describeOverview({ emotionCounts, loggedDayCount, range }: Insig
 
 /** Returns "6 of 9 worried entries were tagged Too loud". */
 export function describeTagCount({ taggedCount, entryCount, emotion, tag }: TagCount): string {
-  return `${taggedCount} of ${entryCount} ${getEmotionAdjective(emotion)} entries were tagged ${tag}`;
+  return `${taggedCount} of ${entryCount} ${emotion} entries were tagged ${tag}`;
 }
 
 /** Says why `insights.difficultTags` is empty. */

@@ -16,8 +16,8 @@ export const rangePresets = [
   { dayCount: 364, label: '1 year' },
 ];
 
-export function getDefaultRange(today: string): DateRange {
-  return getRangeEndingOn(today, DEFAULT_DAY_COUNT);
+export function getDefaultRange(endDate: string): DateRange {
+  return getRangeEndingOn(endDate, DEFAULT_DAY_COUNT);
 }
 
 export function isPresetRange(range: DateRange, dayCount: number, today: string): boolean {

@@ -7,12 +7,13 @@ import { isoWeekdays } from '@daily-routine/domain/insights/time-slots';
 import { emotionLabels } from '../feelings/messages';
 import { getWeekdayName } from '../format/dates';
 import { formatCount } from '../format/text';
-import { getEmotionAdjective } from './messages';
 
 /** With fewer matching entries, the grid shows its counts but names no weekday or time of day. */
 const MIN_SUMMARY_COUNT = 5;
 /** The darkest shade stands for at least this count, so that one entry never looks like a peak. */
 const MIN_SCALE_COUNT = 4;
+/** Keeps a cell's text at a contrast of 4.5:1 in both themes. */
+const MAX_SHADE_OPACITY = 0.42;
 
 /** The entries that the grid counts. */
 export type GridSubject = Emotion | 'difficult';
@@ -34,13 +35,14 @@ export interface GridCell {
   /** The entries of the subject, out of `totalCount` entries of any emotion. */
   count: number;
   totalCount: number;
-  /** From 0 to 1. */
-  shade: number;
+  /** The opacity of the primary colour over the background colour. */
+  shadeOpacity: number;
 }
 
 interface TimeGrid {
   rows: { weekdayName: string; cells: GridCell[] }[];
   summary: string;
+  caption: string;
 }
 
 export function buildTimeGrid(timeSlots: TimeSlot[], subject: GridSubject): TimeGrid {
@@ -50,7 +52,12 @@ export function buildTimeGrid(timeSlots: TimeSlot[], subject: GridSubject): Time
   function buildCell(slot: TimeSlot): GridCell {
     const count = countSubject([slot], subject);
     const totalCount = sumCounts(slot.emotionCounts);
-    return { timeOfDay: slot.timeOfDay, count, totalCount, shade: count / scaleCount };
+    return {
+      timeOfDay: slot.timeOfDay,
+      count,
+      totalCount,
+      shadeOpacity: (count / scaleCount) * MAX_SHADE_OPACITY,
+    };
   }
 
   return {
@@ -59,7 +66,12 @@ export function buildTimeGrid(timeSlots: TimeSlot[], subject: GridSubject): Time
       cells: timeSlots.filter((slot) => slot.weekday === weekday).map(buildCell),
     })),
     summary: summarizeGrid(timeSlots, subject),
+    caption: `Each box counts the ${getSubjectAdjective(subject)} entries, out of all entries at that time.`,
   };
+}
+
+function getSubjectAdjective(subject: GridSubject): string {
+  return subject === 'unsure' ? '“not sure”' : subject;
 }
 
 function countSubject(timeSlots: TimeSlot[], subject: GridSubject): number {
@@ -69,7 +81,7 @@ function countSubject(timeSlots: TimeSlot[], subject: GridSubject): number {
 
 function summarizeGrid(timeSlots: TimeSlot[], subject: GridSubject): string {
   const totalCount = countSubject(timeSlots, subject);
-  const adjective = subject === 'difficult' ? subject : getEmotionAdjective(subject);
+  const adjective = getSubjectAdjective(subject);
   const total = formatCount(totalCount, `${adjective} entry`, `${adjective} entries`);
   if (totalCount === 0) {
     return `No ${adjective} entries in these dates.`;

@@ -1,0 +1,46 @@
+import { emotionLabels, formatTimeAndTags } from '@daily-routine/client/feelings/messages';
+import { useFormatters } from '@daily-routine/client/format/use-formatters';
+import type { LogEntry } from '@daily-routine/domain/feelings/schemas';
+import { Text } from '@mantine/core';
+import type { ReactElement } from 'react';
+import { EmotionFace } from '../../components/EmotionFace';
+import { ListRow, RowList } from '../../components/ListRow';
+import { IntensityBars } from './IntensityBars';
+
+interface LogEntryListProps {
+  entries: LogEntry[];
+  maxNoteLines?: number;
+}
+
+export function LogEntryList({ entries, maxNoteLines }: LogEntryListProps): ReactElement {
+  const formatters = useFormatters();
+  return (
+    <RowList>
+      {entries.map((entry) => (
+        <ListRow
+          key={entry.id}
+          leading={<EmotionFace emotion={entry.emotion} />}
+          title={emotionLabels[entry.emotion]}
+          subtitle={
+            <>
+              {formatTimeAndTags(entry, formatters)}
+              {entry.note !== '' && (
+                <Text
+                  size="sm"
+                  c="bright"
+                  mt={2}
+                  maw="44rem"
+                  lineClamp={maxNoteLines}
+                  style={{ whiteSpace: 'pre-line' }}
+                >
+                  <q>{entry.note}</q>
+                </Text>
+              )}
+            </>
+          }
+          trailing={<IntensityBars intensity={entry.intensity} />}
+        />
+      ))}
+    </RowList>
+  );
+}
