@@ -71,7 +71,7 @@ test("the dashboard's warning goes when the child turns reminders on", async ({
   openPortal,
 }) => {
   const phone = await openPhone(household.child, {
-    arrange: ({ notifications }) => notifications.setPermission('not_asked'),
+    systemState: { notifications: { permission: 'not_asked' } },
   });
   const portal = await openPortal(household.parent);
   await portal.getByText('Reminders are off').waitFor();
