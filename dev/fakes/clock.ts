@@ -1,14 +1,11 @@
 import type { Clock } from '@daily-routine/domain/common/clock';
 
-/** A serializable clock setting. Clocks on one machine that share it report the same time. */
-export type FakeClockState =
-  { mode: 'frozen'; epochMs: number } | { mode: 'running'; offsetMs: number };
+type FakeClockState = { mode: 'frozen'; epochMs: number } | { mode: 'running'; offsetMs: number };
 
 export interface FakeClock extends Clock {
   setNow(timestamp: string): void;
   advanceBy(durationMs: number): void;
   getState(): FakeClockState;
-  setState(state: FakeClockState): void;
   /** Calls `listener` after each explicit change of the time. Returns the unsubscribe function. */
   subscribe(listener: () => void): () => void;
 }
@@ -44,7 +41,6 @@ export function createFakeClock(
       setState(createState(state.mode, getEpochMs() + durationMs));
     },
     getState: () => state,
-    setState,
     subscribe(listener) {
       listeners.add(listener);
       return () => listeners.delete(listener);

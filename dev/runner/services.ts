@@ -1,7 +1,10 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
+import { setTimeout } from 'node:timers/promises';
 import { EXPO_ENVIRONMENT, getExecutablePath, ROOT_DIRECTORY } from '../environment';
 import type { DevPorts } from './ports';
+
+const SHUTDOWN_GRACE_PERIOD_MS = 2000;
 
 interface ServiceOptions {
   name: string;
@@ -57,6 +60,8 @@ function startService({
     name,
     exited,
     async stop() {
+      // Ctrl-C also reaches the child, and a second signal would cut its shutdown short.
+      await Promise.race([exited, setTimeout(SHUTDOWN_GRACE_PERIOD_MS, undefined, { ref: false })]);
       childProcess.kill();
       await exited;
     },

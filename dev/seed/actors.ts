@@ -1,9 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import type { Role } from '@daily-routine/domain/accounts/schemas';
 import { computeSignature, type ParentKey } from '@daily-routine/domain/credentials/keys';
-import { syncEndpoint } from '@daily-routine/domain/sync/endpoints';
 import type { MutationInput, MutationName } from '@daily-routine/domain/sync/mutators';
 import { endSession } from '@daily-routine/server/src/auth/session-lifecycle';
+import { applyMutations } from '@daily-routine/server/src/sync/apply-mutations';
 import { insertSession } from '@daily-routine/server/src/testing/accounts';
 import type { ApiCaller } from '@daily-routine/server/src/testing/api-caller';
 import type { FastifyInstance } from 'fastify';
@@ -23,7 +23,7 @@ export interface Actor extends NewUser {
 
 export interface Member extends Actor {
   /**
-   * Syncs one mutation, created at the server's current time.
+   * Applies one mutation, created at the server's current time.
    * @param parentKey Signs the mutation, as on a child's phone after the PIN or card.
    * @throws Error if the server rejects it.
    */
@@ -34,13 +34,10 @@ export interface Member extends Actor {
   ): Promise<void>;
 }
 
-export async function insertActor(
-  server: FastifyInstance,
-  user: NewUser,
-  id: string = randomUUID(),
-): Promise<Actor> {
+export async function insertActor(server: FastifyInstance, user: NewUser): Promise<Actor> {
   const { database, clock } = server.context;
   const { role, displayName, email } = user;
+  const id = randomUUID();
   const now = clock.getNow();
   await database
     .insertInto('users')
@@ -77,10 +74,11 @@ export function createMember(server: FastifyInstance, actor: Actor, householdId:
       const id = randomUUID();
       const body = JSON.stringify({ id, name, input, createdAt: server.context.clock.getNow() });
       const parentSignature = parentKey && computeSignature(parentKey.key, body);
-      const { results } = await actor.call(syncEndpoint, {
-        params: { householdId },
-        body: { version: null, mutations: [{ id, body, parentSignature }] },
-      });
+      const results = await applyMutations(
+        server.context,
+        { householdId, userId: actor.id, role: actor.role === 'child' ? 'child' : 'parent' },
+        [{ id, body, parentSignature }],
+      );
       const outcome = results[0]?.outcome;
       if (outcome?.status !== 'applied') {
         throw new Error(`Mutation not applied: name=${name}, outcome=${JSON.stringify(outcome)}`);

@@ -1,5 +1,5 @@
 import type { FastifyInstance } from 'fastify';
-import { createActor, createMember, insertActor, type Actor, type Member } from './actors';
+import { createActor, createMember, type Actor, type Member } from './actors';
 import { demoAccounts } from './demo-accounts';
 import { insertHousehold, openHousehold, type SeedHousehold } from './households';
 
@@ -35,32 +35,35 @@ export function openDemoHousehold(server: FastifyInstance): DemoHousehold {
   };
 }
 
+/** Replaces whatever an interrupted seed has left. */
 export async function insertDemoAccounts(
   server: FastifyInstance,
   demo: DemoHousehold,
 ): Promise<void> {
-  for (const actor of [
-    demo.admin,
-    demo.child,
-    demo.parent,
-    demo.dad,
-    demo.siblingHousehold.child,
-  ]) {
-    await insertActor(server, actor, actor.id);
+  const { database, clock } = server.context;
+  const now = clock.getNow();
+  const actors = [demo.admin, demo.child, demo.parent, demo.dad, demo.siblingHousehold.child];
+
+  await database
+    .deleteFrom('households')
+    .where('id', 'in', [demo.id, demo.siblingHousehold.id])
+    .execute();
+  for (const { id, role, displayName, email } of actors) {
+    await database
+      .insertInto('users')
+      .values({
+        id,
+        role,
+        displayName,
+        email,
+        createdAt: now,
+        invitedAt: now,
+        firstSignedInAt: now,
+      })
+      .onConflict((conflict) => conflict.doNothing())
+      .execute();
   }
   await insertHousehold(server, householdSettings, demo);
   await insertHousehold(server, siblingHouseholdSettings, demo.siblingHousehold);
   await demo.addParent(demo.dad);
-}
-
-export async function hasDemoAccounts(
-  server: FastifyInstance,
-  demo: DemoHousehold,
-): Promise<boolean> {
-  const admin = await server.context.database
-    .selectFrom('users')
-    .select('id')
-    .where('id', '=', demo.admin.id)
-    .executeTakeFirst();
-  return admin !== undefined;
 }

@@ -15,9 +15,9 @@ import { createFakeAnalyticsClient } from '../fakes/services/fake-analytics-clie
 import { createFakeEmailSender } from '../fakes/services/fake-email-sender';
 import { createFakeMapsClient } from '../fakes/services/fake-maps-client';
 import { createFakePushSender } from '../fakes/services/fake-push-sender';
+import { seedDemoDevices } from './demo-devices';
 import {
   DEMO_TIME_ZONE,
-  hasDemoAccounts,
   insertDemoAccounts,
   openDemoHousehold,
   type DemoHousehold,
@@ -36,7 +36,7 @@ const seedModules = [credentialsSeed, tasksSeed, rewardsSeed, feelingsSeed, plac
 
 interface SeedPeriod {
   now: string;
-  /** Where the history of an already seeded database ends. The default, `now`, adds nothing to it. */
+  /** Where the history of an already seeded database ends. */
   seededUntil?: string;
 }
 
@@ -52,7 +52,7 @@ interface Seeder {
  */
 export async function seedDemoData(
   databaseUrl: string,
-  { now, seededUntil = now }: SeedPeriod,
+  { now, seededUntil }: SeedPeriod,
 ): Promise<void> {
   const setUpDate = addDays(getLocalDate(now, DEMO_TIME_ZONE), -SEEDED_DAY_COUNT - 1);
   const setUpAt = convertToUtc(setUpDate, '23:59', DEMO_TIME_ZONE);
@@ -73,12 +73,13 @@ export async function seedDemoData(
   const seeder = { server, clock, demo: openDemoHousehold(server) };
 
   try {
-    if (await hasDemoAccounts(server, seeder.demo)) {
+    if (seededUntil !== undefined) {
       await continueHistory(seeder, seededUntil > setUpAt ? seededUntil : setUpAt, now);
     } else {
       await setUpHouseholds(seeder);
       await seedHistory(seeder, setUpAt, now);
     }
+    await seedDemoDevices(server, seeder.demo);
   } finally {
     await server.close();
   }
@@ -97,6 +98,7 @@ async function continueHistory(seeder: Seeder, startAt: string, endAt: string): 
     await seedHistory(seeder, startAt, endAt);
   } catch (error) {
     console.warn(`The demo history was not continued. ${String(error)}`);
+    seeder.clock.setNow(endAt);
   }
 }
 

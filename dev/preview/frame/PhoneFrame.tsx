@@ -41,7 +41,7 @@ export function PhoneFrame({ iframeRef, fakes }: PhoneFrameProps): ReactElement 
         data-size={sizeName}
         style={{ width: width * scale, height: height * scale }}
       >
-        <div className="frame-screen" style={{ width, height, scale }}>
+        <div className="frame-screen" style={{ width, height, transform: `scale(${scale})` }}>
           <iframe ref={iframeRef} title="Daily Routine app" src={createPreviewUrl('frameless')} />
           {fakes !== undefined && <SystemOverlays fakes={fakes} />}
         </div>

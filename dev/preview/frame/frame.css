@@ -10,8 +10,9 @@
 }
 
 .frame-bezel {
+  position: relative;
   box-sizing: content-box;
-  overflow: clip;
+  overflow: hidden;
   border: 10px solid #171c20;
   border-radius: 54px;
   background: var(--background);
@@ -26,7 +27,7 @@
 }
 
 .frame-screen {
-  position: relative;
+  position: absolute;
   transform-origin: top left;
 }
 

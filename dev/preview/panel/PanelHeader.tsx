@@ -28,7 +28,7 @@ export function PanelHeader({ options, controlClient }: PanelHeaderProps): React
           href={createPreviewUrl('device', otherDeviceName)}
           target="_blank"
         >
-          <Icon name="device-mobile" /> The {otherDeviceName}’s phone
+          <Icon name="device-mobile" /> Open the {otherDeviceName}’s phone
         </a>
         <a className="panel-button" href={options.controlUrl} target="_blank">
           <Icon name="envelope-simple" /> Mail inbox

@@ -173,6 +173,13 @@
   font-size: 13px;
 }
 
+.panel-input:is(select) {
+  padding-right: 30px;
+  background: url("data:image/svg+xml,%3Csvg xmlns='http://www.w3.org/2000/svg' width='10' height='6' fill='none' stroke='%23857f74' stroke-width='1.5'%3E%3Cpath d='m1 1 4 4 4-4'/%3E%3C/svg%3E")
+    no-repeat right 12px center var(--surface);
+  appearance: none;
+}
+
 .panel-segments {
   display: flex;
   padding: 3px;

@@ -5,8 +5,10 @@
   position: fixed;
   z-index: 10000;
   font:
-    600 15px/20px system-ui,
+    600 15px/20px Lexend_600SemiBold,
+    system-ui,
     sans-serif;
+  font-synthesis: none;
   pointer-events: none;
 }
 
