@@ -190,6 +190,7 @@ export const pictureCatalog = {
     ['raised-hand', 'Stop', 'yellow', 'wait touch'],
     ['waving-hand', 'Hello', 'yellow', 'goodbye'],
     ['thumbs-up', 'OK', 'green', 'yes good'],
+    ['thumbs-down', 'Not OK', 'orange', 'no bad'],
     ['open-hands', 'Hands', 'orange', 'rub dry'],
     ['eyes', 'Look', 'purple', 'see watch'],
     ['ear', 'Listen', 'orange', 'hear loud'],

@@ -59,8 +59,8 @@
 }
 
 .main {
-  display: grid;
-  grid-template-columns: minmax(0, 1fr);
+  display: flex;
+  flex-direction: column;
   gap: var(--page-gap);
   width: 100%;
   max-width: 86rem;

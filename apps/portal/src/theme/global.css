@@ -19,6 +19,10 @@ body {
 
 h1 {
   letter-spacing: -0.02em;
+
+  @media (width < 36em) {
+    font-size: 1.75rem;
+  }
 }
 
 :where(a, button, summary, [tabindex='0']):focus-visible {
