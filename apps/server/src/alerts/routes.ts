@@ -14,11 +14,19 @@ import { listAlertPage, loadAlert } from './queries';
 import { acknowledgeAlerts, replyToAlert } from './responses';
 import { receiveTransition } from './transitions';
 
+/** Counted per session and apart from other routes, so that it cannot refuse a first request. */
+const MAX_HELP_REQUESTS_PER_MINUTE = 600;
+
 export function registerAlertRoutes(server: FastifyInstance, context: ServerContext): void {
-  registerEndpoint(server, sendHelpRequestEndpoint, async ({ params, body }) => {
-    await receiveHelpRequest(context, params.householdId, body);
-    return {};
-  });
+  registerEndpoint(
+    server,
+    sendHelpRequestEndpoint,
+    async ({ params, body }) => {
+      await receiveHelpRequest(context, params.householdId, body);
+      return {};
+    },
+    { rateLimit: { max: MAX_HELP_REQUESTS_PER_MINUTE } },
+  );
 
   registerEndpoint(server, reportTransitionEndpoint, async ({ params, body }) => {
     await receiveTransition(context, params.householdId, body);

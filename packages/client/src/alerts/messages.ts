@@ -10,6 +10,7 @@ export const helpMessagePictures = {
 
 export const alertMessages = {
   acknowledge: 'Got it',
+  acknowledgeUrgent: 'I have seen this',
   acknowledgeAll: 'Mark all as seen',
   emptyTitle: 'No alerts yet',
   getEmptyDescription: (childName: string) =>
@@ -22,8 +23,7 @@ export const alertMessages = {
   olderAlertsFailed: 'Older alerts did not load.',
   getOwnSessionReason: (childName: string) =>
     `To reply or mark an alert as seen, use your own phone or the website. This keeps alerts from being silenced on ${childName}’s phone.`,
-  getNoPhoneNumberHint: (childName: string) =>
-    `Add ${childName}’s number in Settings to call from here.`,
+  getAddPhoneLabel: (childName: string) => `Add ${childName}’s phone number`,
 };
 
 export const alertErrorMessages = {

@@ -34,7 +34,6 @@ export interface AlertDetails {
   noLocationReason: string;
   /** What has happened, oldest first. */
   events: { timeText: string; text: string }[];
-  childPhone: string | null;
 }
 
 /** Returns the pin and accuracy circle of `alert`, or nothing if it has no position. */
@@ -128,6 +127,5 @@ export function useAlertDetails(alert: Alert): AlertDetails {
       timeText: formatTimestamp(timestamp),
       text,
     })),
-    childPhone: household.childPhone,
   };
 }
