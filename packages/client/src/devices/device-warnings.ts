@@ -71,7 +71,7 @@ function findReminderWarning(
     id: 'reminders_off',
     icon: 'alarm',
     title: 'Reminders are off',
-    message: `On ${childName}’s phone, open Today and tap “Turn on”. Until then it shows no reminders, and no notification when you reply to an alert.`,
+    message: `On ${childName}’s phone, open Today and tap “Turn on”.`,
   };
 }
 

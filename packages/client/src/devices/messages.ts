@@ -11,8 +11,7 @@ export const deviceMessages = {
   currentDevice: 'This device',
   signOut: 'Sign out',
   preferencesTitle: 'Your notifications',
-  preferencesDescription:
-    'These go to the app on your own phone. Alerts are always sent, and other parents choose for themselves.',
+  preferencesDescription: 'These go to the app on your own phone. Alerts are always sent.',
   preferencesLoadFailed: 'Your choices didn’t load',
   formatSignOutTitle: ({ deviceName }: Device): string => `Sign out ${deviceName}?`,
   formatSignedOut: ({ deviceName }: Device): string => `${deviceName} is signed out`,

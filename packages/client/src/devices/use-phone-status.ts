@@ -41,7 +41,7 @@ export function usePhoneStatus(): PhoneStatus {
   return {
     icon: 'device-mobile',
     value: age.charAt(0).toUpperCase() + age.slice(1),
-    label: `phone last connected, ${hasLatestChanges ? 'up to date' : 'changes waiting'}`,
+    label: `phone last connected, ${hasLatestChanges ? 'up\u00A0to\u00A0date' : 'changes\u00A0waiting'}`,
     sentence: `Phone last connected ${age}`,
     detail: hasLatestChanges
       ? 'It has the latest changes.'
