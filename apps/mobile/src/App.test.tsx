@@ -28,6 +28,17 @@ describe('sign-in', () => {
     expect(await screen.findByText(/That code is wrong or has expired/)).toBeOnTheScreen();
   });
 
+  test('a code pasted after a wrong one replaces it', async () => {
+    await renderApp({ isSignedIn: false });
+    await requestCode();
+    await fillField('Code', '111111');
+    await screen.findByText(/That code is wrong/);
+
+    await fillField('Code', `111111${SIGN_IN_CODE}`);
+
+    expect(await screen.findByRole('tab', { name: 'Today' })).toBeSelected();
+  });
+
   test('an unreachable server is explained', async () => {
     await renderApp({
       isSignedIn: false,

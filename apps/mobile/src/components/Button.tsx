@@ -71,7 +71,14 @@ export function Button({
       style={[styles.button, styles[size], { backgroundColor: colors[background] }, style]}
     >
       {isLoading && <ActivityIndicator aria-hidden color={colors[foreground]} />}
-      {!isLoading && icon && <Icon name={icon} weight={iconWeight} size={22} color={foreground} />}
+      {!isLoading && icon && (
+        <Icon
+          name={icon}
+          weight={iconWeight}
+          size={size === 'large' ? 22 : 20}
+          color={foreground}
+        />
+      )}
       <Text
         variant={size === 'large' ? 'heading' : 'body'}
         weight={500}
@@ -94,6 +101,6 @@ const styles = StyleSheet.create({
     borderRadius: radius.hero,
     paddingVertical: spacing.sm,
   },
-  large: { minHeight: 56, paddingHorizontal: spacing.lg },
-  small: { minHeight: minTouchTarget, paddingHorizontal: spacing.lg },
+  large: { minHeight: 56, paddingHorizontal: spacing.md },
+  small: { gap: 6, minHeight: minTouchTarget, paddingHorizontal: spacing.lg },
 });

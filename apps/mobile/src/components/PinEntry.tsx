@@ -3,7 +3,6 @@ import { formatCountdown } from '@daily-routine/client/format/dates';
 import { formatCount } from '@daily-routine/client/format/text';
 import type { ParentKey } from '@daily-routine/domain/credentials/keys';
 import { useEffect, type ReactElement } from 'react';
-import { useAppTheme } from '../theme/theme';
 import { Column } from './Layout';
 import { PinPad } from './PinPad';
 import { Text } from './Text';
@@ -41,7 +40,6 @@ function describeFailure(
 
 /** Asks for the household's PIN, with the lockout. Renders nothing if there is no PIN yet. */
 export function PinEntry({ prompt, onCorrect }: PinEntryProps): ReactElement | null {
-  const { typography } = useAppTheme();
   const entry = usePinEntry(onCorrect);
   const playHaptic = useHaptics();
   const failure = describeFailure(entry.remainingAttempts, entry.lockedSeconds);
@@ -57,19 +55,16 @@ export function PinEntry({ prompt, onCorrect }: PinEntryProps): ReactElement | n
   if (entry.pinLength === null) {
     return null;
   }
-  // Room for both lines, so that a failure does not move the keys.
-  const minHeight = typography.heading.style.lineHeight + typography.caption.style.lineHeight;
   return (
     <Column gap="sm">
-      <Column justify="center" style={{ minHeight }}>
+      {/* Always two lines, so that a failure does not move the keys. */}
+      <Column>
         <Text variant="heading" align="center" color={hasFailed ? 'onStarContainer' : 'text'}>
           {failure?.title ?? prompt}
         </Text>
-        {failure && (
-          <Text variant="caption" align="center" color="textMuted">
-            {failure.detail}
-          </Text>
-        )}
+        <Text variant="caption" align="center" color="textMuted">
+          {failure?.detail ?? `${entry.pinLength} numbers`}
+        </Text>
       </Column>
       <PinPad
         length={entry.pinLength}

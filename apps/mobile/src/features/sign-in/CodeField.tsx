@@ -12,8 +12,11 @@ interface CodeFieldProps {
   onChange: (code: string) => void;
 }
 
-function extractDigits(text: string): string {
-  return text.normalize('NFKC').replace(/\D/g, '').slice(0, SIGN_IN_CODE_LENGTH);
+/** Digits that overflow `previousCode` replace it, so a new code can be pasted after a wrong one. */
+function extractCode(text: string, previousCode: string): string {
+  const digits = text.normalize('NFKC').replace(/\D/g, '');
+  const newDigits = digits.length > SIGN_IN_CODE_LENGTH ? digits.replace(previousCode, '') : digits;
+  return newDigits.slice(0, SIGN_IN_CODE_LENGTH);
 }
 
 /** One invisible input over a box per digit, so that paste and autofill enter the whole code. */
@@ -52,7 +55,7 @@ export function CodeField({ value, error, onChange }: CodeFieldProps): ReactElem
           keyboardAppearance={dark ? 'dark' : 'light'}
           style={[StyleSheet.absoluteFill, styles.input]}
           value={value}
-          onChangeText={(text) => onChange(extractDigits(text))}
+          onChangeText={(text) => onChange(extractCode(text, value))}
           onFocus={() => setIsFocused(true)}
           onBlur={() => setIsFocused(false)}
         />

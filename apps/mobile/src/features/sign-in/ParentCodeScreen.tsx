@@ -18,7 +18,7 @@ export function ParentCodeScreen(): ReactElement {
       footer={<Button icon="arrow-right" label="Next" onPress={form.submitEmail} />}
     >
       <SignInHeading
-        picture="people-hugging"
+        picture="waving-hand"
         title="Who gave you the code?"
         message="Type their email address. They can type it for you."
       />

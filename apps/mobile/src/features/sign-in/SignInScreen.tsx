@@ -39,8 +39,23 @@ export function SignInScreen(): ReactElement {
   if (form.step === 'code') {
     return <CodeStep method="email_code" form={form} />;
   }
+
+  const parentCodeButton = (
+    <Button
+      variant="text"
+      size="small"
+      label="I have a code from my parent"
+      onPress={() => navigation.navigate('ParentCode')}
+    />
+  );
+  const footer = (
+    <>
+      <Button label="Send me a code" isLoading={form.isBusy} onPress={form.submitEmail} />
+      {!isLargeText && parentCodeButton}
+    </>
+  );
   return (
-    <Screen>
+    <Screen footer={footer}>
       <SessionEndedNotice />
       <Column
         align="center"
@@ -59,12 +74,7 @@ export function SignInScreen(): ReactElement {
         </Column>
       </Column>
       <EmailField label="Email" form={form} />
-      <Button label="Send me a code" isLoading={form.isBusy} onPress={form.submitEmail} />
-      <Button
-        variant="text"
-        label="I have a code from my parent"
-        onPress={() => navigation.navigate('ParentCode')}
-      />
+      {isLargeText && parentCodeButton}
     </Screen>
   );
 }

@@ -16,6 +16,7 @@ import { Text } from '../../components/Text';
 import { useAnnouncement } from '../../components/use-announcement';
 import { useAppTheme } from '../../theme/theme';
 import { joinSentences } from '../today/join-sentences';
+import { TaskTitle } from '../today/TaskTitle';
 import { CompleteButton } from '../validate/CompleteButton';
 import { TimerButton, timerFinishedMessage } from './TimerButton';
 import { useCountdown } from './use-countdown';
@@ -92,9 +93,7 @@ export function StepPlayer({ instance, steps }: StepPlayerProps): ReactElement {
           <Text variant="caption" color="textMuted" align="center">
             {position}
           </Text>
-          <Text role="heading" variant="display" align="center">
-            {step.title}
-          </Text>
+          <TaskTitle title={step.title} />
         </Column>
         {countdown && <TimerButton countdown={countdown} />}
       </Column>

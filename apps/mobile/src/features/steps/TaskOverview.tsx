@@ -18,6 +18,7 @@ import { useAppNavigation } from '../../navigation/use-app-navigation';
 import { useAppTheme } from '../../theme/theme';
 import { RemindLaterButton } from '../reminders/RemindLaterButton';
 import { TaskStatus } from '../today/TaskStatus';
+import { TaskTitle } from '../today/TaskTitle';
 import { useReturnToToday } from '../today/use-return-to-today';
 import { useTaskDetails } from '../today/use-task-details';
 import { CompleteButton } from '../validate/CompleteButton';
@@ -74,15 +75,13 @@ export function TaskOverview({ instance }: { instance: TaskInstance }): ReactEle
     >
       {parentAnswer && <Banner icon="chat-circle-text" {...parentAnswer} />}
       <Card variant="hero" gap="lg" style={{ flexGrow: 1, justifyContent: 'center' }}>
-        <Column align="center" gap="sm">
+        <Column align="center" gap="md">
           <PictureTile
             picture={instance.icon}
             shape="circle"
-            size={hasSteps || isLargeText ? 104 : 200}
+            size={hasSteps || isLargeText ? 104 : 184}
           />
-          <Text role="heading" variant="display" align="center" style={{ alignSelf: 'stretch' }}>
-            {instance.title}
-          </Text>
+          <TaskTitle title={instance.title} />
           {summary !== '' && (
             <Text color="textMuted" align="center">
               {summary}

@@ -1,10 +1,11 @@
+import { spacing } from '@daily-routine/design/tokens';
 import type { ReactElement } from 'react';
-import { useWindowDimensions } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Badge } from '../../components/Badge';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
-import { Column, EqualColumns, Row } from '../../components/Layout';
+import { Column, EqualColumns } from '../../components/Layout';
 import { PictureTile } from '../../components/PictureTile';
 import { ReadAloudButton } from '../../components/ReadAloudButton';
 import { Text } from '../../components/Text';
@@ -13,10 +14,8 @@ import { useAppTheme } from '../../theme/theme';
 import { CompleteButton } from '../validate/CompleteButton';
 import type { CurrentTask } from './day-plan';
 import { taskStatuses } from './TaskStatus';
+import { TaskTitle } from './TaskTitle';
 import { useTaskDetails } from './use-task-details';
-
-/** In a narrower window, a word of the title may not fit beside the picture. */
-const MIN_SIDE_BY_SIDE_WIDTH = 360;
 
 interface CurrentTaskCardProps extends CurrentTask {
   hasLargePicture: boolean;
@@ -32,42 +31,49 @@ export function CurrentTaskCard({
   const { steps, dueTimeText, summary, changeLabel, parentAnswer, spokenText } =
     useTaskDetails(instance);
   const { taskId, date } = instance;
-  const isNarrow = useWindowDimensions().width < MIN_SIDE_BY_SIDE_WIDTH;
-  const isStacked = hasLargePicture || isLargeText || isNarrow;
 
-  const description = (
-    <Column gap="xs" align="flex-start" style={!isStacked && { flex: 1, alignSelf: 'center' }}>
-      <Text variant="caption" weight={600} color="primary">
-        {taskStatuses[timing].label} · {dueTimeText}
-      </Text>
-      <Text
-        role="heading"
-        variant={hasLargePicture ? 'display' : 'title'}
-        style={{ alignSelf: 'stretch' }}
-      >
-        {instance.title}
-      </Text>
+  const timeLabel = (
+    <Text variant="caption" weight={600} color="primary">
+      {taskStatuses[timing].label} · {dueTimeText}
+    </Text>
+  );
+  const details = (
+    <>
       {summary !== '' && (
         <Text variant="caption" color="textMuted">
           {summary}
         </Text>
       )}
       {changeLabel !== null && <Badge label={changeLabel} background="surface" />}
-    </Column>
+    </>
   );
 
   return (
     <Card variant="hero" background="primaryContainer" gap="lg">
-      <Row gap="md" align="flex-start" justify="space-between">
-        <PictureTile
-          picture={instance.icon}
-          size={hasLargePicture && !isLargeText ? 168 : 92}
-          background="surface"
-        />
-        {!isStacked && description}
+      {hasLargePicture && !isLargeText ? (
+        <Column align="center" gap="xl" style={styles.largeContent}>
+          <PictureTile picture={instance.icon} size={184} shape="circle" background="surface" />
+          <Column align="center" gap="xs" style={styles.fullWidth}>
+            {timeLabel}
+            <TaskTitle title={instance.title} />
+            {details}
+          </Column>
+        </Column>
+      ) : (
+        <Column gap="lg" style={!isLargeText && styles.sideBySide}>
+          <PictureTile picture={instance.icon} size={isLargeText ? 64 : 92} background="surface" />
+          <View style={[styles.description, !isLargeText && styles.besidePicture]}>
+            {timeLabel}
+            <Text role="heading" variant="title" style={styles.fullWidth}>
+              {instance.title}
+            </Text>
+            {details}
+          </View>
+        </Column>
+      )}
+      <View style={styles.readAloud}>
         <ReadAloudButton text={spokenText} />
-      </Row>
-      {isStacked && description}
+      </View>
       <EqualColumns gap="sm">
         {steps.length > 0 && (
           <Button
@@ -82,3 +88,13 @@ export function CurrentTaskCard({
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  largeContent: { paddingTop: spacing.xxl, paddingBottom: spacing.md },
+  sideBySide: { flexDirection: 'row' },
+  description: { alignItems: 'flex-start', gap: 2 },
+  // The padding starts the title below the read-aloud button, where it has the full width.
+  besidePicture: { flex: 1, paddingTop: spacing.lg },
+  fullWidth: { alignSelf: 'stretch' },
+  readAloud: { position: 'absolute', top: spacing.sm, right: spacing.sm },
+});

@@ -1,5 +1,6 @@
 import { useFormatters } from '@daily-routine/client/format/use-formatters';
 import { useToday } from '@daily-routine/client/household/hooks';
+import { spacing } from '@daily-routine/design/tokens';
 import type { TaskInstance } from '@daily-routine/domain/tasks/schemas';
 import type { ReactElement } from 'react';
 import { Badge } from '../../components/Badge';
@@ -44,9 +45,9 @@ export function TaskRow({ instance, status = instance.state }: TaskRowProps): Re
       leading={<PictureTile picture={instance.icon} />}
       subtitle={
         <Column gap="xs" align="flex-start">
-          <Row wrap gap="none" style={{ columnGap: 4, maxWidth: '100%' }}>
+          <Row wrap gap="none" style={{ columnGap: spacing.sm, maxWidth: '100%' }}>
             <Text variant="caption" color="textMuted">
-              {date > today ? dueText : `${dueText} ·`}
+              {dueText}
             </Text>
             {date <= today && <TaskStatus status={status} />}
           </Row>

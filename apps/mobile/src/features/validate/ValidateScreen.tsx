@@ -9,7 +9,7 @@ import { useCallback, type ReactElement } from 'react';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
-import { EqualColumns, Spacer } from '../../components/Layout';
+import { Row, Spacer } from '../../components/Layout';
 import { ListGroup } from '../../components/ListGroup';
 import { ListRow } from '../../components/ListRow';
 import { PictureTile } from '../../components/PictureTile';
@@ -58,7 +58,7 @@ function TaskSummary({ instance }: { instance: TaskInstance }): ReactElement {
       <ListRow
         title={instance.title}
         subtitle={details.filter(Boolean).join(' · ')}
-        leading={<PictureTile picture={instance.icon} size={60} />}
+        leading={<PictureTile picture={instance.icon} />}
         trailing={<StarBadge count={instance.stars} isSigned />}
       />
     </ListGroup>
@@ -90,7 +90,7 @@ function Validation({ instance }: { instance: TaskInstance }): ReactElement {
         <EmptyState
           picture="hourglass-not-done"
           title="There is no PIN yet."
-          message={`Your task is saved. ${parentNames} can check it, and make a PIN, on their own phone or computer.`}
+          message={`Your task is saved. ${parentNames} can check it on their own phone or computer. They can make a PIN there too.`}
         />
       ) : (
         <>
@@ -101,13 +101,14 @@ function Validation({ instance }: { instance: TaskInstance }): ReactElement {
           </Text>
         </>
       )}
-      <EqualColumns gap="sm">
+      <Row wrap>
         {instance.state === 'awaiting' && (
           <Button
             variant="surface"
             size="small"
             icon="arrow-u-up-left"
             label="Not finished"
+            style={{ flexGrow: 1 }}
             onPress={() => submitMutation('undoCompletion', { taskId, date })}
           />
         )}
@@ -116,9 +117,10 @@ function Validation({ instance }: { instance: TaskInstance }): ReactElement {
           size="small"
           icon="clock"
           label="Check it later"
+          style={{ flexGrow: 1 }}
           onPress={returnToToday}
         />
-      </EqualColumns>
+      </Row>
     </StackScreen>
   );
 }
