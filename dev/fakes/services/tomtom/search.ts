@@ -53,7 +53,7 @@ function splitIntoWords(text: string): string[] {
 
 /** A house number must match exactly; any other query word matches as a prefix. */
 function matchesQuery({ name = '', address }: Entry, queryWords: string[]): boolean {
-  const words = splitIntoWords(`${name} ${address}`);
+  const words = splitIntoWords(`${name} ${address.replace(`, ${TOWN_NAME}`, '')}`);
   return queryWords.every((queryWord) =>
     /^\d+$/.test(queryWord)
       ? words.includes(queryWord)
@@ -71,10 +71,9 @@ function formatAddress({ address }: Entry): object {
 }
 
 export function createSearchResponse(query: string, limit: number): object {
-  const queryWords = splitIntoWords(query);
-  const matches = entries.filter(
-    (entry) => queryWords.length > 0 && matchesQuery(entry, queryWords),
-  );
+  // Every address is in the town, so its name does not narrow the search.
+  const queryWords = splitIntoWords(query).filter((word) => word !== TOWN_NAME.toLowerCase());
+  const matches = entries.filter((entry) => matchesQuery(entry, queryWords));
   const results = matches.slice(0, limit).map((entry) => {
     const { lat, lng } = convertToCoordinates(entry.point);
     return {

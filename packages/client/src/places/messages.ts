@@ -8,7 +8,7 @@ export const alertOnOptions: { value: Place['alertOn']; label: string }[] = [
   { value: 'both', label: 'Both' },
 ];
 
-const alertOnSummaries = { enter: 'Arriving', exit: 'Leaving', both: 'Arriving and leaving' };
+const alertOnSummaries = { enter: 'Arrives', exit: 'Leaves', both: 'Arrives or leaves' };
 
 export const placeMessages = {
   empty: {
@@ -27,7 +27,7 @@ export const placeMessages = {
   deleted: 'Place deleted',
   getCount: (placeCount: number) => `${placeCount} of ${MAX_PLACE_COUNT} places`,
   getSummary: ({ alertOn, radiusM }: Place, countryCode: string) =>
-    `${alertOnSummaries[alertOn]} · ${formatDistance(radiusM, countryCode)}`,
+    `${alertOnSummaries[alertOn]} · ${formatDistance(radiusM, countryCode).replace(' ', '\u00a0')}`,
   form: {
     search: 'Address or landmark',
     searchPlaceholder: 'Street, postcode or name',
@@ -35,7 +35,7 @@ export const placeMessages = {
     centerRequired: 'Search for an address, or choose the spot on the map.',
     unknownAddress: 'The spot marked on the map',
     radius: 'Radius',
-    radiusHint: 'Cover the whole site. A small circle can cause false alerts.',
+    radiusHint: 'A small circle can cause false alerts.',
     isHome: 'This is home',
     getAlertOnLabel: (childName: string) => `Tell me when ${childName}`,
   },

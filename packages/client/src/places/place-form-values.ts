@@ -29,5 +29,5 @@ export function getPlaceFormValues(
   const geofence = { center: null, radiusM: DEFAULT_RADIUS_M, alertOn: 'both' } as const;
   return isFirstPlace
     ? { ...geofence, name: 'Home', icon: 'house-with-garden', isHome: true }
-    : { ...geofence, name: '', icon: 'round-pushpin', isHome: false };
+    : { ...geofence, name: '', icon: 'world-map', isHome: false };
 }

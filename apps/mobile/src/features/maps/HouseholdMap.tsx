@@ -6,9 +6,9 @@ import {
 import { colors, minTouchTarget, mutedColors, radius, spacing } from '@daily-routine/design/tokens';
 import type { ReactElement } from 'react';
 import { Pressable, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
-import { Button } from '../../components/Button';
-import { Card } from '../../components/Card';
 import { Icon } from '../../components/Icon';
+import { IconButton } from '../../components/IconButton';
+import { Row } from '../../components/Layout';
 import { Text } from '../../components/Text';
 import { usePlatform } from '../../platform/platform-context';
 import { useAppTheme } from '../../theme/theme';
@@ -31,7 +31,7 @@ export function HouseholdMap({ height, style, ...options }: HouseholdMapProps): 
       style={[styles.frame, { minHeight: height, backgroundColor: palette.surfaceMuted }, style]}
     >
       {/* Shows until the map covers it. */}
-      {!hasFailed && <Icon name="map-trifold" size={40} color="outline" />}
+      <Icon name="map-trifold" size={40} color="outline" />
       {view && (
         <View style={StyleSheet.absoluteFill}>
           <views.MapView key={view.key} {...view.props} palette={palette} />
@@ -51,12 +51,15 @@ export function HouseholdMap({ height, style, ...options }: HouseholdMapProps): 
         </View>
       )}
       {hasFailed && (
-        <Card gap="sm" padding="md" style={styles.notice}>
-          <Text variant="caption" align="center">
-            {mapMessages.unavailable}
-          </Text>
-          <Button variant="tonal" size="small" label={mapMessages.retry} onPress={retryLoading} />
-        </Card>
+        <Row style={[styles.notice, { backgroundColor: palette.surface }]}>
+          <Text variant="caption">{mapMessages.unavailable}</Text>
+          <IconButton
+            icon="arrow-clockwise"
+            color="primary"
+            label={mapMessages.retry}
+            onPress={retryLoading}
+          />
+        </Row>
       )}
     </View>
   );
@@ -84,5 +87,13 @@ const styles = StyleSheet.create({
     fontSize: 10,
     lineHeight: 16,
   },
-  notice: { margin: spacing.lg },
+  notice: {
+    position: 'absolute',
+    top: spacing.sm,
+    right: spacing.sm,
+    left: spacing.sm,
+    justifyContent: 'space-between',
+    paddingLeft: spacing.md,
+    borderRadius: radius.control,
+  },
 });

@@ -36,7 +36,7 @@ function PlaceDetails({ place, summary }: PlaceItem): ReactElement {
 
 export function PlacesScreen({ navigation }: ScreenProps<'Places'>): ReactElement {
   const childName = useChildName();
-  const { items, markers, addLabel, isFull } = usePlaces();
+  const { items, markers, addLabel, isFull, locationWarning } = usePlaces();
   const footer = (
     <Button
       icon="plus"
@@ -59,6 +59,7 @@ export function PlacesScreen({ navigation }: ScreenProps<'Places'>): ReactElemen
   }
   return (
     <StackScreen title="Places" footer={footer}>
+      {locationWarning && <Banner {...locationWarning} />}
       {isFull && <Banner tone="info" title={placeMessages.limitReached} />}
       <HouseholdMap accessibilityLabel={placeMessages.mapLabel} markers={markers} height={240} />
       <SectionHeader title={placeMessages.getCount(items.length)} />

@@ -23,6 +23,7 @@ export function HelpCardLineEditor({ cardForm, index }: HelpCardLineEditorProps)
   const textField = (
     <FormTextField
       multiline
+      isCompact
       isLabelHidden
       control={form.control}
       name={`lines.${index}.text`}
@@ -35,7 +36,12 @@ export function HelpCardLineEditor({ cardForm, index }: HelpCardLineEditorProps)
   return (
     <Column gap="sm">
       <Row align="flex-start" justify="space-between">
-        <PictureField value={icon.value} onChange={icon.onChange} />
+        <PictureField
+          size={50}
+          label={`Picture for ${label}`}
+          value={icon.value}
+          onChange={icon.onChange}
+        />
         {!isLargeText && <Column flex={1}>{textField}</Column>}
         <IconButton
           icon="dots-three"

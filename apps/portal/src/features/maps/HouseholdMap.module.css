@@ -23,10 +23,13 @@
 
 .notice {
   position: absolute;
+  top: var(--mantine-spacing-md);
+  left: var(--mantine-spacing-md);
   display: flex;
   align-items: center;
   gap: var(--mantine-spacing-xs);
-  max-width: calc(100% - 1.5rem);
+  /* Leaves the zoom buttons uncovered. */
+  max-width: calc(100% - 4.5rem);
   padding: 0.375rem 0.375rem 0.375rem var(--mantine-spacing-lg);
   border-radius: var(--mantine-radius-md);
   background: var(--color-surface);

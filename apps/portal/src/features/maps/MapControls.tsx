@@ -79,7 +79,7 @@ export function KeyboardOverlay({
   return (
     <div style={{ ...overlayStyle, border: `3px solid ${palette.primary}` }}>
       <div role="status" style={{ ...hintStyle, background: palette.text, color: palette.surface }}>
-        Arrow keys move the map.{canPress && ' Enter puts the pin on the cross.'}
+        Arrow keys move the map.{canPress && <div>Enter drops the pin.</div>}
       </div>
       {canPress && (
         <svg width={40} height={40} aria-hidden>

@@ -52,7 +52,7 @@ export function PlaceDialog({ place, onClose }: PlaceDialogProps): ReactElement 
           <HouseholdMap {...placeForm.mapOptions} height={{ base: 220, sm: 360 }} />
           <Group role="status" gap="sm" wrap="nowrap" c={centerText ? 'primary' : 'dimmed'}>
             <Icon name="map-pin" weight={centerText ? 'fill' : 'regular'} />
-            <Text size="sm">{centerText ?? 'Search above, or click the map to drop a pin.'}</Text>
+            <Text size="sm">{centerText ?? 'Or click the map to drop a pin.'}</Text>
           </Group>
         </Stack>
         <PlaceFields placeForm={placeForm} />

@@ -1,6 +1,6 @@
 import { placeMessages } from '@daily-routine/client/places/messages';
 import type { PlaceItem } from '@daily-routine/client/places/use-places';
-import { Badge } from '@mantine/core';
+import { Text } from '@mantine/core';
 import type { ReactElement } from 'react';
 import { ActionMenu } from '../../components/ActionMenu';
 import { ListRow } from '../../components/ListRow';
@@ -20,7 +20,11 @@ export function PlaceRow({ place, summary, onEdit, onDelete }: PlaceRowProps): R
         <>
           <div>{place.address}</div>
           <div>{summary}</div>
-          {place.isHome && <Badge mt="xs">{placeMessages.homeBadge}</Badge>}
+          {place.isHome && (
+            <Text size="sm" c="primary" fw={500}>
+              {placeMessages.homeBadge}
+            </Text>
+          )}
         </>
       }
       onClick={onEdit}

@@ -20,7 +20,7 @@ type OpenDialog = { kind: 'editor'; place?: Place } | { kind: 'deletion'; place:
 
 export function PlacesPage(): ReactElement {
   const childName = useChildName();
-  const { items, markers, addLabel, isFull } = usePlaces();
+  const { items, markers, addLabel, isFull, locationWarning } = usePlaces();
   const [dialog, setDialog] = useState<OpenDialog | null>(null);
   const closeDialog = (): void => setDialog(null);
   const addButton = (
@@ -40,6 +40,11 @@ export function PlacesPage(): ReactElement {
         subtitle={`Know when ${childName} arrives or leaves`}
         actions={items.length > 0 && addButton}
       />
+      {locationWarning && (
+        <Banner tone="warning" icon={locationWarning.icon} title={locationWarning.title}>
+          {locationWarning.message}
+        </Banner>
+      )}
       {isFull && <Banner title={placeMessages.limitReached} />}
       {items.length === 0 ? (
         <SectionCard>
