@@ -58,7 +58,7 @@ function listStreetLabels({ name, planPoints }: Street): Label[] {
 /** Lists the labels that `zoom` could show, the most important first. */
 function listCandidates(zoom: number): Label[] {
   if (zoom < MIN_LANDMARK_ZOOM) {
-    return [{ kind: 'town', text: TOWN_NAME, point: [0, 120], angle: 0, fontSizePx: 15 }];
+    return [{ kind: 'town', text: TOWN_NAME, point: [750, -150], angle: 0, fontSizePx: 12 }];
   }
   const landmarkLabels = Object.entries(publicLandmarks).map(
     ([key, { name, coordinates }]): Label => ({

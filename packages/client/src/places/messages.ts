@@ -1,4 +1,4 @@
-import { PLACE_LIMIT_MESSAGE } from '@daily-routine/domain/places/mutators';
+import { HOME_REQUIRED_MESSAGE, PLACE_LIMIT_MESSAGE } from '@daily-routine/domain/places/mutators';
 import { MAX_PLACE_COUNT, type Place } from '@daily-routine/domain/places/schemas';
 import { formatDistance } from '../maps/format-distance';
 
@@ -42,7 +42,7 @@ export const placeMessages = {
   deletion: {
     confirm: 'Delete place',
     homeTitle: 'Home cannot be deleted yet',
-    homeDescription: 'One place must be home. Mark another place as home first.',
+    homeDescription: HOME_REQUIRED_MESSAGE,
     getTitle: (place: Place) => `Delete ${place.name}?`,
     getDescription: (place: Place) =>
       place.isHome

@@ -9,7 +9,7 @@ import { MAX_PLACE_COUNT, placeFieldsSchema } from './schemas';
 import { canDeletePlace, findHome } from './selectors';
 
 export const PLACE_LIMIT_MESSAGE = `A phone can watch up to ${MAX_PLACE_COUNT} places. Delete one to add another.`;
-const HOME_REQUIRED_MESSAGE = 'One place must be home. Mark another place as home first.';
+export const HOME_REQUIRED_MESSAGE = 'One place must be home. Mark another place as home first.';
 
 /** Extends or rejects `write`, which sets `isHome` on `placeId`, so that exactly one home remains. */
 function keepOneHome(

@@ -4,6 +4,7 @@ import { MIN_RADIUS_M } from '@daily-routine/domain/places/schemas';
 import { useState, type ReactElement } from 'react';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
+import type { LocationStatus } from '../../platform/location';
 import { usePlatform } from '../../platform/platform-context';
 
 const POSITION_TIMEOUT_MS = 15 * SECOND_MS;
@@ -13,6 +14,10 @@ const failureMessages = {
   no_fix:
     'The phone cannot tell exactly where it is. Try again outside, or search for the address.',
 };
+
+function isPrecise(status: LocationStatus): boolean {
+  return status === 'foreground_only' || status === 'always';
+}
 
 export function CurrentPositionButton({
   onFound,
@@ -24,8 +29,10 @@ export function CurrentPositionButton({
 
   async function findPosition(): Promise<void> {
     setStatus('locating');
-    const permission = await location.requestForegroundPermission();
-    if (permission !== 'foreground_only' && permission !== 'always') {
+    const hasPermission =
+      isPrecise(await location.getStatus()) ||
+      isPrecise(await location.requestForegroundPermission());
+    if (!hasPermission) {
       setStatus('no_permission');
       return;
     }

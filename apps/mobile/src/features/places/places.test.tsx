@@ -85,6 +85,16 @@ test('"Use where I am" refuses an inaccurate position', async () => {
   expect(await screen.findByText(/cannot tell exactly where it is/)).toBeOnTheScreen();
 });
 
+test('"Use where I am" offers Settings when permission is refused', async () => {
+  const { platform } = await renderPlaces([]);
+  platform.location.store.setState({ status: 'not_asked', grantsPermission: false });
+
+  await pressButton('Set home');
+  await pressButton('Use where I am');
+
+  expect(await screen.findByRole('button', { name: 'Open Settings' })).toBeOnTheScreen();
+});
+
 test('a place cannot be saved without a centre', async () => {
   await renderPlaces([]);
 

@@ -24,8 +24,8 @@ const sections = [
   {
     route: 'CustomTags',
     picture: 'memo',
-    title: 'Feeling tags',
-    subtitle: 'Your own words for the feelings log',
+    title: 'Your own tags',
+    subtitle: 'Extra words for logging feelings',
   },
 ] as const;
 

@@ -8,13 +8,26 @@ import {
   OVERLAY_SOURCE_ID,
 } from '@daily-routine/client/maps/map-style';
 import type { MapViewProps } from '@daily-routine/client/maps/map-view-props';
+import { fontFamily } from '@daily-routine/design/tokens';
 import * as maplibre from 'maplibre-gl';
-import { useEffect, useMemo, useState, type KeyboardEvent, type ReactElement } from 'react';
+import {
+  useEffect,
+  useMemo,
+  useState,
+  type CSSProperties,
+  type KeyboardEvent,
+  type ReactElement,
+} from 'react';
 import { Layer, Map, Source, type MapRef } from 'react-map-gl/maplibre';
 import { KeyboardOverlay, ZoomButtons } from './MapControls';
 import { MapMarkerView } from './MapMarkerView';
 
 const CAMERA_DURATION_MS = 300;
+const containerStyle: CSSProperties = {
+  position: 'absolute',
+  inset: 0,
+  fontFamily: `'${fontFamily} Variable', sans-serif`,
+};
 const fitBoundsOptions = { padding: BOUNDS_PADDING };
 
 export interface MapLibreViewProps extends MapViewProps {
@@ -64,7 +77,7 @@ export function MapLibreView({
 
   return (
     <div
-      style={{ position: 'absolute', inset: 0 }}
+      style={containerStyle}
       {...(!isInteractive && { role: 'img', 'aria-label': accessibilityLabel })}
       onKeyDown={handleKeyDown}
       onFocus={({ target }) => setHasKeyboardFocus(target.matches('canvas:focus-visible'))}
