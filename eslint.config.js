@@ -65,6 +65,8 @@ export default defineConfig(
       curly: 'error',
       eqeqeq: 'error',
       'no-nested-ternary': 'error',
+      // A Playwright fixture with no dependencies must still destructure its first parameter.
+      'no-empty-pattern': ['error', { allowObjectPatternsAsParameters: true }],
       '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }],
       '@typescript-eslint/no-misused-promises': [
         'error',

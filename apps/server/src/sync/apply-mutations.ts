@@ -2,7 +2,6 @@ import type { MutationName } from '@daily-routine/domain/sync/mutators';
 import { getMutator, parseMutation } from '@daily-routine/domain/sync/parse-mutation';
 import { processBatch, type AppliedMutation } from '@daily-routine/domain/sync/process-batch';
 import type { Envelope } from '@daily-routine/domain/sync/schemas';
-import { alertMutationEffects } from '../alerts/mutation-effects';
 import type { ServerContext } from '../context';
 import type { Database } from '../database/database';
 import { deviceMutationEffects } from '../devices/mutation-effects';
@@ -19,11 +18,7 @@ import {
 } from './mutation-results';
 import { storeChanges } from './store-changes';
 
-const mutationEffects = [
-  ...alertMutationEffects,
-  ...deviceMutationEffects,
-  ...photoMutationEffects,
-];
+const mutationEffects = [...deviceMutationEffects, ...photoMutationEffects];
 
 const analyticsEventNames: Partial<Record<MutationName, AnalyticsEventName>> = {
   validateTask: 'task_validated',

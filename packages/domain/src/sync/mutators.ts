@@ -1,5 +1,4 @@
 import type * as v from 'valibot';
-import { alertMutators } from '../alerts/mutators';
 import { calmPlanMutators } from '../calm-plan/mutators';
 import { contactMutators } from '../contacts/mutators';
 import { credentialMutators } from '../credentials/mutators';
@@ -24,7 +23,6 @@ export const mutators = {
   ...contactMutators,
   ...placeMutators,
   ...helpCardMutators,
-  ...alertMutators,
 };
 
 export type MutationName = keyof typeof mutators;
