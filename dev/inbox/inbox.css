@@ -7,26 +7,31 @@ body {
   margin: 0 auto;
   padding: 24px;
 }
+
 header {
   display: flex;
   align-items: center;
   gap: 14px;
 }
+
 h1 {
   font-size: 22px;
   font-weight: 600;
 }
+
 h2 {
   font-size: 19px;
   font-weight: 600;
   overflow-wrap: anywhere;
 }
+
 p,
 time,
 summary {
   color: var(--text-muted);
   font-size: 14px;
 }
+
 main {
   display: grid;
   flex: 1;
@@ -35,16 +40,19 @@ main {
   gap: 16px;
   min-height: 0;
 }
+
 nav,
 article,
 .empty-state {
   border-radius: 22px;
   background: var(--surface);
 }
+
 nav {
   overflow-y: auto;
   padding: 8px;
 }
+
 nav a {
   display: grid;
   grid-template-columns: minmax(0, 1fr) auto;
@@ -54,31 +62,38 @@ nav a {
   color: inherit;
   text-decoration: none;
 }
+
 nav a:hover {
   background: var(--background);
 }
+
 nav a[aria-current='true'] {
   background: var(--primary-container);
 }
+
 nav span {
   color: var(--text-muted);
   font-size: 14px;
 }
+
 nav strong {
   grid-column: 1 / -1;
   font-weight: 500;
 }
+
 nav span,
 nav strong {
   overflow: hidden;
   text-overflow: ellipsis;
   white-space: nowrap;
 }
+
 article {
   display: flex;
   flex-direction: column;
   padding: 20px;
 }
+
 iframe {
   flex: 1;
   width: 100%;
@@ -88,9 +103,11 @@ iframe {
   border-radius: 14px;
   background: white;
 }
+
 summary {
   cursor: pointer;
 }
+
 pre {
   max-height: 30vh;
   margin: 8px 0 0;
@@ -98,6 +115,7 @@ pre {
   font-size: 13px;
   white-space: pre-wrap;
 }
+
 .empty-state {
   display: grid;
   grid-area: 1 / 1 / -1 / -1;
@@ -106,6 +124,16 @@ pre {
   padding: 32px;
   text-align: center;
 }
+
+.empty-state svg {
+  width: 88px;
+  margin: 0 auto 10px;
+  padding: 22px;
+  border-radius: 28px;
+  background: var(--primary-container);
+  fill: var(--primary);
+}
+
 @media (max-width: 800px) {
   body {
     height: auto;

@@ -1,3 +1,5 @@
+import { iconPaths } from '@daily-routine/design/icon-paths.generated';
+import { iconViewBox } from '@daily-routine/design/icons';
 import escapeHtml from 'escape-html';
 import { CONTROL_SOCKET_PATH } from '../control/protocol';
 import type { ReceivedEmail } from './smtp-inbox';
@@ -10,6 +12,7 @@ const timeFormat = new Intl.DateTimeFormat('en-GB', {
 
 const EMPTY_STATE_HTML = `
   <section class="empty-state">
+    <svg viewBox="${iconViewBox}" aria-hidden="true"><path d="${iconPaths['envelope-simple'].regular}" /></svg>
     <h2>No mail yet</h2>
     <p>Ask for a sign-in code in the portal or the phone preview. It appears here at once.</p>
   </section>`;

@@ -10,24 +10,32 @@
 }
 
 .frame-bezel {
+  --screen-radius: 44px;
   position: relative;
-  box-sizing: content-box;
-  overflow: hidden;
-  border: 10px solid #171c20;
-  border-radius: 54px;
-  background: var(--background);
-  box-shadow:
-    0 0 0 2px #5a636a,
-    0 18px 44px #1f2a3333;
+  margin: 10px;
 }
 
 .frame-bezel[data-size='small'],
 .frame-bezel[data-size='tablet'] {
-  border-radius: 26px;
+  --screen-radius: 16px;
+}
+
+.frame-bezel::after {
+  content: '';
+  position: absolute;
+  inset: -10px;
+  border: 10px solid #171c20;
+  border-radius: calc(var(--screen-radius) + 10px);
+  box-shadow:
+    0 0 0 2px #5a636a,
+    0 10px 32px #1f2a332b;
+  pointer-events: none;
 }
 
 .frame-screen {
   position: absolute;
+  overflow: hidden;
+  border-radius: var(--screen-radius);
   transform-origin: top left;
 }
 
@@ -75,5 +83,7 @@
 @media (max-width: 860px) {
   .frame-column {
     position: static;
+    height: auto;
+    padding-top: 20px;
   }
 }

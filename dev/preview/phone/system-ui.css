@@ -1,3 +1,12 @@
+/* On a phone, scrollbars take no space and a multiline input grows with its text. */
+body:has(> .system-status-bar) * {
+  scrollbar-width: none;
+}
+
+textarea {
+  field-sizing: content;
+}
+
 /* react-native-web puts modals at z-index 9999. */
 .system-status-bar,
 .system-home-bar,
