@@ -10,7 +10,7 @@ import { convertToPoint } from './town-grid';
 
 const MAX_CACHED_TILE_COUNT = 2000;
 
-export type FakeTomTomMode = ServiceMode | 'rate_limited' | 'forbidden' | 'no_route';
+type FakeTomTomMode = ServiceMode | 'rate_limited' | 'forbidden' | 'no_route';
 
 export interface FakeTomTom {
   /** Pass it to `createTomTomClient` as `baseUrl`, with any non-empty keys. */

@@ -69,7 +69,7 @@ const STREET_PATHS: Record<StreetKind, Record<string, string>> = {
 };
 
 /** In drawing order: the most important kind is last. */
-export const STREET_KINDS: StreetKind[] = ['footpath', 'residential', 'secondary', 'main'];
+const STREET_KINDS: StreetKind[] = ['footpath', 'residential', 'secondary', 'main'];
 
 export const streets: Street[] = STREET_KINDS.flatMap((kind) =>
   Object.entries(STREET_PATHS[kind]).map(([name, path]) => ({
