@@ -5,7 +5,8 @@ import { Icon } from './Icon';
 interface DateFieldProps {
   label: string;
   /** `YYYY-MM-DD`, as are `minDate` and `maxDate`. */
-  value: string;
+  value: string | null;
+  placeholder?: string;
   minDate?: string;
   maxDate?: string;
   error?: string;
@@ -25,6 +26,7 @@ export function DateField({ onChange, ...props }: DateFieldProps): ReactElement 
     <DatePickerInput
       {...props}
       valueFormat="D MMM YYYY"
+      defaultDate={props.value ?? props.maxDate}
       maxLevel="year"
       weekendDays={[]}
       hideOutsideDates
@@ -32,7 +34,7 @@ export function DateField({ onChange, ...props }: DateFieldProps): ReactElement 
       rightSection={<Icon name="calendar-blank" />}
       rightSectionWidth={36}
       rightSectionPointerEvents="none"
-      onChange={(date) => onChange(date ?? props.value)}
+      onChange={(date) => date !== null && onChange(date)}
     />
   );
 }

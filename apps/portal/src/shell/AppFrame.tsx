@@ -1,10 +1,15 @@
-import { ActionIcon, Drawer } from '@mantine/core';
-import { useDidUpdate, useDisclosure } from '@mantine/hooks';
-import { useRef, type ReactElement, type ReactNode } from 'react';
+import { ActionIcon } from '@mantine/core';
+import { useDidUpdate, useDisclosure, useMediaQuery } from '@mantine/hooks';
+import { lazy, Suspense, useRef, type ReactElement, type ReactNode } from 'react';
 import { useLocation, useNavigation } from 'react-router';
 import { Icon } from '../components/Icon';
 import { Logo } from '../components/Logo';
 import classes from './AppFrame.module.css';
+
+const MenuDrawer = lazy(async () => ({ default: (await import('./MenuDrawer')).MenuDrawer }));
+
+/** The query at which AppFrame.module.css hides the sidebar. */
+const NARROW_SCREEN_QUERY = '(width < 62em)';
 
 interface AppFrameProps {
   /** Rendered in the sidebar, or in a drawer on narrow screens. */
@@ -15,6 +20,7 @@ interface AppFrameProps {
 
 export function AppFrame({ sidebar, children }: AppFrameProps): ReactElement {
   const [isDrawerOpen, drawer] = useDisclosure();
+  const isNarrow = useMediaQuery(NARROW_SCREEN_QUERY);
   const mainRef = useRef<HTMLElement>(null);
   const location = useLocation();
   const isNavigating = useNavigation().state === 'loading';
@@ -39,29 +45,13 @@ export function AppFrame({ sidebar, children }: AppFrameProps): ReactElement {
           <Icon name="list" size={26} />
         </ActionIcon>
       </header>
-      <Drawer.Root
-        opened={isDrawerOpen}
-        onClose={drawer.close}
-        position="right"
-        size="18.5rem"
-        classNames={{ content: classes.drawer, body: classes.drawerBody }}
-      >
-        <Drawer.Overlay backgroundOpacity={0.45} />
-        <Drawer.Content>
-          <Drawer.Header role="presentation" py="sm">
-            <Drawer.Title fz="lg" fw={600} px="sm">
-              Menu
-            </Drawer.Title>
-            <Drawer.CloseButton
-              aria-label="Close menu"
-              size={44}
-              radius="xl"
-              icon={<Icon name="x" />}
-            />
-          </Drawer.Header>
-          <Drawer.Body>{sidebar}</Drawer.Body>
-        </Drawer.Content>
-      </Drawer.Root>
+      <Suspense>
+        {isNarrow && (
+          <MenuDrawer isOpen={isDrawerOpen} onClose={drawer.close}>
+            {sidebar}
+          </MenuDrawer>
+        )}
+      </Suspense>
       <main id="main" ref={mainRef} tabIndex={-1} className={classes.main} aria-busy={isNavigating}>
         {children}
       </main>

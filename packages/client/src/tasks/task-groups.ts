@@ -1,6 +1,7 @@
 import type { HouseholdState } from '@daily-routine/domain/household/state';
 import { listTasks } from '@daily-routine/domain/tasks/schedule';
 import type { Task } from '@daily-routine/domain/tasks/schemas';
+import { dayPartLabels, getDayPart } from './day-part';
 
 const groupLabels = ['Morning', 'Afternoon', 'Evening', 'Paused', 'Past one-off tasks'] as const;
 
@@ -16,10 +17,7 @@ function getGroupLabel(task: Task, today: string): TaskGroup['label'] {
   if (task.paused) {
     return 'Paused';
   }
-  if (task.dueTime < '12:00') {
-    return 'Morning';
-  }
-  return task.dueTime < '17:00' ? 'Afternoon' : 'Evening';
+  return dayPartLabels[getDayPart(task)];
 }
 
 /** Groups the tasks for the parent's list, and omits empty groups. */

@@ -1,48 +1,21 @@
-import {
-  describeCompletion,
-  describeReturn,
-  returnReasonSuggestions,
-} from '@daily-routine/client/dashboard/messages';
+import { describeCompletion } from '@daily-routine/client/dashboard/messages';
 import { useTaskReview } from '@daily-routine/client/dashboard/use-task-review';
 import { useFormatters } from '@daily-routine/client/format/use-formatters';
-import { useChildName, useToday } from '@daily-routine/client/household/hooks';
-import { MAX_REASON_LENGTH, type TaskInstance } from '@daily-routine/domain/tasks/schemas';
+import { useToday } from '@daily-routine/client/household/hooks';
+import { useSyncStatus } from '@daily-routine/client/sync/hooks';
+import type { TaskInstance } from '@daily-routine/domain/tasks/schemas';
 import { Button } from '@mantine/core';
 import { useDisclosure } from '@mantine/hooks';
-import type { MouseEvent, ReactElement } from 'react';
+import { Suspense, type MouseEvent, type ReactElement } from 'react';
 import { ListRow } from '../../components/ListRow';
 import { PictureTile } from '../../components/PictureTile';
-import { ReasonDialog } from '../../components/ReasonDialog';
-import { createSuccessHandler, toastFeedback } from '../../components/toasts';
-
-interface NotYetDialogProps {
-  instance: TaskInstance;
-  onClose: () => void;
-}
-
-function NotYetDialog({ instance, onClose }: NotYetDialogProps): ReactElement {
-  const review = useTaskReview({ onSuccess: createSuccessHandler(onClose) });
-  const childName = useChildName();
-  const today = useToday();
-
-  return (
-    <ReasonDialog
-      title="Not finished yet?"
-      description={describeReturn(instance, childName, today)}
-      submitLabel="Send back"
-      maxLength={MAX_REASON_LENGTH}
-      suggestions={returnReasonSuggestions}
-      isSaving={review.isPending}
-      errorMessage={review.errorMessage}
-      onSubmit={(reason) => review.returnInstance(instance, reason)}
-      onClose={onClose}
-    />
-  );
-}
+import { toastFeedback } from '../../components/toasts';
+import { NotYetDialog } from './lazy-dialogs';
 
 export function AwaitingTaskRow({ instance }: { instance: TaskInstance }): ReactElement {
   const { approveInstances, isPending } = useTaskReview(toastFeedback);
   const [isDialogOpen, dialog] = useDisclosure();
+  const { isOffline } = useSyncStatus();
   const formatters = useFormatters();
   const today = useToday();
 
@@ -65,6 +38,7 @@ export function AwaitingTaskRow({ instance }: { instance: TaskInstance }): React
               variant="subtle"
               size="sm"
               aria-label={`Not yet: ${instance.title}`}
+              disabled={isOffline}
               onClick={dialog.open}
             >
               Not yet
@@ -72,6 +46,7 @@ export function AwaitingTaskRow({ instance }: { instance: TaskInstance }): React
             <Button
               size="sm"
               aria-label={`Approve ${instance.title}`}
+              disabled={isOffline}
               loading={isPending}
               onClick={handleApprove}
             >
@@ -80,7 +55,9 @@ export function AwaitingTaskRow({ instance }: { instance: TaskInstance }): React
           </>
         }
       />
-      {isDialogOpen && <NotYetDialog instance={instance} onClose={dialog.close} />}
+      <Suspense>
+        {isDialogOpen && <NotYetDialog instance={instance} onClose={dialog.close} />}
+      </Suspense>
     </>
   );
 }

@@ -9,9 +9,9 @@ import { FeelingsTodayCard } from '../logs/FeelingsTodayCard';
 import { FeelingsWeekCard } from '../logs/FeelingsWeekCard';
 import { LatestFeelingTile } from '../logs/LatestFeelingTile';
 import { SetupChecklist } from '../setup/SetupChecklist';
-import { NewTaskButton } from '../tasks/NewTaskButton';
 import classes from './DashboardPage.module.css';
 import { DayTasksCard } from './DayTasksCard';
+import { NewTaskButton } from './NewTaskButton';
 import { TaskTiles } from './TaskTiles';
 import { WaitingCard } from './WaitingCard';
 

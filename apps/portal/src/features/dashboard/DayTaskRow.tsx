@@ -1,44 +1,19 @@
-import { describeDirectApproval } from '@daily-routine/client/dashboard/messages';
-import { useTaskReview } from '@daily-routine/client/dashboard/use-task-review';
 import { useFormatters } from '@daily-routine/client/format/use-formatters';
-import { useChildName } from '@daily-routine/client/household/hooks';
+import { useSyncStatus } from '@daily-routine/client/sync/hooks';
 import type { TaskInstance } from '@daily-routine/domain/tasks/schemas';
 import { Button } from '@mantine/core';
 import { useDisclosure } from '@mantine/hooks';
-import type { ReactElement } from 'react';
-import { ConfirmDialog } from '../../components/ConfirmDialog';
+import { Suspense, type ReactElement } from 'react';
 import { ListRow } from '../../components/ListRow';
 import { PictureTile } from '../../components/PictureTile';
 import { StarBadge } from '../../components/StarBadge';
-import { createSuccessHandler } from '../../components/toasts';
 import { InstanceState } from '../tasks/InstanceState';
-
-interface MarkDoneDialogProps {
-  instance: TaskInstance;
-  onClose: () => void;
-}
-
-function MarkDoneDialog({ instance, onClose }: MarkDoneDialogProps): ReactElement {
-  const review = useTaskReview({ onSuccess: createSuccessHandler(onClose) });
-  const childName = useChildName();
-
-  return (
-    <ConfirmDialog
-      title={`Approve “${instance.title}”?`}
-      confirmLabel="Approve"
-      isSaving={review.isPending}
-      errorMessage={review.errorMessage}
-      onConfirm={() => review.approveInstances([instance])}
-      onClose={onClose}
-    >
-      {describeDirectApproval(instance, childName)}
-    </ConfirmDialog>
-  );
-}
+import { MarkDoneDialog } from './lazy-dialogs';
 
 export function DayTaskRow({ instance }: { instance: TaskInstance }): ReactElement {
   const { formatTime } = useFormatters();
   const [isDialogOpen, dialog] = useDisclosure();
+  const { isOffline } = useSyncStatus();
 
   const markDoneButton = (
     <Button
@@ -46,6 +21,7 @@ export function DayTaskRow({ instance }: { instance: TaskInstance }): ReactEleme
       size="sm"
       mr={-14}
       aria-label={`Mark done: ${instance.title}`}
+      disabled={isOffline}
       onClick={dialog.open}
     >
       Mark done
@@ -71,7 +47,9 @@ export function DayTaskRow({ instance }: { instance: TaskInstance }): ReactEleme
         }
         trailing={trailingByState[instance.state]}
       />
-      {isDialogOpen && <MarkDoneDialog instance={instance} onClose={dialog.close} />}
+      <Suspense>
+        {isDialogOpen && <MarkDoneDialog instance={instance} onClose={dialog.close} />}
+      </Suspense>
     </>
   );
 }
