@@ -23,7 +23,11 @@ export function IconLabel({
 }: IconLabelProps): ReactElement {
   const { isLargeText } = useAppTheme();
   return (
-    <Row gap="xs" justify={isCentered ? 'center' : 'flex-start'} style={{ flexShrink: 1 }}>
+    <Row
+      gap={isLargeText ? 'sm' : 'xs'}
+      justify={isCentered ? 'center' : 'flex-start'}
+      style={{ flexShrink: 1 }}
+    >
       <Icon name={icon} weight={iconWeight} size={isLargeText ? 24 : 16} color={color} />
       <Text variant="caption" color={color}>
         {label}

@@ -71,6 +71,7 @@ function OpenSheet(props: SheetProps): ReactElement {
   const sheetStyle = {
     flexGrow: props.layout === 'fixed' ? 1 : 0,
     backgroundColor: colors.background,
+    borderColor: colors.divider,
     paddingBottom: Math.max(insets.bottom, spacing.lg),
     transform: [{ translateY }],
   };
@@ -130,6 +131,8 @@ const styles = StyleSheet.create({
     width: '100%',
     maxWidth: MAX_CONTENT_WIDTH,
     padding: spacing.lg,
+    borderWidth: StyleSheet.hairlineWidth,
+    borderBottomWidth: 0,
     borderTopLeftRadius: radius.hero,
     borderTopRightRadius: radius.hero,
   },

@@ -22,17 +22,21 @@ export function TabScreen({
   ...layoutProps
 }: TabScreenProps): ReactElement {
   const { isLargeText } = useAppTheme();
+  const subtitleText = subtitle !== undefined && <Text color="textMuted">{subtitle}</Text>;
   return (
     <Screen {...layoutProps}>
-      <Row wrap={isLargeText} justify="space-between" style={styles.header}>
-        <Column style={styles.titles}>
-          <Text role="heading" variant="display">
-            {title}
-          </Text>
-          {subtitle !== undefined && <Text color="textMuted">{subtitle}</Text>}
-        </Column>
-        {action}
-      </Row>
+      <Column justify="center" style={styles.header}>
+        <Row wrap={isLargeText} justify="space-between">
+          <Column style={styles.titles}>
+            <Text role="heading" variant="display">
+              {title}
+            </Text>
+            {!isLargeText && subtitleText}
+          </Column>
+          {action}
+        </Row>
+        {isLargeText && subtitleText}
+      </Column>
       {children}
     </Screen>
   );

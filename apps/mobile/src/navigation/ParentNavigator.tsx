@@ -1,3 +1,4 @@
+import { useUnseenAlertCount } from '@daily-routine/client/alerts/use-alert-summaries';
 import type { ReactElement } from 'react';
 import { AlertsScreen } from '../features/alerts/AlertsScreen';
 import { DashboardScreen } from '../features/dashboard/DashboardScreen';
@@ -10,10 +11,11 @@ import { TabNavigator, type Tab } from './TabNavigator';
 import type { ParentTabName } from './types';
 
 function ParentTabs(): ReactElement {
+  const unseenAlertCount = useUnseenAlertCount();
   const tabs: Tab<ParentTabName>[] = [
     { name: 'Dashboard', icon: 'squares-four', component: DashboardScreen },
     { name: 'Tasks', icon: 'list-checks', component: TasksScreen },
-    { name: 'Alerts', icon: 'bell', component: AlertsScreen },
+    { name: 'Alerts', icon: 'bell', component: AlertsScreen, badgeCount: unseenAlertCount },
     { name: 'More', icon: 'dots-three-circle', component: MoreScreen },
   ];
   return <TabNavigator tabs={tabs} />;

@@ -89,7 +89,7 @@ export function createTheme(options: ThemeOptions): AppTheme {
       surfaceVariant: palette.surfaceMuted,
       outlineVariant: palette.divider,
       error: palette.urgent,
-      backdrop: 'rgba(8, 12, 15, 0.55)',
+      backdrop: colorScheme === 'dark' ? 'rgba(0, 0, 0, 0.75)' : 'rgba(20, 26, 30, 0.5)',
     },
     emotionColors: isMuted ? mutedEmotionColors : emotionColors,
     typography: {

@@ -1,11 +1,11 @@
 import { formatCountdown } from '@daily-routine/client/format/dates';
 import type { SignInMethod } from '@daily-routine/client/session/session';
 import type { SignInForm } from '@daily-routine/client/session/use-sign-in-form';
-import { useEffect, type ReactElement } from 'react';
-import { BackHandler } from 'react-native';
+import type { ReactElement } from 'react';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { StackScreen } from '../../components/StackScreen';
+import { useAndroidBack } from '../../navigation/use-android-back';
 import { CodeField } from './CodeField';
 import { SignInHeading } from './SignInHeading';
 
@@ -34,13 +34,7 @@ function ResendButton({ form }: { form: SignInForm }): ReactElement {
 export function CodeStep({ method, form }: CodeStepProps): ReactElement {
   const { returnToEmail } = form;
   // This step shares its route with the email step, so Android's Back needs its own handler.
-  useEffect(() => {
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      returnToEmail();
-      return true;
-    });
-    return () => subscription.remove();
-  }, [returnToEmail]);
+  useAndroidBack(returnToEmail);
 
   return (
     <StackScreen

@@ -14,7 +14,7 @@ import { useAppTheme } from '../../theme/theme';
  * It is a bar and opens nothing by itself, so that it never stands between the child and Help.
  */
 export function SyncNoticeBar(): ReactElement | null {
-  const { colors } = useAppTheme();
+  const { colors, isLargeText } = useAppTheme();
   const [notice] = useSyncNotices();
   const [isOpen, setIsOpen] = useState(false);
   useAnnouncement(notice?.title);
@@ -38,10 +38,10 @@ export function SyncNoticeBar(): ReactElement | null {
           variant="caption"
           weight={500}
           color="onStarContainer"
-          numberOfLines={2}
+
           style={styles.title}
         >
-          {notice.title}
+          {isLargeText ? 'Something did not save' : notice.title}
         </Text>
         <Icon name="caret-right" size={20} color="onStarContainer" />
       </Touchable>

@@ -1,4 +1,4 @@
-import { spacing } from '@daily-routine/design/tokens';
+import { minTouchTarget, spacing } from '@daily-routine/design/tokens';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Badge } from '../../components/Badge';
@@ -60,10 +60,10 @@ export function CurrentTaskCard({
           </Column>
         </Column>
       ) : (
-        <Column gap="lg" style={!isLargeText && styles.sideBySide}>
+        <Column gap={isLargeText ? 'sm' : 'lg'} style={!isLargeText && styles.sideBySide}>
           <PictureTile picture={instance.icon} size={isLargeText ? 64 : 92} background="surface" />
           <View style={[styles.description, !isLargeText && styles.besidePicture]}>
-            {timeLabel}
+            <View style={!isLargeText && styles.besideButton}>{timeLabel}</View>
             <Text role="heading" variant="title" style={styles.fullWidth}>
               {instance.title}
             </Text>
@@ -95,6 +95,7 @@ const styles = StyleSheet.create({
   description: { alignItems: 'flex-start', gap: 2 },
   // The padding starts the title below the read-aloud button, where it has the full width.
   besidePicture: { flex: 1, paddingTop: spacing.lg },
+  besideButton: { paddingRight: minTouchTarget - spacing.xs },
   fullWidth: { alignSelf: 'stretch' },
   readAloud: { position: 'absolute', top: spacing.sm, right: spacing.sm },
 });

@@ -58,8 +58,10 @@ export function TodayScreen(): ReactElement {
   const isCollapsible = showsOneTask && currentTask !== undefined;
   const isCollapsed = isCollapsible && expandedDate !== today;
 
+  // The key returns the scroll position to the top on a new day.
   return (
     <TabScreen
+      key={today}
       title={formatWeekday(today)}
       subtitle={formatSubtitle(today, instances)}
       action={

@@ -1,0 +1,16 @@
+import { useEffect } from 'react';
+import { BackHandler, Platform } from 'react-native';
+
+/** While the caller is mounted, Android's Back calls `onBack` instead of leaving the screen. */
+export function useAndroidBack(onBack: () => void): void {
+  useEffect(() => {
+    if (Platform.OS !== 'android') {
+      return undefined;
+    }
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+      onBack();
+      return true;
+    });
+    return () => subscription.remove();
+  }, [onBack]);
+}
