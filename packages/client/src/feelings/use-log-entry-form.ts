@@ -30,7 +30,7 @@ const formSchema = v.object({
 const emptyDraft: Draft = { emotion: null, intensity: 3, tags: [], note: '' };
 
 /** The form for a new entry. Its draft is stored on the device, and a save empties it. */
-export function useNewLogEntryForm(onSaved: () => void): LogEntryForm {
+export function useNewLogEntryForm(onSaved: () => void): LogEntryForm & { entryId: string } {
   const { storage, dependencies } = useClient();
   const { keyPrefix, submitMutation } = useHouseholdClient();
   const { timeZone } = useHouseholdState().household;
@@ -61,7 +61,7 @@ export function useNewLogEntryForm(onSaved: () => void): LogEntryForm {
       }),
     [subscribe, storage, draftKey],
   );
-  return entryForm;
+  return { ...entryForm, entryId };
 }
 
 export function useEditLogEntryForm(entry: LogEntry, onSaved: () => void): LogEntryForm {

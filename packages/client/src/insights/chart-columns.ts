@@ -10,6 +10,8 @@ const MIN_SCALE_COUNT = 5;
 export type ChartData = Pick<Insights, 'range' | 'periods'>;
 
 export interface ChartColumn extends PeriodCounts {
+  /** "Monday 11 January". */
+  name: string;
   axisLabel: [string, string];
   /** "Monday 11 January: 2 happy, 1 worried". */
   description: string;
@@ -25,10 +27,12 @@ export function buildChartColumns({ range, periods }: ChartData): ChartColumn[] 
 
   return periods.map((period) => {
     const totalCount = sumCounts(period.emotionCounts);
+    const name = formatPeriodName(period.range, unit);
     return {
       ...period,
+      name,
       axisLabel: formatAxisLabel(period.range, unit),
-      description: `${formatPeriodName(period.range, unit)}: ${describeEmotionCounts(period.emotionCounts)}`,
+      description: `${name}: ${describeEmotionCounts(period.emotionCounts)}`,
       totalCount,
       heightRatio: totalCount / scaleCount,
     };

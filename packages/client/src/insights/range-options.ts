@@ -8,20 +8,21 @@ import * as v from 'valibot';
 
 const DEFAULT_DAY_COUNT = 28;
 
-/** Whole weeks, so that every weekday occurs equally often. */
+/** `value` is a number of days up to today. They are whole weeks, so that every weekday occurs equally often. */
 export const rangePresets = [
-  { dayCount: 14, label: '2 weeks' },
-  { dayCount: DEFAULT_DAY_COUNT, label: '4 weeks' },
-  { dayCount: 84, label: '12 weeks' },
-  { dayCount: 364, label: '1 year' },
+  { value: 14, label: '2 weeks' },
+  { value: DEFAULT_DAY_COUNT, label: '4 weeks' },
+  { value: 84, label: '12 weeks' },
+  { value: 364, label: '1 year' },
 ];
 
 export function getDefaultRange(endDate: string): DateRange {
   return getRangeEndingOn(endDate, DEFAULT_DAY_COUNT);
 }
 
-export function isPresetRange(range: DateRange, dayCount: number, today: string): boolean {
-  return range.endDate === today && countDays(range) === dayCount;
+/** Returns the `value` of the preset that equals `range`, or a number that no preset has. */
+export function getPresetValue(range: DateRange, today: string): number {
+  return range.endDate === today ? countDays(range) : 0;
 }
 
 /** Returns the reason that `range` cannot be shown, or undefined if it is valid. */

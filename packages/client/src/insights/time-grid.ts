@@ -66,7 +66,7 @@ export function buildTimeGrid(timeSlots: TimeSlot[], subject: GridSubject): Time
       cells: timeSlots.filter((slot) => slot.weekday === weekday).map(buildCell),
     })),
     summary: summarizeGrid(timeSlots, subject),
-    caption: `Each box counts the ${getSubjectAdjective(subject)} entries, out of all entries at that time.`,
+    caption: `Each count is the ${getSubjectAdjective(subject)} entries, out of all entries at that time.`,
   };
 }
 

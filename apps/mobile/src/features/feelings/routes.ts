@@ -1,5 +1,10 @@
 import type { ScreenMap } from '../../navigation/types';
+import { EditFeelingScreen } from './EditFeelingScreen';
 
-export type FeelingsParamList = Record<never, never>;
+export type FeelingsParamList = {
+  EditFeeling: { entryId: string };
+};
 
-export const feelingsScreens: ScreenMap<FeelingsParamList> = {};
+export const feelingsScreens: ScreenMap<FeelingsParamList> = {
+  EditFeeling: EditFeelingScreen,
+};

@@ -1,7 +1,7 @@
 import { useToday } from '@daily-routine/client/household/hooks';
 import {
+  getPresetValue,
   getRangeError,
-  isPresetRange,
   rangePresets,
 } from '@daily-routine/client/insights/range-options';
 import { getRangeEndingOn, type DateRange } from '@daily-routine/domain/insights/date-range';
@@ -16,7 +16,6 @@ interface RangePickerProps {
 
 export function RangePicker({ range, onChange }: RangePickerProps): ReactElement {
   const today = useToday();
-  const preset = rangePresets.find(({ dayCount }) => isPresetRange(range, dayCount, today));
   const isInvalid = getRangeError(range) !== undefined;
 
   return (
@@ -39,8 +38,8 @@ export function RangePicker({ range, onChange }: RangePickerProps): ReactElement
         aria-label="Dates up to today"
         flex="0 1 22rem"
         styles={{ label: { paddingInline: 4 } }}
-        data={rangePresets.map(({ dayCount, label }) => ({ value: dayCount, label }))}
-        value={preset?.dayCount ?? 0}
+        data={rangePresets}
+        value={getPresetValue(range, today)}
         onChange={(dayCount) => onChange(getRangeEndingOn(today, dayCount))}
       />
     </Group>

@@ -1,0 +1,50 @@
+import { tagCategoryLabels } from '@daily-routine/client/feelings/messages';
+import { useCustomTagForm } from '@daily-routine/client/feelings/use-custom-tag-form';
+import { tagCategories } from '@daily-routine/domain/feelings/schemas';
+import type { ReactElement } from 'react';
+import { useController } from 'react-hook-form';
+import { Banner } from '../../components/Banner';
+import { Button } from '../../components/Button';
+import { Field } from '../../components/Field';
+import { FormTextField } from '../../components/FormTextField';
+import { RadioList } from '../../components/RadioList';
+import { StackScreen } from '../../components/StackScreen';
+import { useDiscardPrompt } from '../../components/use-discard-prompt';
+import { usePlatform } from '../../platform/platform-context';
+
+const categoryOptions = tagCategories.map((value) => ({ value, label: tagCategoryLabels[value] }));
+
+export function NewCustomTagScreen(): ReactElement {
+  const { toast } = usePlatform();
+  const { form, submitForm, isDirty, isSaving, errorMessage } = useCustomTagForm(() => {
+    toast.show('Tag added');
+    leaveScreen();
+  });
+  const { discardPrompt, leaveScreen } = useDiscardPrompt(isDirty);
+  const { field: category } = useController({ control: form.control, name: 'category' });
+
+  return (
+    <StackScreen
+      title="New tag"
+      footer={<Button label="Add tag" isLoading={isSaving} onPress={submitForm} />}
+    >
+      {errorMessage !== null && <Banner tone="urgent" title={errorMessage} />}
+      <FormTextField
+        autoFocus
+        control={form.control}
+        name="label"
+        label="Tag"
+        returnKeyType="done"
+      />
+      <Field label="Group">
+        <RadioList
+          label="Group"
+          options={categoryOptions}
+          value={category.value}
+          onChange={category.onChange}
+        />
+      </Field>
+      {discardPrompt}
+    </StackScreen>
+  );
+}
