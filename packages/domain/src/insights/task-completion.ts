@@ -4,7 +4,9 @@ import { filterByRange, splitIntoHalves, type DateRange } from './date-range';
 import type { Completion, TaskCompletion } from './schemas';
 
 const MIN_INSTANCES_PER_HALF = 4;
-const MIN_TREND_PERCENTAGE_POINTS = 15;
+const MIN_RATE_CHANGE = 0.15;
+/** In a short range a single instance exceeds `MIN_RATE_CHANGE`, and one day is not a trend. */
+const MIN_INSTANCE_CHANGE = 1.5;
 
 /** The fields of an instance that the insights read. */
 export type CountedInstance = Pick<
@@ -50,9 +52,9 @@ export function listTaskCompletions(
   });
 }
 
-/** Returns a whole number from 0 to 100. `totalCount` must be positive. */
-export function getCompletionPercentage({ doneCount, totalCount }: Completion): number {
-  return Math.round((100 * doneCount) / totalCount);
+/** Returns a number from 0 to 1. `totalCount` must be positive. */
+export function getCompletionRate({ doneCount, totalCount }: Completion): number {
+  return doneCount / totalCount;
 }
 
 /** Compares the completion rate of the second half of the range with that of the first. */
@@ -60,12 +62,13 @@ export function getTrend({
   firstHalf,
   secondHalf,
 }: Pick<TaskCompletion, 'firstHalf' | 'secondHalf'>): Trend {
-  if (Math.min(firstHalf.totalCount, secondHalf.totalCount) < MIN_INSTANCES_PER_HALF) {
+  const instanceCount = Math.min(firstHalf.totalCount, secondHalf.totalCount);
+  if (instanceCount < MIN_INSTANCES_PER_HALF) {
     return 'insufficient_data';
   }
-  const change = getCompletionPercentage(secondHalf) - getCompletionPercentage(firstHalf);
-  if (Math.abs(change) < MIN_TREND_PERCENTAGE_POINTS) {
+  const rateChange = getCompletionRate(secondHalf) - getCompletionRate(firstHalf);
+  if (Math.abs(rateChange) < Math.max(MIN_RATE_CHANGE, MIN_INSTANCE_CHANGE / instanceCount)) {
     return 'steady';
   }
-  return change > 0 ? 'up' : 'down';
+  return rateChange > 0 ? 'up' : 'down';
 }

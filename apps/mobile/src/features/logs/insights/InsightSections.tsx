@@ -8,6 +8,7 @@ import {
 } from '@daily-routine/client/insights/messages';
 import { gridSubjectOptions, type GridSubject } from '@daily-routine/client/insights/time-grid';
 import type { Insights, TagCount, TaskCompletion } from '@daily-routine/domain/insights/schemas';
+import { getCompletionRate } from '@daily-routine/domain/insights/task-completion';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { Card } from '../../../components/Card';
 import { EmotionFace } from '../../../components/EmotionFace';
@@ -69,10 +70,7 @@ function TaskRow({ task }: { task: TaskCompletion }): ReactElement {
           <Text weight={500}>{task.title}</Text>
           <Text variant="caption">{formatCompletion(task.overall)}</Text>
         </Row>
-        <ProgressBar
-          label={task.title}
-          progress={task.overall.doneCount / task.overall.totalCount}
-        />
+        <ProgressBar label={task.title} progress={getCompletionRate(task.overall)} />
         <IconLabel {...describeTrend(task)} />
       </Column>
     </Row>

@@ -4,6 +4,7 @@ import {
   insightMessages,
 } from '@daily-routine/client/insights/messages';
 import type { TaskCompletion } from '@daily-routine/domain/insights/schemas';
+import { getCompletionRate } from '@daily-routine/domain/insights/task-completion';
 import type { ReactElement } from 'react';
 import { Icon } from '../../../components/Icon';
 import { PictureTile } from '../../../components/PictureTile';
@@ -17,7 +18,7 @@ function TaskRow({ task }: { task: TaskCompletion }): ReactElement {
       leading={<PictureTile picture={task.icon} size={44} />}
       title={task.title}
       value={formatCompletion(task.overall)}
-      ratio={task.overall.doneCount / task.overall.totalCount}
+      ratio={getCompletionRate(task.overall)}
       barColor="var(--color-primary)"
       footnote={
         <>
