@@ -1,3 +1,4 @@
+import { sendHelpRequestEndpoint } from '@daily-routine/domain/alerts/endpoints';
 import { HOUR_MS, SECOND_MS } from '@daily-routine/domain/common/dates';
 import { listCalmStrategies } from '@daily-routine/domain/calm-plan/selectors';
 import { buildLogEntry } from '@daily-routine/domain/feelings/testing/log-entries';
@@ -39,7 +40,7 @@ describe('the offer after a difficult feeling', () => {
   test('sends a message alert for "Tell a parent"', async () => {
     const { client, server } = await renderFeelingsAfter(4);
     const receiveAlert = jest.fn(() => ({}));
-    server.handleEndpoint(sendAlertEndpoint, receiveAlert);
+    server.handleEndpoint(sendHelpRequestEndpoint, receiveAlert);
 
     await pressButton('Tell a parent');
     await act(client.flushQueues);
@@ -64,9 +65,9 @@ describe('the offer after a difficult feeling', () => {
   });
 
   test('ends after an hour', async () => {
-    const { client, clock } = await renderFeelingsAfter(4);
+    const { client, platform } = await renderFeelingsAfter(4);
 
-    clock.advanceBy(HOUR_MS);
+    platform.clock.advanceBy(HOUR_MS);
     await act(client.flushQueues);
 
     expect(screen.queryByText('Open my calm plan')).toBeNull();
@@ -74,10 +75,12 @@ describe('the offer after a difficult feeling', () => {
 });
 
 test('breathing sets the pace in words when motion is reduced', async () => {
-  const { clock } = await renderScreen('Breathing', { displaySettings: { isMotionReduced: true } });
+  const { platform } = await renderScreen('Breathing', {
+    displaySettings: { isMotionReduced: true },
+  });
   await pressButton('Start');
 
-  clock.advanceBy(4 * SECOND_MS);
+  platform.clock.advanceBy(4 * SECOND_MS);
 
   expect(await screen.findByText('Breathe out')).toBeVisible();
 });

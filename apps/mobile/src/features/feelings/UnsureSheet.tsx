@@ -40,8 +40,8 @@ const energyQuestion: Question<EnergyLevel> = {
 const comfortQuestion: Question<ComfortLevel> = {
   title: 'Do you feel comfortable?',
   answers: [
-    { value: 'comfortable', label: 'Comfortable', picture: 'couch-and-lamp' },
-    { value: 'uncomfortable', label: 'Not comfortable', picture: 'adhesive-bandage' },
+    { value: 'comfortable', label: 'Comfortable', picture: 'thumbs-up' },
+    { value: 'uncomfortable', label: 'Not comfortable', picture: 'thumbs-down' },
   ],
 };
 
