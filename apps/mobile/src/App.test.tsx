@@ -1,6 +1,6 @@
 import { SIGN_IN_CODE } from '@daily-routine/client/testing/memory-server';
 import { act, screen } from '@testing-library/react-native';
-import * as dayPlan from './features/today/day-plan';
+import * as currentTaskModule from './features/today/current-task';
 import { renderApp } from './testing/render-app';
 import { fillField, openTab, pressButton } from './testing/user-actions';
 
@@ -95,7 +95,7 @@ describe('a render error in Today', () => {
   beforeEach(async () => {
     spies = [
       jest.spyOn(console, 'error').mockImplementation(() => undefined),
-      jest.spyOn(dayPlan, 'findCurrentTask').mockImplementation(() => {
+      jest.spyOn(currentTaskModule, 'findCurrentTask').mockImplementation(() => {
         throw new Error('Render failed');
       }),
     ];

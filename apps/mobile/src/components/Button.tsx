@@ -101,6 +101,6 @@ const styles = StyleSheet.create({
     borderRadius: radius.hero,
     paddingVertical: spacing.sm,
   },
-  large: { minHeight: 56, paddingHorizontal: spacing.md },
+  large: { minWidth: 108, minHeight: 56, paddingHorizontal: spacing.md },
   small: { gap: 6, minHeight: minTouchTarget, paddingHorizontal: spacing.lg },
 });

@@ -12,7 +12,7 @@ import { Text } from '../../components/Text';
 import { useAppNavigation } from '../../navigation/use-app-navigation';
 import { useAppTheme } from '../../theme/theme';
 import { CompleteButton } from '../validate/CompleteButton';
-import type { CurrentTask } from './day-plan';
+import type { CurrentTask } from './current-task';
 import { taskStatuses } from './TaskStatus';
 import { TaskTitle } from './TaskTitle';
 import { useTaskDetails } from './use-task-details';

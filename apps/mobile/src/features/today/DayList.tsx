@@ -1,16 +1,17 @@
+import { dayPartLabels, getDayPart, type DayPart } from '@daily-routine/client/tasks/day-part';
 import type { IconName } from '@daily-routine/design/icons';
 import { groupByKey } from '@daily-routine/domain/common/arrays';
 import type { TaskInstance } from '@daily-routine/domain/tasks/schemas';
 import { Fragment, type ReactElement } from 'react';
 import { ListGroup } from '../../components/ListGroup';
 import { SectionHeader } from '../../components/SectionHeader';
-import { getDayPart, type CurrentTask, type DayPart } from './day-plan';
+import type { CurrentTask } from './current-task';
 import { TaskRow } from './TaskRow';
 
-const dayPartHeaders: Record<DayPart, { title: string; icon: IconName }> = {
-  morning: { title: 'Morning', icon: 'sun-horizon' },
-  afternoon: { title: 'Afternoon', icon: 'sun' },
-  evening: { title: 'Evening', icon: 'moon' },
+const dayPartIcons: Record<DayPart, IconName> = {
+  morning: 'sun-horizon',
+  afternoon: 'sun',
+  evening: 'moon',
 };
 
 interface DayListProps {
@@ -21,7 +22,7 @@ interface DayListProps {
 export function DayList({ instances, currentTask }: DayListProps): ReactElement[] {
   return [...groupByKey(instances, getDayPart)].map(([dayPart, partInstances]) => (
     <Fragment key={dayPart}>
-      <SectionHeader {...dayPartHeaders[dayPart]} />
+      <SectionHeader title={dayPartLabels[dayPart]} icon={dayPartIcons[dayPart]} />
       <ListGroup>
         {partInstances.map((instance) => (
           <TaskRow

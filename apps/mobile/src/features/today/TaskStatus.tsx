@@ -1,7 +1,7 @@
 import type { TaskInstance } from '@daily-routine/domain/tasks/schemas';
 import type { ComponentProps, ReactElement } from 'react';
 import { IconLabel } from '../../components/IconLabel';
-import type { TaskTiming } from './day-plan';
+import type { TaskTiming } from './current-task';
 
 /** An instance's state, or its timing if it is the current task. */
 export type TaskStatusName = TaskInstance['state'] | TaskTiming;

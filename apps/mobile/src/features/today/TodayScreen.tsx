@@ -15,7 +15,7 @@ import { OpenAlertBanner } from '../help/OpenAlertBanner';
 import { ReminderBanner } from '../reminders/ReminderBanner';
 import { AllFinishedCard } from './AllFinishedCard';
 import { CurrentTaskCard } from './CurrentTaskCard';
-import { findCurrentTask } from './day-plan';
+import { findCurrentTask } from './current-task';
 import { DayList } from './DayList';
 import { DayOffBanners } from './DayOffBanners';
 import { EmptyDay } from './EmptyDay';

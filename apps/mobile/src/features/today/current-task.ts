@@ -10,19 +10,11 @@ import type { TaskInstance } from '@daily-routine/domain/tasks/schemas';
 const LEAD_TIME_MS = 30 * MINUTE_MS;
 const GRACE_PERIOD_MS = HOUR_MS;
 
-export type DayPart = 'morning' | 'afternoon' | 'evening';
 export type TaskTiming = 'earlier' | 'now' | 'next';
 
 export interface CurrentTask {
   instance: TaskInstance;
   timing: TaskTiming;
-}
-
-export function getDayPart({ dueTime }: TaskInstance): DayPart {
-  if (dueTime < '12:00') {
-    return 'morning';
-  }
-  return dueTime < '17:00' ? 'afternoon' : 'evening';
 }
 
 function getTiming(overdueMs: number): TaskTiming {
