@@ -14,6 +14,7 @@ test('clicking a code in the panel signs the phone in', async ({ preview, househ
   const app = preview.frameLocator('iframe');
   await app.getByRole('textbox', { name: 'Email' }).fill(email);
   await app.getByRole('button', { name: 'Send me a code' }).click();
+  await app.getByRole('textbox', { name: 'Code' }).waitFor();
 
   await preview.getByTitle(`Sign-in code for ${email}`).click();
 
