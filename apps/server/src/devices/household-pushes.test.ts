@@ -1,14 +1,17 @@
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@daily-routine/domain/common/dates';
 import { updateNotificationPreferencesEndpoint } from '@daily-routine/domain/devices/endpoints';
+import { putRow } from '@daily-routine/domain/household/changes';
 import { buildPlaceFields } from '@daily-routine/domain/places/testing/build-place';
 import {
   buildEnvelope,
   buildPinInput,
+  buildState,
   buildTaskFields,
 } from '@daily-routine/domain/testing/household-fixture';
 import { describe, expect } from 'vitest';
 import { insertSession } from '../testing/accounts';
 import { test as baseTest } from '../testing/fixtures';
+import { deviceMutationEffects } from './mutation-effects';
 import { registerPushToken, syncAs } from './testing/phones';
 
 const key = 'a'.repeat(64);
@@ -67,6 +70,44 @@ describe('sync hint', () => {
     await syncAs(household, 'child');
 
     expect(await collectPushes('sync_hint')).toEqual([]);
+  });
+});
+
+describe('redemption', () => {
+  async function runRedemptionEffects({ database, clock }, household, state) {
+    const redemption = { id: crypto.randomUUID(), title: 'Game time', cost: 8, state };
+    const batch = {
+      actor: { householdId: household.id, userId: household.child.id, role: 'child' },
+      now: clock.getNow(),
+      mutations: [{ authority: 'child', changes: [putRow('redemptions', redemption)] }],
+      state: buildState({ redemptions: [redemption] }),
+    };
+    await Promise.all(deviceMutationEffects.map((runEffect) => runEffect(database, batch)));
+  }
+
+  test('a request is pushed to the parents', async ({ context, household, collectPushes }) => {
+    await runRedemptionEffects(context, household, 'pending');
+
+    expect(await collectPushes('redemption')).toMatchObject([
+      {
+        token: 'parent-token',
+        notification: { title: 'Sam asked for a reward', body: 'Game time, for 8 stars.' },
+      },
+    ]);
+  });
+
+  test('a decision is not pushed', async ({ context, household, collectPushes }) => {
+    await runRedemptionEffects(context, household, 'approved');
+
+    expect(await collectPushes('redemption')).toEqual([]);
+  });
+
+  test('a parent can turn the push off', async ({ context, household, collectPushes }) => {
+    await turnOffOptionalPushes(household);
+
+    await runRedemptionEffects(context, household, 'pending');
+
+    expect(await collectPushes('redemption')).toEqual([]);
   });
 });
 
