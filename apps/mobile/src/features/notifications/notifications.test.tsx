@@ -12,6 +12,9 @@ const task = buildTask({ dueTime: '23:50', reminderMinutes: 0 });
 const state = buildState({ tasks: [task] });
 const alertId = crypto.randomUUID();
 
+// The alert screen's query would otherwise report its result on a timer after the test has ended.
+beforeEach(() => jest.useFakeTimers());
+
 function buildAlertTap(householdId) {
   return { action: 'open', notificationId: 'push', data: { type: 'alert', householdId, alertId } };
 }
