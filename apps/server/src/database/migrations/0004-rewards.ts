@@ -2,7 +2,7 @@ import { sql, type Kysely } from 'kysely';
 
 export async function up(database: Kysely<unknown>): Promise<void> {
   await sql`
-    create type redemption_state as enum ('pending', 'approved', 'declined');
+    create type redemption_state as enum ('pending', 'approved', 'declined', 'cancelled');
 
     alter table households add column savings_goal_reward_id uuid;
 
@@ -28,6 +28,7 @@ export async function up(database: Kysely<unknown>): Promise<void> {
       date date not null,
       created_at timestamptz not null,
       decided_at timestamptz,
+      decided_by_user_id uuid,
       primary key (household_id, id)
     );
     create index on redemptions (household_id, decided_at);
