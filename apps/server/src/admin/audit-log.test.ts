@@ -1,6 +1,6 @@
 import * as endpoints from '@daily-routine/domain/admin/endpoints';
 import { expect } from 'vitest';
-import type { TestUser } from '../testing/accounts';
+import { insertHousehold, type TestUser } from '../testing/accounts';
 import { test } from '../testing/fixtures';
 
 async function listEntries(admin: TestUser, search = '') {
@@ -44,8 +44,8 @@ test('every action is recorded', async ({ admin }) => {
     'household_renamed',
     'member_added',
     'invitation_resent',
-    'user_renamed',
     'email_changed',
+    'user_renamed',
     'user_disabled',
     'user_enabled',
     'sessions_revoked',
@@ -70,6 +70,24 @@ test('an entry names the actor, the person and their household', async ({
       householdId: household.id,
     },
   ]);
+});
+
+test("a household's entries exclude those of another with the same name", async ({
+  server,
+  admin,
+  household,
+}) => {
+  const otherHousehold = await insertHousehold(server);
+  await admin.call(endpoints.revokeSessionsEndpoint, { params: { userId: household.child.id } });
+  await admin.call(endpoints.revokeSessionsEndpoint, {
+    params: { userId: otherHousehold.child.id },
+  });
+
+  const { entries } = await admin.call(endpoints.listAuditEntriesEndpoint, {
+    query: { householdId: household.id },
+  });
+
+  expect(entries).toMatchObject([{ householdId: household.id }]);
 });
 
 test('a refused action is not recorded', async ({ admin }) => {

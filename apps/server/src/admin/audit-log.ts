@@ -50,7 +50,7 @@ export async function recordUserAuditEntry(
 
 export async function listAuditEntries(
   database: Database,
-  { search, page }: ListQuery,
+  { search, page, householdId }: ListQuery & { householdId?: string },
 ): Promise<{ entries: AuditEntry[]; totalCount: number }> {
   const searchedColumns = [
     'auditEntries.householdName',
@@ -66,6 +66,8 @@ export async function listAuditEntries(
     .leftJoin('households', 'households.id', 'auditEntries.householdId')
     .leftJoin('users as actors', 'actors.id', 'auditEntries.actorId')
     .leftJoin('users as targets', 'targets.id', 'auditEntries.targetUserId')
+    // An undefined value adds no condition.
+    .where((eb) => eb.and({ householdId }))
     .$if(search !== '', (query) =>
       query.where((eb) => eb.or(searchedColumns.map((column) => eb(column, 'ilike', pattern)))),
     );

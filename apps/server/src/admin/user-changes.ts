@@ -37,6 +37,9 @@ export async function updateUser(
 ): Promise<void> {
   const user = await loadUser(change.transaction, userId);
   await publishUserChange(change, userId);
+  if (email !== user.email) {
+    await changeEmail(change, { ...user, displayName }, email);
+  }
   if (displayName !== user.displayName) {
     await change.transaction
       .updateTable('users')
@@ -44,9 +47,6 @@ export async function updateUser(
       .where('id', '=', userId)
       .execute();
     await recordUserAuditEntry(change, 'user_renamed', userId);
-  }
-  if (email !== user.email) {
-    await changeEmail(change, { ...user, displayName }, email);
   }
 }
 
@@ -57,14 +57,14 @@ async function changeEmail(change: AdminChange, user: User, email: string | null
   }
   await requireUnusedEmail(change, email);
   const userUpdate = transaction.updateTable('users').where('id', '=', user.id);
-  await userUpdate.set({ email, invitedAt: null }).execute();
-
   if (user.email !== null) {
     // Whoever signed in with the previous address may be the wrong person.
     await revokeAccess(change, user.id);
     await userUpdate.set({ firstSignedInAt: null }).execute();
     await notifyUser(change, user, createOwnAddressChangedEmail());
   }
+  await userUpdate.set({ email, invitedAt: null }).execute();
+
   const updatedUser = { ...user, email };
   await sendInvitation(change, updatedUser);
   for (const { id, name } of await listUserHouseholds(transaction, user.id)) {

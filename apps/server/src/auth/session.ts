@@ -1,4 +1,5 @@
 import type { ClientKind, Role } from '@daily-routine/domain/accounts/schemas';
+import { sql } from 'kysely';
 import type { Database } from '../database/database';
 import { UnauthorizedError } from '../http/errors';
 
@@ -35,31 +36,22 @@ export async function loadSession(
   sessionId: string,
   householdId: string | null,
 ): Promise<Session> {
-  const session = await database
-    .selectFrom('sessions')
-    .innerJoin('users', 'users.id', 'sessions.userId')
-    .leftJoin('householdMembers', (join) =>
-      join
-        .onRef('householdMembers.userId', '=', 'sessions.userId')
-        .on('householdMembers.householdId', '=', householdId),
-    )
-    .leftJoin('households', 'households.id', 'householdMembers.householdId')
-    .select([
-      'sessions.id',
-      'sessions.userId',
-      'users.role',
-      'sessions.clientKind',
-      'sessions.lastContactAt',
-      'sessions.syncedVersion',
-      'households.id as householdId',
-      'households.version as householdVersion',
-    ])
-    .where('sessions.id', '=', sessionId)
-    .where('users.active', '=', true)
-    .executeTakeFirst();
+  // Every request runs this, and PostgreSQL plans the subqueries faster than two more joins.
+  const { rows } = await sql<Omit<Session, 'householdId'>>`
+    select sessions.id, user_id, role, client_kind, last_contact_at, synced_version, (
+      select version from households
+      where id = ${householdId} and exists (
+        select from household_members
+        where household_id = ${householdId} and user_id = sessions.user_id
+      )
+    ) as household_version
+    from sessions join users on users.id = sessions.user_id
+    where sessions.id = ${sessionId} and users.active
+  `.execute(database);
 
+  const [session] = rows;
   if (session === undefined) {
     throw new UnauthorizedError(`The session has ended: sessionId=${sessionId}`, 'session_ended');
   }
-  return session;
+  return { ...session, householdId: session.householdVersion === null ? null : householdId };
 }

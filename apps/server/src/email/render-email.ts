@@ -45,6 +45,11 @@ function renderText(
   return `<${tag} class="${color}" style="${style}">${escapeHtml(text)}</${tag}>`;
 }
 
+function renderWordmark(): string {
+  const style = `margin:0 0 ${spacing.lg}px;${getFontStyle('heading')};font-weight:600;color:${light.primary}`;
+  return `<p class="primary" style="${style}">${PRODUCT_NAME}</p>`;
+}
+
 function renderCode(code: string): string {
   const style = `margin:0 0 ${spacing.lg}px;padding:${spacing.xl}px 0;border-radius:${radius.control}px;background:${light.primaryContainer};color:${light.primary};${getFontStyle('display')};letter-spacing:${spacing.sm}px;text-align:center`;
   return `<p class="code primary" style="${style}">${escapeHtml(code)}</p>`;
@@ -72,7 +77,7 @@ function renderHtml(content: EmailContent): string {
 </head>
 <body class="page" style="margin:0;padding:${spacing.xxl}px ${spacing.md}px;background:${light.background}">
 <table role="presentation" align="center" cellpadding="0" cellspacing="0" style="width:100%;max-width:520px">
-<tr><td style="padding:0 ${sidePadding}">${renderText(PRODUCT_NAME, 'heading', 'primary')}</td></tr>
+<tr><td style="padding:0 ${sidePadding}">${renderWordmark()}</td></tr>
 <tr><td class="card" style="padding:${spacing.xxl}px ${sidePadding} ${spacing.lg}px;border-radius:${radius.card}px;background:${light.surface}">
 ${renderText(heading, 'title', isUrgent ? 'urgent' : 'text')}
 ${paragraphs.map((paragraph) => renderText(paragraph, 'body', 'text')).join('\n')}

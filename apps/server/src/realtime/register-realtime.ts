@@ -1,3 +1,4 @@
+import { SECOND_MS } from '@daily-routine/domain/common/dates';
 import { SOCKET_PATH } from '@daily-routine/domain/realtime/messages';
 import fastifyWebsocket from '@fastify/websocket';
 import type { FastifyInstance } from 'fastify';
@@ -12,7 +13,11 @@ declare module 'fastify' {
   }
 }
 
-const MAX_CLIENT_MESSAGE_BYTES = 4096;
+const socketServerOptions = {
+  maxPayload: 4096,
+  // A phone that has lost its signal never answers a close frame, and shutdown waits for it.
+  closeTimeout: 5 * SECOND_MS,
+};
 
 /**
  * Serves the WebSocket. A socket stays open only while this process receives notifications, so a
@@ -22,7 +27,7 @@ export async function registerRealtime(
   server: FastifyInstance,
   context: ServerContext,
 ): Promise<void> {
-  await server.register(fastifyWebsocket, { options: { maxPayload: MAX_CLIENT_MESSAGE_BYTES } });
+  await server.register(fastifyWebsocket, { options: socketServerOptions });
 
   const registry = createSocketRegistry();
   const listener = await startNotificationListener({

@@ -154,6 +154,6 @@ export const listAuditEntriesEndpoint = defineEndpoint({
   path: '/api/admin/audit-log',
   summary: "List administrators' actions, newest first. `search` matches people and households.",
   access: 'admin',
-  query: listQuerySchema,
+  query: v.object({ ...listQuerySchema.entries, householdId: v.optional(uuidSchema) }),
   response: v.object({ entries: v.array(auditEntrySchema), totalCount: v.number() }),
 });

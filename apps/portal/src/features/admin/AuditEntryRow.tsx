@@ -42,7 +42,15 @@ function describeAction({ action, targetName, householdName }: AuditEntry): stri
   return descriptions[action];
 }
 
-export function AuditEntryRow({ entry }: { entry: AuditEntry }): ReactElement {
+interface AuditEntryRowProps {
+  entry: AuditEntry;
+  linksToHousehold?: boolean;
+}
+
+export function AuditEntryRow({
+  entry,
+  linksToHousehold = false,
+}: AuditEntryRowProps): ReactElement {
   const { action, actorName, actorEmail, householdId, createdAt } = entry;
   const { formatTimeOf } = useLocalFormatters();
   const actor = actorName === null ? 'Run on the server' : `${actorName} (${actorEmail})`;
@@ -56,7 +64,7 @@ export function AuditEntryRow({ entry }: { entry: AuditEntry }): ReactElement {
         </Text>
       }
       subtitle={`${formatTimeOf(createdAt)} · ${actor}`}
-      to={householdId === null ? undefined : `/admin/households/${householdId}`}
+      to={linksToHousehold && householdId !== null ? `/admin/households/${householdId}` : undefined}
     />
   );
 }

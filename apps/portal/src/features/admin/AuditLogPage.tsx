@@ -43,7 +43,7 @@ export function AuditLogPage(): ReactElement {
             </Title>
             <RowList>
               {entries.map((entry) => (
-                <AuditEntryRow key={entry.id} entry={entry} />
+                <AuditEntryRow key={entry.id} entry={entry} linksToHousehold />
               ))}
             </RowList>
           </div>

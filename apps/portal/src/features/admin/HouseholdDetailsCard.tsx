@@ -8,7 +8,6 @@ import { Button, TextInput } from '@mantine/core';
 import { useDisclosure } from '@mantine/hooks';
 import type { ReactElement } from 'react';
 import { FormDialog } from '../../components/FormDialog';
-import { Icon } from '../../components/Icon';
 import { IconTile } from '../../components/IconTile';
 import { ListRow, RowList } from '../../components/ListRow';
 import { SectionCard } from '../../components/SectionCard';
@@ -38,11 +37,9 @@ export function HouseholdDetailsCard({ household }: { household: ManagedHousehol
           subtitle={`Time zone: ${household.timeZone.replaceAll('_', ' ')}`}
         />
         <ListRow
-          leading={<IconTile name="clipboard-text" tint="purple" />}
-          title="Changes made"
-          subtitle={`Created ${formatDateOf(household.createdAt)}`}
-          to={`/admin/audit-log?search=${encodeURIComponent(household.name)}`}
-          trailing={<Icon name="caret-right" />}
+          leading={<IconTile name="calendar-blank" tint="purple" />}
+          title={formatDateOf(household.createdAt)}
+          subtitle="Date created"
         />
       </RowList>
       {isRenaming && <RenameHouseholdDialog household={household} onClose={renameDialog.close} />}

@@ -11,6 +11,7 @@ import { DeleteHouseholdCard } from './DeleteHouseholdCard';
 import { HouseholdDetailsCard } from './HouseholdDetailsCard';
 import { MembersCard } from './MembersCard';
 import { QueryContent } from './QueryContent';
+import { RecentChangesCard } from './RecentChangesCard';
 
 const backLink = { to: '/admin/households', label: 'Households' };
 
@@ -60,6 +61,7 @@ export function HouseholdPage(): ReactElement {
           </Stack>
         </Grid.Col>
       </Grid>
+      <RecentChangesCard householdId={household.id} />
     </>
   );
 }

@@ -1,6 +1,6 @@
 import { formatCount } from '@daily-routine/client/format/text';
 import { ADMIN_PAGE_SIZE } from '@daily-routine/domain/admin/schemas';
-import { Button, Group, Pagination, Stack, Text, useMatches } from '@mantine/core';
+import { Button, Group, Pagination, Stack, Text } from '@mantine/core';
 import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactElement, ReactNode } from 'react';
 import { EmptyState } from '../../components/EmptyState';
@@ -91,19 +91,18 @@ function PageControls({
   pageCount: number;
   listParams: ListParams;
 }): ReactElement {
-  const isWide = useMatches({ base: false, xs: true });
   return (
-    <Group component="nav" aria-label="Pages" justify="center">
+    <nav aria-label="Pages">
       <Pagination
         total={pageCount}
         value={page}
         onChange={setPage}
-        withPages={isWide}
+        layout="responsive"
         getItemProps={(itemPage) => ({ 'aria-label': `Page ${itemPage}` })}
         getControlProps={(control) => ({
           'aria-label': control === 'next' ? 'Next page' : 'Previous page',
         })}
       />
-    </Group>
+    </nav>
   );
 }

@@ -1,6 +1,7 @@
 import { formatCount } from '@daily-routine/client/format/text';
 import { useAccount } from '@daily-routine/client/session/hooks';
 import type { ManagedUser } from '@daily-routine/domain/admin/schemas';
+import { Box, Group } from '@mantine/core';
 import type { ReactElement } from 'react';
 import { Avatar } from '../../components/Avatar';
 import { ListRow } from '../../components/ListRow';
@@ -34,19 +35,21 @@ export function UserRow(props: UserMenuProps): ReactElement {
   return (
     <ListRow
       leading={<Avatar name={user.displayName} size={48} />}
-      title={isCurrentUser ? `${user.displayName} (you)` : user.displayName}
+      title={
+        <Group gap="sm">
+          <Box component="span" miw={0}>
+            {isCurrentUser ? `${user.displayName} (you)` : user.displayName}
+          </Box>
+          <UserStatusBadge user={user} />
+        </Group>
+      }
       subtitle={
         <>
           <div>{user.email ?? 'Signs in with a code from a parent'}</div>
           <div>{describeSignInState(user, formatDateOf)}</div>
         </>
       }
-      trailing={
-        <>
-          <UserStatusBadge user={user} />
-          <UserMenu {...props} />
-        </>
-      }
+      trailing={<UserMenu {...props} />}
     />
   );
 }
