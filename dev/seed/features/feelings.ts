@@ -12,7 +12,7 @@ const NOTE_RATE = 0.4;
 
 const customTags: CustomTagFields[] = [
   { label: 'Supply teacher', category: 'situation' },
-  { label: 'Building Lego', category: 'behaviour' },
+  { label: 'Lining things up', category: 'behaviour' },
 ];
 
 export const feelingsSeed: SeedModule = {

@@ -29,7 +29,7 @@ export const insightMessages = {
 const trendDisplays: Record<Trend, { label: string; icon: IconName }> = {
   up: { label: 'More often', icon: 'trend-up' },
   down: { label: 'Less often', icon: 'trend-down' },
-  steady: { label: 'About the same', icon: 'arrow-right' },
+  steady: { label: 'No clear change', icon: 'arrow-right' },
   insufficient_data: { label: 'Too few days for a trend', icon: 'hourglass' },
 };
 

@@ -66,7 +66,7 @@ export function buildTimeGrid(timeSlots: TimeSlot[], subject: GridSubject): Time
       cells: timeSlots.filter((slot) => slot.weekday === weekday).map(buildCell),
     })),
     summary: summarizeGrid(timeSlots, subject),
-    caption: `Each count is the ${getSubjectAdjective(subject)} entries, out of all entries at that time.`,
+    caption: `“2 of 6” means that 2 of the 6 entries at that time were ${getSubjectAdjective(subject)}.`,
   };
 }
 

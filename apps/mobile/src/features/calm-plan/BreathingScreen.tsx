@@ -28,9 +28,9 @@ function getInstruction(step: BreathingStep | null, isFinished: boolean): Instru
     };
   }
   if (isFinished) {
-    return { title: 'Finished', detail: `That was ${BREATH_COUNT} slow breaths.` };
+    return { title: 'Finished', detail: `You did ${BREATH_COUNT} breaths.` };
   }
-  return { title: `${BREATH_COUNT} slow breaths`, detail: 'You can stop at any time.' };
+  return { title: `${BREATH_COUNT} slow breaths`, detail: 'Stop at any time.' };
 }
 
 /** One dot per second of the phase. They set the pace when the circle does not move. */
@@ -76,7 +76,7 @@ export function BreathingScreen(): ReactElement {
       action={!step && <ReadAloudButton text={`${title}. ${detail}`} />}
       footer={footer}
     >
-      <Column align="center" justify="center" gap="xl" style={styles.content}>
+      <Column align="center" justify="center" gap="lg" style={styles.content}>
         <BreathingCircle step={step}>
           {step ? (
             <Text variant="display" color="onPrimary">

@@ -35,7 +35,7 @@ function EmotionTile({ emotion, isSelected, onPress }: EmotionTileProps): ReactE
       style={[styles.tile, colorStyle]}
       onPress={onPress}
     >
-      <EmotionFace emotion={emotion} size={56} />
+      <EmotionFace emotion={emotion} size={52} />
       <Text variant="caption" weight={isSelected ? 600 : 400} align="center">
         {emotionLabels[emotion]}
       </Text>

@@ -3,6 +3,7 @@ import type { Emotion } from '@daily-routine/domain/feelings/schemas';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { EmotionFace } from '../../components/EmotionFace';
+import { Column } from '../../components/Layout';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { useHaptics } from '../../components/use-haptics';
@@ -29,9 +30,14 @@ export function EmotionPicker({ value, onChange }: EmotionPickerProps): ReactEle
   }
 
   return (
-    <>
+    <Column style={styles.picker}>
       <EmotionGrid value={value} onChange={selectEmotion} />
-      <Text variant="caption" color={value === null ? 'textMuted' : 'text'} align="center">
+      <Text
+        variant="caption"
+        color={value === null ? 'textMuted' : 'text'}
+        align="center"
+        style={styles.hint}
+      >
         {getEmotionHint(value)}
       </Text>
       <Touchable
@@ -50,18 +56,20 @@ export function EmotionPicker({ value, onChange }: EmotionPickerProps): ReactEle
       {isSheetOpen && (
         <UnsureSheet onSelect={selectEmotion} onClose={() => setIsSheetOpen(false)} />
       )}
-    </>
+    </Column>
   );
 }
 
 const styles = StyleSheet.create({
+  // The button's own height replaces most of the gap, so that the form fits one screen.
+  picker: { marginBottom: -10 },
+  hint: { marginTop: spacing.sm, marginBottom: 2 },
   unsureButton: {
     flexDirection: 'row',
     alignItems: 'center',
     alignSelf: 'center',
     gap: spacing.sm,
     minHeight: minTouchTarget,
-    marginVertical: -spacing.sm,
     paddingHorizontal: spacing.lg,
     borderWidth: 2,
     borderColor: 'transparent',

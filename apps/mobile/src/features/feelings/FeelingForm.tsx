@@ -1,5 +1,6 @@
 import { getIntensityLabel } from '@daily-routine/client/feelings/messages';
 import type { LogEntryForm } from '@daily-routine/client/feelings/use-log-entry-form';
+import { spacing } from '@daily-routine/design/tokens';
 import { MAX_NOTE_LENGTH } from '@daily-routine/domain/feelings/schemas';
 import { useState, type ReactElement } from 'react';
 import { useController, useWatch } from 'react-hook-form';
@@ -67,7 +68,7 @@ export function FeelingForm({ control }: FormProps): ReactElement {
   return (
     <>
       <EmotionPicker value={field.value} onChange={field.onChange} />
-      <Card>
+      <Card gap="sm" style={{ paddingVertical: spacing.md }}>
         <IntensityField control={control} />
         <TagAndNoteFields control={control} />
       </Card>

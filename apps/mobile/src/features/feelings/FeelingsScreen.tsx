@@ -28,7 +28,7 @@ export function FeelingsScreen(): ReactElement {
   const entryForm = useNewLogEntryForm(() => {
     Keyboard.dismiss();
     playHaptic('success');
-    toast.show('Feeling saved');
+    toast.show('Saved in the list below');
     // The calm plan is offered at the top, and the next entry starts there.
     scrollRef.current?.scrollTo({ y: 0, animated: !isMotionReduced });
   });

@@ -1,5 +1,6 @@
 import { emotionLabels } from '@daily-routine/client/feelings/messages';
 import type { PictureId } from '@daily-routine/design/pictures';
+import { spacing } from '@daily-routine/design/tokens';
 import {
   suggestEmotions,
   type ComfortLevel,
@@ -7,6 +8,7 @@ import {
 } from '@daily-routine/domain/feelings/emotions';
 import type { Emotion } from '@daily-routine/domain/feelings/schemas';
 import { useState, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { EmotionFace } from '../../components/EmotionFace';
@@ -19,10 +21,8 @@ import { Sheet } from '../../components/Sheet';
 import { StepIndicator } from '../../components/StepIndicator';
 import { Text } from '../../components/Text';
 import { useAnnouncement } from '../../components/use-announcement';
+import { useAppTheme } from '../../theme/theme';
 import { emotionDescriptions } from './messages';
-
-/** Fits the tallest step, so that the sheet keeps its size from step to step. */
-const STEP_MIN_HEIGHT = 284;
 
 interface Question<Value> {
   title: string;
@@ -48,7 +48,7 @@ const comfortQuestion: Question<ComfortLevel> = {
 function StepTitle({ title, choices }: { title: string; choices: string[] }): ReactElement {
   useAnnouncement(title);
   return (
-    <Row justify="space-between" style={{ paddingLeft: 4 }}>
+    <Row justify="space-between" style={styles.title}>
       <Text role="heading" variant="heading">
         {title}
       </Text>
@@ -63,6 +63,7 @@ interface QuestionStepProps<Value> {
 }
 
 function QuestionStep<Value>({ question, onAnswer }: QuestionStepProps<Value>): ReactElement {
+  const { isLargeText } = useAppTheme();
   return (
     <>
       <StepTitle title={question.title} choices={question.answers.map(({ label }) => label)} />
@@ -71,11 +72,11 @@ function QuestionStep<Value>({ question, onAnswer }: QuestionStepProps<Value>): 
           <Card
             key={label}
             padding="md"
-            style={{ flexGrow: 1, alignItems: 'center', paddingVertical: 32 }}
+            style={isLargeText ? styles.answerRow : styles.answerTile}
             onPress={() => onAnswer(value)}
           >
-            <PictureTile picture={picture} size={104} />
-            <Text weight={500} align="center">
+            <PictureTile picture={picture} size={isLargeText ? 56 : 104} />
+            <Text weight={500} align={isLargeText ? 'left' : 'center'}>
               {label}
             </Text>
           </Card>
@@ -141,7 +142,7 @@ export function UnsureSheet({ onSelect, onClose }: UnsureSheetProps): ReactEleme
   return (
     <Sheet isOpen title="Find the feeling" footer={footer} onClose={onClose}>
       <StepIndicator stepIndex={[energy, comfort].filter(Boolean).length} stepCount={3} />
-      <Column gap="md" style={{ minHeight: STEP_MIN_HEIGHT }}>
+      <Column gap="md" style={styles.step}>
         {!energy && <QuestionStep question={energyQuestion} onAnswer={setEnergy} />}
         {energy && !comfort && <QuestionStep question={comfortQuestion} onAnswer={setComfort} />}
         {energy && comfort && (
@@ -151,3 +152,11 @@ export function UnsureSheet({ onSelect, onClose }: UnsureSheetProps): ReactEleme
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({
+  // Fits the tallest step, so that the sheet keeps its size from step to step.
+  step: { minHeight: 284 },
+  title: { paddingLeft: spacing.xs },
+  answerTile: { flexGrow: 1, alignItems: 'center', paddingVertical: spacing.xxl },
+  answerRow: { flexDirection: 'row', alignItems: 'center' },
+});

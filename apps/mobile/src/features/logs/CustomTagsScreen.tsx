@@ -67,7 +67,7 @@ export function CustomTagsScreen(): ReactElement {
     />
   );
   return (
-    <StackScreen title="Tags for feelings" footer={footer}>
+    <StackScreen title="Your own tags" footer={footer}>
       <Text variant="caption" color="textMuted" style={{ paddingHorizontal: spacing.xs }}>
         {customTagMessages.getDescription(childName)}
       </Text>

@@ -3,41 +3,16 @@ import { useSearchText } from '@daily-routine/client/feelings/use-search-text';
 import { useTagGroups } from '@daily-routine/client/feelings/use-tag-groups';
 import { MAX_SEARCH_LENGTH, type LogFilters } from '@daily-routine/domain/feelings/log-filters';
 import { emotions, intensities } from '@daily-routine/domain/feelings/schemas';
-import { NativeSelect, SimpleGrid, Stack, TextInput } from '@mantine/core';
+import { NativeSelect, Stack, TextInput } from '@mantine/core';
 import type { ReactElement } from 'react';
 import { EmotionFace } from '../../components/EmotionFace';
 import { Icon } from '../../components/Icon';
-import { PastDateInput } from './PastDateInput';
+import { DateRangeFields } from './DateRangeFields';
 import { ToggleGroup } from './ToggleGroup';
 
 interface LogFilterFormProps {
   filters: LogFilters;
   onChange: (changes: LogFilters) => void;
-}
-
-function DateFilters({ filters, onChange }: LogFilterFormProps): ReactElement {
-  return (
-    <SimpleGrid cols={2} spacing="sm">
-      <PastDateInput
-        clearable
-        label="From"
-        placeholder="Any day"
-        clearButtonProps={{ 'aria-label': 'Clear the first day' }}
-        value={filters.startDate ?? null}
-        maxDate={filters.endDate}
-        onChange={(date) => onChange({ startDate: date ?? undefined })}
-      />
-      <PastDateInput
-        clearable
-        label="To"
-        placeholder="Today"
-        clearButtonProps={{ 'aria-label': 'Clear the last day' }}
-        value={filters.endDate ?? null}
-        minDate={filters.startDate}
-        onChange={(date) => onChange({ endDate: date ?? undefined })}
-      />
-    </SimpleGrid>
-  );
 }
 
 export function LogFilterForm({ filters, onChange }: LogFilterFormProps): ReactElement {
@@ -58,7 +33,7 @@ export function LogFilterForm({ filters, onChange }: LogFilterFormProps): ReactE
         value={searchText}
         onChange={(event) => setSearchText(event.currentTarget.value)}
       />
-      <DateFilters filters={filters} onChange={onChange} />
+      <DateRangeFields range={filters} onChange={onChange} />
       <ToggleGroup
         label="Feeling"
         columnCount={3}

@@ -12,5 +12,5 @@ export function ChartText({ children }: { children: ReactNode }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  label: { flexShrink: 0, width: 40, fontSize: 12, lineHeight: 16 },
+  label: { flexShrink: 0, width: 60, fontSize: 12, lineHeight: 16 },
 });

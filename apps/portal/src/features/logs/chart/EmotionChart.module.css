@@ -25,7 +25,7 @@
   display: flex;
   flex-direction: column;
   justify-content: flex-end;
-  width: min(100%, 3.625rem);
+  width: min(100%, max(3.625rem, 56%));
   height: var(--plot-height, 13.75rem);
   margin: 1.375rem 0 0.375rem;
 }
@@ -78,6 +78,11 @@
 }
 
 @container chart (width < 30rem) {
+  .chart .legend {
+    column-gap: var(--mantine-spacing-sm);
+    font-size: 0.75rem;
+  }
+
   .columns[data-dense] {
     gap: 2px;
 

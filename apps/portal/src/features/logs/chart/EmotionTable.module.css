@@ -23,6 +23,11 @@
     padding-left: 0;
     background: var(--color-surface);
     text-align: start;
+
+    @media screen and (width < 36em) {
+      min-width: 6rem;
+      white-space: normal;
+    }
   }
 
   & thead th {

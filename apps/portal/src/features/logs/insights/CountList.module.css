@@ -33,6 +33,7 @@
 
   & span {
     min-width: 0;
+    text-wrap: balance;
   }
 
   & b {

@@ -4,7 +4,7 @@
   --mantine-font-size-sm: 0.75rem;
   --mantine-font-size-md: 0.8125rem;
   --mantine-spacing-lg: 0.625rem;
-  --plot-height: 8.5rem;
+  --plot-height: 11rem;
   --cell-padding: 0.125rem 0.25rem;
   --grid-row-height: 1.375rem;
   --count-column-width: 18rem;
