@@ -1,8 +1,12 @@
 import { type Alert, POSITION_RETENTION_DAYS } from '@daily-routine/domain/alerts/schemas';
-import { getAlertPosition, isHelpAlert, isUrgent } from '@daily-routine/domain/alerts/selectors';
+import { getAlertPosition, isUrgent } from '@daily-routine/domain/alerts/selectors';
 import { getAlertTitle } from '@daily-routine/domain/alerts/wording';
 import { sortByKey } from '@daily-routine/domain/common/arrays';
 import { DAY_MS, getMillisecondsBetween, MINUTE_MS } from '@daily-routine/domain/common/dates';
+import { getStraightLine } from '@daily-routine/domain/help/straight-line';
+import type { HouseholdState } from '@daily-routine/domain/household/state';
+import type { Coordinates } from '@daily-routine/domain/maps/schemas';
+import { findHome } from '@daily-routine/domain/places/selectors';
 import { formatAge } from '../format/dates';
 import { useFormatters } from '../format/use-formatters';
 import { useChildName, useHouseholdState } from '../household/hooks';
@@ -88,22 +92,33 @@ function getNoLocationReason(alert: Alert, childName: string, now: string): stri
     : 'This alert was sent without a location.';
 }
 
+/** Describes a position whose address is not known. */
+function describeFromHome(position: Coordinates, state: HouseholdState): string {
+  const home = findHome(state);
+  if (home === undefined) {
+    return 'At the pin on the map';
+  }
+  const { distanceM, directionName } = getStraightLine(home, position);
+  return `${formatDistance(distanceM, state.household.countryCode)} ${directionName} of ${home.name}`;
+}
+
 function describeLocation(
   alert: Alert,
-  { childName, countryCode, now }: { childName: string; countryCode: string; now: string },
+  { state, childName, now }: { state: HouseholdState; childName: string; now: string },
 ): AlertLocation | null {
   const position = getAlertPosition(alert);
   if (position === null) {
     return null;
   }
   const { accuracyM, recordedAt } = position;
+  const { countryCode } = state.household;
   const accuracyText =
     accuracyM === null ? 'Accuracy unknown' : `Within ${formatDistance(accuracyM, countryCode)}`;
   const isStale =
     getTone(alert) === 'urgent' && getMillisecondsBetween(recordedAt, now) >= STALE_POSITION_AGE_MS;
   return {
     markers: listAlertMarkers(alert),
-    title: alert.address === null ? 'At the pin on the map' : `Near ${alert.address}`,
+    title: alert.address === null ? describeFromHome(position, state) : `Near ${alert.address}`,
     detail: `${accuracyText} · ${formatAge(recordedAt, now)}`,
     staleWarning: isStale ? `${childName} may have moved since then.` : null,
     directionsUrl: getDirectionsUrl(position),
@@ -111,17 +126,17 @@ function describeLocation(
 }
 
 export function useAlertDetails(alert: Alert): AlertDetails {
-  const { household, places } = useHouseholdState();
+  const state = useHouseholdState();
   const childName = useChildName();
   const now = useNow();
   const { formatTimestamp } = useFormatters();
-  const timeText = `${formatTimestamp(alert.requestedAt)} · ${formatAge(alert.requestedAt, now)}`;
+  const latestAt = alert.safeAt ?? alert.requestedAt;
   return {
     title: getAlertTitle(alert, childName),
-    subtitle: isHelpAlert(alert) ? `Alert sent ${timeText}` : timeText,
-    picture: getAlertPicture(alert, places),
+    subtitle: `${formatTimestamp(latestAt)} · ${formatAge(latestAt, now)}`,
+    picture: getAlertPicture(alert, state.places),
     tone: getTone(alert),
-    location: describeLocation(alert, { childName, countryCode: household.countryCode, now }),
+    location: describeLocation(alert, { state, childName, now }),
     noLocationReason: getNoLocationReason(alert, childName, now),
     events: listEvents(alert, childName).map(({ timestamp, text }) => ({
       timeText: formatTimestamp(timestamp),

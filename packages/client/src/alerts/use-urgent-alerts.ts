@@ -28,9 +28,7 @@ function findUrgentAlert({ householdId, store }: HouseholdClient, now: string): 
   }
   const otherCount = unansweredAlerts.length - 1;
   const status =
-    otherCount === 0
-      ? 'Nobody has answered yet'
-      : `${formatCount(otherCount, 'more alert')} waiting`;
+    otherCount === 0 ? 'No answer yet' : `${formatCount(otherCount, 'more alert')} waiting`;
   return {
     householdId,
     alertId: alert.id,

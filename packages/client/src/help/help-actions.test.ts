@@ -123,6 +123,20 @@ describe('a second tap', () => {
     expect(server.getState().alerts).toHaveLength(2);
   });
 
+  test('finds the unsent alert when the clock has been set back', async () => {
+    const { device, server, getActions, listStatuses } = await createPhone();
+    await getActions().requestHelp(REAL);
+    await getActions().markSafe();
+    await device.client.flushQueues();
+    server.setFailureMode('drop_requests');
+    device.clock.advanceBy(-HOUR_MS);
+
+    await getActions().requestHelp(REAL);
+    await getActions().requestHelp(REAL);
+
+    expect(listStatuses()).toEqual(['sent', 'failed']);
+  });
+
   test('during a practice creates a real alert', async () => {
     const { server, getActions } = await createPhone();
     await getActions().requestHelp({ isPractice: true });

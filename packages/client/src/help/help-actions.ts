@@ -32,7 +32,7 @@ export function createHelpActions(
   household: HouseholdClient,
   positionSource: PositionSource,
 ): HelpActions {
-  const { putReport, flushReports, store } = household.alertOutbox.helpRequests;
+  const { putReport, removeReport, flushReports, store } = household.alertOutbox.helpRequests;
 
   function listAlerts(): OwnAlert[] {
     const alerts = household.store.getState().confirmedState?.alerts ?? [];
@@ -41,6 +41,20 @@ export function createHelpActions(
 
   function findOpenRequest(): HelpRequest | undefined {
     return findOpenAlert(listAlerts(), 'lost', clock.getNow())?.request;
+  }
+
+  /** Without this, an entry that the snapshot never replaces would hide every later alert. */
+  function removeAnsweredEntries(kind: HelpRequest['kind']): void {
+    for (const { id, report, status } of store.getState().entries) {
+      if (report.kind === kind && (status === 'sent' || status === 'refused')) {
+        removeReport(id);
+      }
+    }
+  }
+
+  function queueRequest(request: HelpRequest): void {
+    putReport(request);
+    removeAnsweredEntries(request.kind);
   }
 
   function createRequestFields(): Omit<HelpRequest, 'kind' | 'isPractice'> {
@@ -64,7 +78,7 @@ export function createHelpActions(
   }
 
   async function sendWithPosition(request: HelpRequest): Promise<void> {
-    putReport(request);
+    queueRequest(request);
     const fallbackTimer = setTimeout(() => void flushReports(), CACHED_POSITION_TIMEOUT_MS);
     attachPosition(request.id, await positionSource.getLastKnownPosition());
     clearTimeout(fallbackTimer);
@@ -76,7 +90,7 @@ export function createHelpActions(
   }
 
   function sendRequest(request: HelpRequest): Promise<void> {
-    putReport(request);
+    queueRequest(request);
     return flushReports();
   }
 

@@ -47,14 +47,17 @@ function applyEntry(storedAlert: OwnAlert | undefined, entry: QueueEntry<HelpReq
   };
 }
 
-/** Merges the snapshot's `alerts` with the queue's `entries`, oldest first. */
+/**
+ * Merges the snapshot's `alerts` with the queue's `entries`, oldest first. An alert that is only in
+ * the queue counts as the newest, whatever the phone's clock says.
+ */
 export function listOwnAlerts(alerts: Alert[], entries: QueueEntry<HelpRequest>[]): OwnAlert[] {
   const storedAlerts = sortAlerts(alerts.filter(isHelpAlert)).reverse();
   const alertsById = new Map(storedAlerts.map((alert) => [alert.id, convertAlert(alert)]));
   for (const entry of entries) {
     alertsById.set(entry.id, applyEntry(alertsById.get(entry.id), entry));
   }
-  return sortByKey([...alertsById.values()], ({ request }) => request.createdAt);
+  return [...alertsById.values()];
 }
 
 export function findLatestAlert(

@@ -17,6 +17,7 @@ export function AlertRow({ summary }: { summary: AlertSummary }): ReactElement {
       hasChevron
       leading={<PictureTile picture={summary.picture} />}
       title={summary.label}
+      titleColor={summary.needsAttention ? 'urgent' : undefined}
       subtitle={summary.subtitle}
       trailing={summary.isUnseen && badge}
       onPress={() => navigation.navigate('Alert', { alertId: summary.alert.id })}

@@ -8,16 +8,18 @@ import { canReplyTo } from '@daily-routine/domain/alerts/selectors';
 import type { ReactElement } from 'react';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
+import { Card } from '../../components/Card';
 import { EmptyState } from '../../components/EmptyState';
 import { ErrorState } from '../../components/ErrorState';
-import { ListGroup } from '../../components/ListGroup';
-import { ListRow } from '../../components/ListRow';
+import { Column } from '../../components/Layout';
 import { LoadingState } from '../../components/LoadingState';
 import { SectionHeader } from '../../components/SectionHeader';
 import { StackScreen } from '../../components/StackScreen';
+import { Text } from '../../components/Text';
 import type { ScreenProps } from '../../navigation/types';
 import { useAppNavigation } from '../../navigation/use-app-navigation';
 import { CallButton } from '../help/calls/CallButton';
+import { useScrollToTopOnChange } from '../help/use-scroll-to-top-on-change';
 import { AcknowledgeButton } from './AcknowledgeButton';
 import { AlertHeader } from './AlertHeader';
 import { LocationCard } from './LocationCard';
@@ -43,9 +45,14 @@ function CallChildButton(): ReactElement {
 function AlertView({ alert }: { alert: Alert }): ReactElement {
   const details = useAlertDetails(alert);
   const disabledReason = useResponseDisabledReason();
+  const scrollRef = useScrollToTopOnChange(alert.safeAt);
   const isUnseen = alert.acknowledgedAt === null;
   return (
-    <StackScreen title="Alert" footer={disabledReason === null && <CallChildButton />}>
+    <StackScreen
+      title="Alert"
+      scrollRef={scrollRef}
+      footer={disabledReason === null && <CallChildButton />}
+    >
       <AlertHeader details={details} />
       <LocationCard details={details} />
       {disabledReason !== null && (isUnseen || canReplyTo(alert)) && (
@@ -61,11 +68,16 @@ function AlertView({ alert }: { alert: Alert }): ReactElement {
         <AcknowledgeButton alertIds={[alert.id]} label={alertMessages.acknowledgeUrgent} />
       )}
       <SectionHeader title="What has happened" />
-      <ListGroup>
+      <Card>
         {details.events.map(({ timeText, text }, index) => (
-          <ListRow key={index} title={text} subtitle={timeText} />
+          <Column key={index} accessible>
+            <Text variant="caption" color="textMuted">
+              {timeText}
+            </Text>
+            <Text>{text}</Text>
+          </Column>
         ))}
-      </ListGroup>
+      </Card>
     </StackScreen>
   );
 }

@@ -1,7 +1,7 @@
 import { alertMessages } from '@daily-routine/client/alerts/messages';
 import { useResponseDisabledReason } from '@daily-routine/client/alerts/use-acknowledgement';
 import { useAlertInbox } from '@daily-routine/client/alerts/use-alert-inbox';
-import { useChildName } from '@daily-routine/client/household/hooks';
+import { useChildName, useHouseholdClient } from '@daily-routine/client/household/hooks';
 import { Fragment, type ReactElement } from 'react';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
@@ -17,6 +17,7 @@ import { UrgentAlertBanner } from './UrgentAlertBanner';
 
 export function AlertsScreen(): ReactElement {
   const { sections, unseenRoutineAlertIds, historyStatus, loadHistory } = useAlertInbox();
+  const { householdId } = useHouseholdClient();
   const childName = useChildName();
   const canAcknowledgeAll =
     useResponseDisabledReason() === null && unseenRoutineAlertIds.length > 0;
@@ -35,7 +36,7 @@ export function AlertsScreen(): ReactElement {
         )
       }
     >
-      <UrgentAlertBanner />
+      <UrgentAlertBanner excludedHouseholdId={householdId} />
       {sections.map(({ title, summaries }) => (
         <Fragment key={title}>
           <SectionHeader title={title} />

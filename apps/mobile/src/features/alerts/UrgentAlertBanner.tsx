@@ -22,7 +22,7 @@ function UrgentAlertCard({ alert }: { alert: UrgentAlert }): ReactElement {
   }
 
   return (
-    <Card padding="xs" background={isPractice ? 'starContainer' : 'urgentContainer'}>
+    <Card padding="none" background={isPractice ? 'starContainer' : 'urgentContainer'}>
       <ListRow
         hasChevron
         icon="lifebuoy"
@@ -35,7 +35,14 @@ function UrgentAlertCard({ alert }: { alert: UrgentAlert }): ReactElement {
   );
 }
 
+interface UrgentAlertBannerProps {
+  /** For a screen that lists this household's alerts itself. */
+  excludedHouseholdId?: string;
+}
+
 /** Shows the unanswered alerts of all the parent's households. Renders nothing if there are none. */
-export function UrgentAlertBanner(): ReactElement[] {
-  return useUrgentAlerts().map((alert) => <UrgentAlertCard key={alert.alertId} alert={alert} />);
+export function UrgentAlertBanner({ excludedHouseholdId }: UrgentAlertBannerProps): ReactElement[] {
+  return useUrgentAlerts()
+    .filter(({ householdId }) => householdId !== excludedHouseholdId)
+    .map((alert) => <UrgentAlertCard key={alert.alertId} alert={alert} />);
 }

@@ -41,7 +41,11 @@ export function GetMeHomeButton(): ReactElement {
           <Text variant="title" color="onPrimary">
             Get me home
           </Text>
-          {!isLargeText && <Text color="onPrimary">{description}</Text>}
+          {!isLargeText && (
+            <Text variant="caption" color="onPrimary">
+              {description}
+            </Text>
+          )}
         </Column>
         {!isLargeText && <Icon name="caret-right" color="onPrimary" />}
       </Row>

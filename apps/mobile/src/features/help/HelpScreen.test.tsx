@@ -39,7 +39,7 @@ function listOpenedLinks({ platform }: RenderedApp) {
 }
 
 async function replyWithStay({ server, client }: RenderedApp): Promise<void> {
-  await screen.findByText('The app told Mum.');
+  await screen.findByText('Sent to Mum');
   await act(async () => {
     updateAlerts(server, {
       acknowledgedAt: START_TIME,
@@ -88,7 +88,7 @@ describe('Help', () => {
 
     await pressButton('It is too much here');
 
-    await screen.findByText('The app told Mum.');
+    await screen.findByText('Sent to Mum');
     expect(server.getState().alerts).toMatchObject([{ message: 'too_much' }]);
   });
 
@@ -123,7 +123,7 @@ describe('Get me home', () => {
     await pressButton('Read aloud');
 
     expect(app.platform.speech.store.getState().spokenTexts).toEqual([
-      expect.stringContaining('Mum says: Stay there. I am coming.'),
+      expect.stringContaining('Mum says:\nStay there. I am coming.'),
     ]);
   });
 
@@ -179,7 +179,7 @@ describe('Get me home', () => {
     await pressButton('Practise asking for help');
     await pressButton('Start the practice');
 
-    await screen.findByText('The app told Mum.');
+    await screen.findByText('Sent to Mum');
     expect(screen.getByText('This is a practice.')).toBeOnTheScreen();
     expect(server.getState().alerts).toMatchObject([{ isPractice: true }]);
   });

@@ -63,14 +63,16 @@ export function HelpScreen(): ReactElement {
         ))}
       </EqualColumns>
       <EmergencyCallButton countryCode={state.household.countryCode} />
-      <LocationStatusNote />
-      <Button
-        variant="text"
-        size="small"
-        icon="play-circle"
-        label="Practise asking for help"
-        onPress={() => navigation.navigate('Practice')}
-      />
+      <Column>
+        <LocationStatusNote />
+        <Button
+          variant="text"
+          size="small"
+          icon="play-circle"
+          label="Practise asking for help"
+          onPress={() => navigation.navigate('Practice')}
+        />
+      </Column>
     </TabScreen>
   );
 }

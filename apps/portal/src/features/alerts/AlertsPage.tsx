@@ -97,7 +97,7 @@ export function AlertsPage(): ReactElement {
           <InboxFooter inbox={inbox} />
         </div>
         {latestLocated && (
-          <Box visibleFrom="lg">
+          <Box visibleFrom="lg" pos="sticky" top="var(--page-gap)">
             <LocationCard
               alert={latestLocated.alert}
               title="Latest alert with a location"

@@ -68,6 +68,16 @@ describe('reminders', () => {
     expect(alerts.listPushTitles()).toHaveLength(3);
   });
 
+  test('of a practice stop when a real alert follows it', async ({ alerts, lostRequest }) => {
+    await alerts.sendRequest({ ...lostRequest, id: crypto.randomUUID(), isPractice: true });
+    await alerts.runAfter(MINUTE_MS);
+
+    await alerts.sendRequest(lostRequest);
+    await alerts.runAfter(MINUTE_MS);
+
+    expect(alerts.listPushTitles()).toEqual([`Practice: ${LOST_TITLE}`, LOST_TITLE]);
+  });
+
   test('are not sent for "I\'m OK"', async ({ alerts, lostRequest }) => {
     await alerts.sendRequest({ ...lostRequest, kind: 'message', message: 'ok' });
     await alerts.runAfter(0);

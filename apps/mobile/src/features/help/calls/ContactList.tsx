@@ -34,6 +34,7 @@ export function ContactList({ state }: { state: HouseholdState }): ReactElement 
                 phone={phone}
                 countryCode={countryCode}
                 variant={index === 0 ? 'primary' : 'tonal'}
+                size="small"
                 label="Call"
                 accessibilityLabel={`Call ${name}`}
                 style={{ minWidth: 104 }}

@@ -2,7 +2,9 @@ import type { Directions } from '@daily-routine/client/help/directions';
 import type { ReactElement } from 'react';
 import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
-import { EmptyState } from '../../../components/EmptyState';
+import { Column } from '../../../components/Layout';
+import { PictureTile } from '../../../components/PictureTile';
+import { Text } from '../../../components/Text';
 import { useAppNavigation } from '../../../navigation/use-app-navigation';
 import { useLocationStatus } from '../location/use-location-status';
 import { CompassCard } from './CompassCard';
@@ -24,22 +26,31 @@ export function DirectionsCard({ directions, text }: DirectionsCardProps): React
     return <CompassCard bearingDegrees={directions.line.bearingDegrees} text={text} />;
   }
   const isLocationOn = locationStatus === 'always' || locationStatus === 'foreground_only';
+  const canTurnOnLocation = directions.type === 'no_position' && !isLocationOn;
   return (
-    <Card style={{ flexGrow: 1, justifyContent: 'center' }}>
-      <EmptyState
-        size={['stay', 'arrived'].includes(directions.type) ? 'screen' : 'section'}
-        {...text}
-      >
-        {directions.type === 'no_position' && !isLocationOn && (
-          <Button
-            variant="tonal"
-            size="small"
-            icon="gps-fix"
-            label="Turn on location"
-            onPress={() => navigation.navigate('LocationPermission')}
-          />
-        )}
-      </EmptyState>
+    <Card
+      padding="xl"
+      gap="lg"
+      style={{ flexGrow: 1, alignItems: 'center', justifyContent: 'center' }}
+    >
+      <PictureTile picture={text.picture} shape="circle" size={canTurnOnLocation ? 80 : 136} />
+      <Column gap="xs" style={{ alignSelf: 'stretch' }}>
+        <Text role="heading" variant="title" align="center">
+          {text.title}
+        </Text>
+        <Text color="textMuted" align="center">
+          {text.message}
+        </Text>
+      </Column>
+      {canTurnOnLocation && (
+        <Button
+          variant="tonal"
+          size="small"
+          icon="gps-fix"
+          label="Turn on location"
+          onPress={() => navigation.navigate('LocationPermission')}
+        />
+      )}
     </Card>
   );
 }

@@ -2,8 +2,7 @@ import { shouldStopAndCall } from '@daily-routine/client/help/directions';
 import type { OwnAlert } from '@daily-routine/client/help/own-alerts';
 import { useHouseholdState } from '@daily-routine/client/household/hooks';
 import { listContacts } from '@daily-routine/domain/contacts/selectors';
-import { type ReactElement, useEffect, useRef } from 'react';
-import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
+import type { ReactElement } from 'react';
 import { Banner } from '../../../components/Banner';
 import { Button } from '../../../components/Button';
 import { EqualColumns } from '../../../components/Layout';
@@ -20,6 +19,7 @@ import {
 } from '../status/headlines';
 import { StatusCard } from '../status/StatusCard';
 import { useParentsText } from '../use-parents-text';
+import { useScrollToTopOnChange } from '../use-scroll-to-top-on-change';
 import { describeDirections } from './describe-directions';
 import { DirectionsCard } from './DirectionsCard';
 import { SafeNowButton } from './SafeNowButton';
@@ -31,12 +31,8 @@ export function OpenAlertView({ alert }: { alert: OwnAlert }): ReactElement {
   const state = useHouseholdState();
   const parentsText = useParentsText();
   const directions = useDirections(alert.replies);
-  const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
   const latestReplyId = alert.replies.at(-1)?.id;
-
-  useEffect(() => {
-    scrollRef.current?.scrollTo({ y: 0, animated: false });
-  }, [latestReplyId]);
+  const scrollRef = useScrollToTopOnChange(latestReplyId);
 
   const mustStop =
     latestReplyId === undefined && (hasDeliveryFailed(alert) || shouldStopAndCall(directions));

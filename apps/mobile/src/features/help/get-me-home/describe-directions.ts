@@ -24,14 +24,14 @@ export function describeDirections(directions: Directions, countryCode: string):
       return {
         picture: 'raised-hand',
         title: 'Stay where you are',
-        message: `${directions.parentName} is coming to you. Keep away from the road.`,
+        message: `${directions.parentName} is coming to you.\nKeep away from the road.`,
       };
     case 'no_destination':
       return {
         picture: 'world-map',
         title: 'There is no map to show',
         message:
-          'The app does not know where to send you. A shop or a library is a safe place to wait.',
+          'The app has no address to guide you to. A shop or a library is a safe place to wait.',
       };
     case 'locating':
       return {

@@ -1,12 +1,11 @@
 import type { ReactElement } from 'react';
 import { useState } from 'react';
-import { Banner } from '../../../components/Banner';
 import { Button } from '../../../components/Button';
+import { EmptyState } from '../../../components/EmptyState';
 import { ListGroup } from '../../../components/ListGroup';
 import { ListRow } from '../../../components/ListRow';
 import { PictureTile } from '../../../components/PictureTile';
 import { ReadAloudButton } from '../../../components/ReadAloudButton';
-import { SectionHeader } from '../../../components/SectionHeader';
 import { StackScreen } from '../../../components/StackScreen';
 import type { ScreenProps } from '../../../navigation/types';
 import { usePlatform } from '../../../platform/platform-context';
@@ -28,7 +27,7 @@ const stepTexts: Record<Step, { title: string; message: string; label: string }>
   foreground_only: {
     title: 'Step 2 of 2',
     message:
-      'Place alerts use your location when the app is closed. Your phone will ask about this. Choose “Always” or “All the time”.',
+      'Place alerts use your location when the app is closed. Choose “Always” or “All the time”.',
     label: 'Show the question',
   },
   background_refused: {
@@ -109,13 +108,12 @@ export function LocationPermissionScreen({
       action={<ReadAloudButton text={spokenText} />}
       footer={<Button label={label} onPress={runStep} />}
     >
-      <Banner
-        tone={label === OPEN_SETTINGS_LABEL ? 'warning' : 'info'}
-        icon={step === 'always' ? 'check-circle' : 'map-pin'}
+      <EmptyState
+        picture={step === 'always' ? 'thumbs-up' : 'world-map'}
         title={title}
         message={message}
       />
-      <SectionHeader title="How the app uses your location" />
+
       <ListGroup>
         {reasons.map(({ picture, ...texts }) => (
           <ListRow key={picture} leading={<PictureTile picture={picture} />} {...texts} />

@@ -10,6 +10,7 @@ import { PictureTile } from '../../../components/PictureTile';
 import { Text } from '../../../components/Text';
 import { useAnnouncement } from '../../../components/use-announcement';
 import { type ColorName, useAppTheme } from '../../../theme/theme';
+import { AllRepliesButton } from './AllRepliesButton';
 import { getSpokenHeadline, hasDeliveryFailed, type Headline, unsentTexts } from './headlines';
 import { TextMessageButton } from './TextMessageButton';
 
@@ -81,6 +82,9 @@ export function StatusCard({
       </Row>
       <DeliveryLine alert={alert} color={tone === 'calm' ? 'primary' : 'onStarContainer'} />
       {hasDeliveryFailed(alert) && <TextMessageButton request={alert.request} />}
+      {alert.request.safeAt === null && alert.replies.length > 1 && (
+        <AllRepliesButton replies={alert.replies} />
+      )}
     </Card>
   );
 }

@@ -10,7 +10,7 @@ export interface Headline {
 }
 
 export const unsentTexts: Record<Exclude<DeliveryStatus, 'sent'>, string> = {
-  queued: 'Sending now.',
+  queued: 'Not sent yet.',
   failed: 'Not sent yet. The app will keep trying.',
   refused: 'This did not send. Call or send a text.',
 };
@@ -50,12 +50,12 @@ export function getProgressHeadline(alert: OwnAlert, parentsText: string): Headl
   return {
     tone: 'calm',
     image: { picture: 'bell' },
-    title: `The app ${alert.deliveryStatus === 'sent' ? 'told' : 'is telling'} ${parentsText}.`,
+    title: alert.deliveryStatus === 'sent' ? `Sent to ${parentsText}` : 'Sending',
     message: 'Replies will show here.',
   };
 }
 
 export function getSpokenHeadline({ title, message }: Headline, alert: OwnAlert): string {
   const status = alert.deliveryStatus !== 'sent' && unsentTexts[alert.deliveryStatus];
-  return [title, message, status].filter(Boolean).join(' ');
+  return [title, message, status].filter(Boolean).join('\n');
 }
