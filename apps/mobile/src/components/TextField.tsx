@@ -1,10 +1,11 @@
 import type { IconName } from '@daily-routine/design/icons';
 import { spacing } from '@daily-routine/design/tokens';
-import { useState, type ReactElement, type Ref } from 'react';
+import { useContext, useState, type ReactElement, type Ref } from 'react';
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 import { useAppTheme } from '../theme/theme';
 import { Field, useFieldBoxStyle, type FieldProps } from './Field';
 import { Icon } from './Icon';
+import { UserActivityContext } from './user-activity';
 
 export interface TextFieldProps extends FieldProps, Omit<TextInputProps, 'style'> {
   icon?: IconName;
@@ -20,12 +21,14 @@ export function TextField({
   error,
   icon,
   isCompact = false,
+  onChangeText,
   onFocus,
   onBlur,
   ...inputProps
 }: TextFieldProps): ReactElement {
   const { colors, typography, dark } = useAppTheme();
   const boxStyle = useFieldBoxStyle(error);
+  const reportActivity = useContext(UserActivityContext);
   const [isFocused, setIsFocused] = useState(false);
   // A line height would misalign the text of a single-line input on iOS.
   const { fontFamily, fontSize } = typography.body.style;
@@ -56,6 +59,10 @@ export function TextField({
             inputProps.multiline && !isCompact && styles.multiline,
             { fontFamily, fontSize, color: colors.text },
           ]}
+          onChangeText={(text) => {
+            reportActivity();
+            onChangeText?.(text);
+          }}
           onFocus={(event) => {
             setIsFocused(true);
             onFocus?.(event);

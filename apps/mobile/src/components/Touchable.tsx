@@ -1,6 +1,7 @@
-import type { ReactElement, ReactNode } from 'react';
+import { useContext, type ReactElement, type ReactNode } from 'react';
 import type { AccessibilityProps, StyleProp, ViewStyle } from 'react-native';
 import { TouchableRipple } from 'react-native-paper';
+import { UserActivityContext } from './user-activity';
 
 interface TouchableProps extends AccessibilityProps {
   onPress: () => void;
@@ -17,12 +18,16 @@ export function Touchable({
   children,
   ...touchableProps
 }: TouchableProps): ReactElement {
+  const reportActivity = useContext(UserActivityContext);
   return (
     <TouchableRipple
       borderless
       role="button"
       disabled={isDisabled}
-      onPress={() => onPress()}
+      onPress={() => {
+        reportActivity();
+        onPress();
+      }}
       {...touchableProps}
     >
       {/* TouchableRipple accepts exactly one child. */}
