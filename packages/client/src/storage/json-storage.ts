@@ -13,9 +13,12 @@ const recordSchema = v.pipe(
 
 export type StorageFailure = 'write_failed' | 'unreadable';
 
-/** Validated JSON values on top of `KeyValueStorage`. */
+/** Validated JSON values on top of `KeyValueStorage`. No method throws. */
 export interface JsonStorage {
-  /** Returns null if `key` is absent. An unreadable value is moved to an `unreadable/` key. */
+  /**
+   * Returns null if `key` is absent or unreadable. An unreadable value is reported in
+   * `failureStore`, and is moved to an `unreadable/` key before anything overwrites it.
+   */
   readValue<Value>(key: string, schema: v.GenericSchema<unknown, Value>): Value | null;
   /** Returns false, and reports it in `failureStore`, if the write failed. */
   writeValue(key: string, value: unknown): boolean;
@@ -30,6 +33,8 @@ export function createJsonStorage(storage: KeyValueStorage, createUuid: () => st
   const failureStore: JsonStorage['failureStore'] = createStore<{ failure: StorageFailure | null }>(
     () => ({ failure: null }),
   );
+  /** The keys that still hold a value which could not be read. */
+  const unreadableKeys = new Set<string>();
 
   function attemptWrite(write: () => void): boolean {
     try {
@@ -41,30 +46,44 @@ export function createJsonStorage(storage: KeyValueStorage, createUuid: () => st
     }
   }
 
+  function preserveUnreadableValue(key: string): void {
+    const text = unreadableKeys.has(key) ? storage.getItem(key) : null;
+    if (text !== null) {
+      storage.setItem(`unreadable/${key}/${createUuid()}`, text);
+      storage.removeItem(key);
+    }
+    unreadableKeys.delete(key);
+  }
+
   return {
     failureStore,
     readValue(key, schema) {
-      const text = storage.getItem(key);
-      if (text === null) {
+      try {
+        const text = storage.getItem(key);
+        return text === null ? null : v.parse(schema, v.parse(recordSchema, text).value);
+      } catch (error) {
+        failureStore.setState({ failure: 'unreadable' });
+        unreadableKeys.add(key);
+        // A read that threw may succeed at the next start, so that value is left where it is.
+        if (v.isValiError(error)) {
+          attemptWrite(() => preserveUnreadableValue(key));
+        }
         return null;
       }
-      const record = v.safeParse(recordSchema, text);
-      const value = record.success ? v.safeParse(schema, record.output.value) : record;
-      if (value.success) {
-        return value.output;
-      }
-      failureStore.setState({ failure: 'unreadable' });
-      attemptWrite(() => {
-        storage.setItem(`unreadable/${key}/${createUuid()}`, text);
-        storage.removeItem(key);
-      });
-      return null;
     },
     writeValue: (key, value) =>
-      attemptWrite(() =>
-        storage.setItem(key, JSON.stringify({ formatVersion: FORMAT_VERSION, value })),
-      ),
+      attemptWrite(() => {
+        preserveUnreadableValue(key);
+        storage.setItem(key, JSON.stringify({ formatVersion: FORMAT_VERSION, value }));
+      }),
     removeValue: (key) => attemptWrite(() => storage.removeItem(key)),
-    listKeys: (prefix) => storage.listKeys().filter((key) => key.startsWith(prefix)),
+    listKeys(prefix) {
+      try {
+        return storage.listKeys().filter((key) => key.startsWith(prefix));
+      } catch {
+        failureStore.setState({ failure: 'unreadable' });
+        return [];
+      }
+    },
   };
 }
