@@ -60,6 +60,18 @@ export function createHouseholds(services: ClientServices): Households {
     storage.removeValue(getSnapshotKey(household.keyPrefix));
   }
 
+  /** The same child keeps it, because their session can end again before a snapshot arrives. */
+  function eraseOtherUsersHelpState(openHouseholds: HouseholdClient[]): void {
+    const helpState = store.getState().signedOutHelpState;
+    const isOtherUser = openHouseholds.some(
+      ({ role, householdId }) => role !== 'child' || householdId !== helpState?.household.id,
+    );
+    if (helpState !== null && isOtherUser) {
+      storage.removeValue(SIGNED_OUT_HELP_KEY);
+      store.setState({ signedOutHelpState: null });
+    }
+  }
+
   return {
     store,
     selectHousehold(householdId) {
@@ -71,10 +83,7 @@ export function createHouseholds(services: ClientServices): Households {
       const previous = store.getState().all;
       const all = account?.households.map(({ id }) => openHousehold(account, id)) ?? [];
       previous.filter((household) => !all.includes(household)).forEach(closeHousehold);
-      if (all.length > 0 && store.getState().signedOutHelpState !== null) {
-        storage.removeValue(SIGNED_OUT_HELP_KEY);
-        store.setState({ signedOutHelpState: null });
-      }
+      eraseOtherUsersHelpState(all);
       setHouseholds(all);
     },
   };

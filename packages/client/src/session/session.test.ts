@@ -2,6 +2,7 @@ import { refreshSessionEndpoint } from '@daily-routine/domain/accounts/endpoints
 import { buildState, buildTask, START_TIME } from '@daily-routine/domain/testing/household-fixture';
 import { beforeEach, describe, expect, test, vi } from 'vitest';
 import { createDeviceFixture } from '../testing/device-fixture';
+import { SIGN_IN_CODE } from '../testing/memory-server';
 
 const task = buildTask();
 const contact = {
@@ -88,6 +89,25 @@ describe('when the server ends the session', () => {
     expect(device.client.households.store.getState().signedOutHelpState.contacts).toEqual([
       contact,
     ]);
+  });
+
+  test('the contacts survive a second session that ends before its first sync', async () => {
+    await device.client.session.signIn('email_code', 'child@example.org', SIGN_IN_CODE);
+    device.server.endSession();
+
+    await device.client.flushQueues();
+
+    expect(device.client.households.store.getState().signedOutHelpState?.contacts).toEqual([
+      contact,
+    ]);
+  });
+
+  test('the contacts are erased when another user signs in', async () => {
+    device.server.account.role = 'parent';
+
+    await device.signIn();
+
+    expect(device.client.households.store.getState().signedOutHelpState).toBeNull();
   });
 
   test('the outbox is sent after the next sign-in', async () => {
