@@ -1,7 +1,9 @@
 import type { MutationName } from '@daily-routine/domain/sync/mutators';
 import { getMutator, parseMutation } from '@daily-routine/domain/sync/parse-mutation';
 import { processBatch, type AppliedMutation } from '@daily-routine/domain/sync/process-batch';
+import { internalErrorRejection, MutatorError } from '@daily-routine/domain/sync/run-mutation';
 import type { Envelope } from '@daily-routine/domain/sync/schemas';
+import pg from 'pg';
 import type { ServerContext } from '../context';
 import type { Database } from '../database/database';
 import { deviceMutationEffects } from '../devices/mutation-effects';
@@ -25,16 +27,65 @@ const analyticsEventNames: Partial<Record<MutationName, AnalyticsEventName>> = {
   createLogEntry: 'log_saved',
 };
 
+/** The SQLSTATE classes "data exception" and "integrity constraint violation". */
+const REFUSED_VALUE_CODE_PATTERN = /^2[23]/;
+
+type SyncContext = Pick<ServerContext, 'database' | 'clock' | 'analyticsClient'> &
+  Partial<Pick<ServerContext, 'logger'>>;
+
 /**
- * Applies `envelopes` in one transaction. An id that was processed before returns its recorded
- * result and has no further effect.
+ * Applies `envelopes` in order. An id that was processed before returns its recorded result and has
+ * no further effect. A mutation that can never be stored is rejected, so that it blocks no other.
  */
 export async function applyMutations(
-  {
-    database,
-    clock,
-    analyticsClient,
-  }: Pick<ServerContext, 'database' | 'clock' | 'analyticsClient'>,
+  context: SyncContext,
+  actor: Actor,
+  envelopes: Envelope[],
+): Promise<MutationResult[]> {
+  try {
+    return await applyInTransaction(context, actor, envelopes);
+  } catch (error) {
+    if (!isPermanentFailure(error)) {
+      throw error;
+    }
+    if (envelopes.length > 1) {
+      return applySeparately(context, actor, envelopes);
+    }
+    // This throws if the fault is in the day close, which every batch runs first.
+    await applyInTransaction(context, actor, []);
+    context.logger?.error({ err: error, householdId: actor.householdId }, 'Mutation failed');
+    const results = envelopes.map(({ id }) => ({ id, outcome: internalErrorRejection }));
+    await recordResults(context.database, actor.householdId, results, context.clock.getNow());
+    return results;
+  }
+}
+
+function isPermanentFailure(error: unknown): boolean {
+  return (
+    error instanceof MutatorError ||
+    (error instanceof pg.DatabaseError && REFUSED_VALUE_CODE_PATTERN.test(error.code ?? ''))
+  );
+}
+
+async function applySeparately(
+  context: SyncContext,
+  actor: Actor,
+  envelopes: Envelope[],
+): Promise<MutationResult[]> {
+  const results: MutationResult[] = [];
+  for (const envelope of envelopes) {
+    const [result] = await applyMutations(context, actor, [envelope]);
+    if (result === undefined) {
+      // A deferred mutation defers all later ones, which keeps their order.
+      break;
+    }
+    results.push(result);
+  }
+  return results;
+}
+
+async function applyInTransaction(
+  { database, clock, analyticsClient }: SyncContext,
   actor: Actor,
   envelopes: Envelope[],
 ): Promise<MutationResult[]> {

@@ -48,7 +48,8 @@ export function createHouseholdClient(context: HouseholdContext): HouseholdClien
 
   const submitMutation: SubmitMutation = async (name, input, parentKey) => {
     const id = dependencies.cryptography.createUuid();
-    const body = JSON.stringify({ id, name, input, createdAt: clock.getNow() });
+    const timeZone = replica.store.getState().visible?.state.household.timeZone;
+    const body = JSON.stringify({ id, name, input, createdAt: clock.getNow(), timeZone });
     const signingKey = getSigningKey(name, parentKey);
     const parentSignature =
       signingKey === null ? undefined : computeSignature(signingKey.key, body);

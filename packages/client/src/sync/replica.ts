@@ -1,11 +1,12 @@
 import type { EndpointResponse } from '@daily-routine/domain/api/endpoint';
 import type { Clock } from '@daily-routine/domain/common/clock';
-import { applyChanges } from '@daily-routine/domain/household/changes';
+import { isValidTimeZone } from '@daily-routine/domain/common/dates';
+import { applyChanges, updateHousehold } from '@daily-routine/domain/household/changes';
 import { getHouseholdDate } from '@daily-routine/domain/household/selectors';
 import type { HouseholdState } from '@daily-routine/domain/household/state';
 import type { syncEndpoint } from '@daily-routine/domain/sync/endpoints';
 import { rejectMutation, type MutatorResult } from '@daily-routine/domain/sync/mutator';
-import { runMutation } from '@daily-routine/domain/sync/run-mutation';
+import { internalErrorRejection, runMutation } from '@daily-routine/domain/sync/run-mutation';
 import type { Envelope, Outcome } from '@daily-routine/domain/sync/schemas';
 import { closePastDays } from '@daily-routine/domain/tasks/day-close';
 import { createStore, type StoreApi } from 'zustand/vanilla';
@@ -65,6 +66,7 @@ export function createReplica({ storage, keyPrefix, clock, userId }: ReplicaOpti
     rejectedMutationSchema,
   );
   let snapshot = storage.readValue(getSnapshotKey(keyPrefix), snapshotSchema);
+  let isSnapshotStored = true;
   const store = createStore<ReplicaState>(computeReplicaState);
 
   function runEntry(
@@ -72,7 +74,12 @@ export function createReplica({ storage, keyPrefix, clock, userId }: ReplicaOpti
     { mutation, authority }: OutboxEntry,
     now: string,
   ): MutatorResult {
-    return runMutation(state, mutation, { now, today, userId, authority });
+    try {
+      return runMutation(state, mutation, { now, today, userId, authority });
+    } catch {
+      // The outbox is replayed at start-up, so an exception would stop the app from opening.
+      return internalErrorRejection;
+    }
   }
 
   function replayOutbox(): VisibleState | null {
@@ -86,7 +93,7 @@ export function createReplica({ storage, keyPrefix, clock, userId }: ReplicaOpti
       .filter((entry) => !answeredIds.has(entry.id))
       .reduce(
         (visible, entry) => applyResult(visible, runEntry(visible, entry, now), now),
-        openToday(snapshot.state, now),
+        openToday(replaceUnknownTimeZone(snapshot.state), now),
       );
   }
 
@@ -141,14 +148,20 @@ export function createReplica({ storage, keyPrefix, clock, userId }: ReplicaOpti
     },
 
     applySyncResponse({ version, results, state = snapshot?.state }) {
-      if (state === undefined || (version === snapshot?.version && results.length === 0)) {
+      const isUnchanged = version === snapshot?.version && results.length === 0;
+      if (state === undefined || (isUnchanged && isSnapshotStored)) {
         return;
       }
+      const outcomesById = new Map(results.map(({ id, outcome }) => [id, outcome]));
+      const answeredMutationIds = outbox
+        .listItems()
+        .map(({ id }) => id)
+        .filter((id) => outcomesById.has(id) || snapshot?.answeredMutationIds.includes(id));
       // The snapshot is stored first, with the ids that it contains. If the app stops before the
       // entries are removed, they are sent again but not replayed.
-      snapshot = { version, state, answeredMutationIds: results.map((result) => result.id) };
-      if (storage.writeValue(getSnapshotKey(keyPrefix), snapshot)) {
-        const outcomesById = new Map(results.map(({ id, outcome }) => [id, outcome]));
+      snapshot = { version, state, answeredMutationIds };
+      isSnapshotStored = storage.writeValue(getSnapshotKey(keyPrefix), snapshot);
+      if (isSnapshotStored) {
         for (const entry of outbox.listItems()) {
           const outcome = outcomesById.get(entry.id);
           if (outcome !== undefined) {
@@ -164,6 +177,15 @@ export function createReplica({ storage, keyPrefix, clock, userId }: ReplicaOpti
       store.setState({ rejectedMutations: rejections.listItems() });
     },
   };
+}
+
+/** An old phone can lack a zone that a parent's browser offers, such as Europe/Kyiv. */
+function replaceUnknownTimeZone(state: HouseholdState): HouseholdState {
+  if (isValidTimeZone(state.household.timeZone)) {
+    return state;
+  }
+  const { timeZone } = new Intl.DateTimeFormat().resolvedOptions();
+  return applyChanges(state, [updateHousehold({ timeZone })]);
 }
 
 function openToday(state: HouseholdState, now: string): VisibleState {

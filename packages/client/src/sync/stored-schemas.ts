@@ -17,7 +17,7 @@ export const storedStateSchema = v.custom<HouseholdState>((value) =>
 export const snapshotSchema = v.object({
   version: v.string(),
   state: storedStateSchema,
-  /** The mutations that the sync which delivered `state` answered. */
+  /** The queued mutations whose result `state` already contains. */
   answeredMutationIds: v.array(v.string()),
 });
 
@@ -26,6 +26,7 @@ const parsedMutationSchema = v.object({
   name: v.custom<MutationName>((name) => typeof name === 'string' && isMutationName(name)),
   input: v.unknown(),
   createdAt: v.string(),
+  timeZone: v.optional(v.string()),
 });
 
 export const outboxEntrySchema = v.object({

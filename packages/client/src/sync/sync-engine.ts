@@ -30,7 +30,20 @@ interface UnqueuedMutation {
   resolve(outcome: Outcome): void;
 }
 
+/** In UTF-16 code units. Each takes at most 3 bytes in a request, whose limit is 1 MiB. */
+const MAX_BATCH_LENGTH = 200_000;
+
 const offlineRejection = rejectMutation('offline', syncMessages.offline);
+
+/** Returns how many of the first `envelopes` fit in one request. */
+function getBatchSize(envelopes: Envelope[]): number {
+  let batchLength = 0;
+  const overflowIndex = envelopes.findIndex(({ body }, index) => {
+    batchLength += body.length;
+    return index === MAX_MUTATIONS_PER_SYNC || (index > 0 && batchLength > MAX_BATCH_LENGTH);
+  });
+  return overflowIndex === -1 ? envelopes.length : overflowIndex;
+}
 
 export function createSyncEngine({
   api,
@@ -64,7 +77,7 @@ export function createSyncEngine({
     const outcomesById = new Map<string, Outcome>();
     try {
       do {
-        const batch = envelopes.splice(0, MAX_MUTATIONS_PER_SYNC);
+        const batch = envelopes.splice(0, getBatchSize(envelopes));
         const results = await sendBatch(batch);
         results.forEach(({ id, outcome }) => outcomesById.set(id, outcome));
         if (results.length < batch.length) {
@@ -87,11 +100,15 @@ export function createSyncEngine({
   return {
     connectionStore,
     syncNow: loop.runNow,
-    sendUnqueued: (envelope) =>
-      new Promise((resolve) => {
+    async sendUnqueued(envelope) {
+      if (isDisposed) {
+        return offlineRejection;
+      }
+      return new Promise((resolve) => {
         waitingMutations.push({ envelope, resolve });
         void loop.runNow();
-      }),
+      });
+    },
     dispose() {
       isDisposed = true;
       loop.dispose();

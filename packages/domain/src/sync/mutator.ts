@@ -16,6 +16,8 @@ export type RequiredRole = 'child' | 'member' | 'validator' | 'parent' | 'parent
 export interface MutationContext {
   /** When the user acted, capped at `now`. */
   createdAt: string;
+  /** The household's zone on the user's device at `createdAt`, which "same day" rules use. */
+  createdInTimeZone: string;
   /** When the mutation runs, which for offline work can be days after `createdAt`. */
   now: string;
   /** The date of `now` in the household's time zone. */

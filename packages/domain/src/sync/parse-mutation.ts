@@ -1,7 +1,13 @@
 import * as v from 'valibot';
 import { rejectMutation, type Mutator } from './mutator';
 import { isMutationName, mutators, type MutationName } from './mutators';
-import { mutationSchema, type Envelope, type Mutation, type Rejection } from './schemas';
+import {
+  MAX_MUTATION_LENGTH,
+  mutationSchema,
+  type Envelope,
+  type Mutation,
+  type Rejection,
+} from './schemas';
 
 /** A mutation whose `input` is the output of its mutator's schema. */
 export interface ParsedMutation extends Mutation {
@@ -13,6 +19,9 @@ export type ParseResult = { status: 'parsed'; mutation: ParsedMutation } | Rejec
 const bodySchema = v.pipe(v.string(), v.parseJson(), mutationSchema);
 
 export function parseMutation(envelope: Envelope): ParseResult {
+  if (envelope.body.length > MAX_MUTATION_LENGTH) {
+    return rejectMutation('invalid_input', 'This is too long to save.', 'body');
+  }
   const body = v.safeParse(bodySchema, envelope.body);
   if (!body.success || body.output.id !== envelope.id) {
     return rejectMutation('invalid_input', 'The change could not be read.', 'body');

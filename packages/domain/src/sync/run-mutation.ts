@@ -24,11 +24,25 @@ const forbiddenMessages: Record<RequiredRole, string> = {
   parent_account: 'A parent needs to do this from their own account.',
 };
 
-/** Checks the authority and runs the mutator. The client and the server both call this. */
+/** A mutator threw. Mutators are pure, so a retry would throw again. */
+export class MutatorError extends Error {
+  override readonly name = 'MutatorError';
+}
+
+/** The answer to a mutation that fails on every attempt, and would otherwise block its queue. */
+export const internalErrorRejection = rejectMutation(
+  'internal_error',
+  'Something went wrong, so this change was not saved.',
+);
+
+/**
+ * Checks the authority and runs the mutator. The client and the server both call this.
+ * @throws MutatorError if the mutator throws.
+ */
 export function runMutation(
   state: HouseholdState,
   mutation: ParsedMutation,
-  context: Omit<MutationContext, 'createdAt'>,
+  context: Omit<MutationContext, 'createdAt' | 'createdInTimeZone'>,
 ): MutatorResult {
   const mutator = getMutator(mutation);
   if (!authoritiesByRole[mutator.requiredRole].includes(context.authority)) {
@@ -36,5 +50,10 @@ export function runMutation(
   }
   // The cap stops a device with a fast clock from winning over every later edit.
   const createdAt = mutation.createdAt < context.now ? mutation.createdAt : context.now;
-  return mutator.apply(state, mutation.input, { ...context, createdAt });
+  const createdInTimeZone = mutation.timeZone ?? state.household.timeZone;
+  try {
+    return mutator.apply(state, mutation.input, { ...context, createdAt, createdInTimeZone });
+  } catch (cause) {
+    throw new MutatorError(`Mutator threw: name=${mutation.name}, id=${mutation.id}`, { cause });
+  }
 }

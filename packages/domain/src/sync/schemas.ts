@@ -1,11 +1,16 @@
 import * as v from 'valibot';
-import { hex256Schema, timestampSchema, uuidSchema } from '../common/schemas';
+import { hex256Schema, timestampSchema, timeZoneSchema, uuidSchema } from '../common/schemas';
+
+/** The limit on an envelope's `body`, in UTF-16 code units. A day off for 200 tasks has about 8,000. */
+export const MAX_MUTATION_LENGTH = 32_000;
 
 export const mutationSchema = v.object({
   id: uuidSchema,
   name: v.string(),
   input: v.unknown(),
   createdAt: timestampSchema,
+  /** The household's zone as the device knew it. A zone that this runtime lacks is ignored. */
+  timeZone: v.optional(v.fallback(v.optional(timeZoneSchema), undefined)),
 });
 export type Mutation = v.InferOutput<typeof mutationSchema>;
 

@@ -1,8 +1,7 @@
 import * as v from 'valibot';
-import { getDaysBetween } from '../common/dates';
+import { getDaysBetween, getLocalDate } from '../common/dates';
 import { dateSchema, uuidSchema } from '../common/schemas';
 import { appendLedgerEntry, putRow } from '../household/changes';
-import { getHouseholdDate } from '../household/selectors';
 import { acceptMutation, defineMutator, rejectMutation, type MutatorResult } from '../sync/mutator';
 import { findInstance } from './instances';
 import { reasonSchema, taskFieldsSchema, type TaskInstance } from './schemas';
@@ -20,7 +19,7 @@ const completeTask = defineMutator({
   requiredRole: 'child',
   input: v.object(instanceKeyEntries),
   getHistoryScope: ({ date, taskId }) => ({ date, taskId }),
-  apply(state, { taskId, date }, { createdAt, today }) {
+  apply(state, { taskId, date }, { createdAt, createdInTimeZone, today }) {
     const instance = findInstance(state, taskId, date);
     if (instance === undefined) {
       return unknownTaskRejection;
@@ -31,7 +30,7 @@ const completeTask = defineMutator({
     if (isAfterTomorrow(date, today)) {
       return futureDateRejection;
     }
-    if (date < today && date < getHouseholdDate(state, createdAt)) {
+    if (date < today && date < getLocalDate(createdAt, createdInTimeZone)) {
       return rejectMutation(
         'day_ended',
         `The day for "${instance.title}" has ended. A parent can still check it.`,
@@ -79,7 +78,7 @@ const validateTask = defineMutator({
   // `stars` is the value that the parent saw, which a concurrent edit must not change.
   input: v.object({ ...instanceKeyEntries, stars: taskFieldsSchema.entries.stars }),
   getHistoryScope: ({ date, taskId }) => ({ date, taskId }),
-  apply(state, { taskId, date, stars }, { createdAt, today, authority }) {
+  apply(state, { taskId, date, stars }, { createdAt, createdInTimeZone, today, authority }) {
     const instance = findInstance(state, taskId, date);
     if (instance === undefined) {
       return unknownTaskRejection;
@@ -106,7 +105,7 @@ const validateTask = defineMutator({
         delta: stars,
         title: instance.title,
         icon: instance.icon,
-        date: getHouseholdDate(state, createdAt),
+        date: getLocalDate(createdAt, createdInTimeZone),
         createdAt,
       }),
     );

@@ -1,0 +1,85 @@
+import { updateHousehold } from '@daily-routine/domain/household/changes';
+import { acceptMutation } from '@daily-routine/domain/sync/mutator';
+import { mutators } from '@daily-routine/domain/sync/mutators';
+import { buildEnvelope } from '@daily-routine/domain/testing/household-fixture';
+import { sql } from 'kysely';
+import { afterEach, describe, expect, vi } from 'vitest';
+import { test } from '../testing/fixtures';
+import { applyMutations } from './apply-mutations';
+
+const failingEnvelope = buildEnvelope('removeCard', {});
+const envelopes = [
+  buildEnvelope('updateHouseholdSettings', { countryCode: 'IE' }),
+  failingEnvelope,
+  buildEnvelope('updateHouseholdSettings', { countryCode: 'FR' }),
+];
+
+async function listOutcomes({ context, household }, mutations, logger = { error: vi.fn() }) {
+  const actor = { householdId: household.id, userId: household.parent.id, role: 'parent' };
+  const results = await applyMutations({ ...context, logger }, actor, mutations);
+  return results.map(({ outcome }) => outcome.code ?? outcome.status);
+}
+
+afterEach(() => {
+  vi.restoreAllMocks();
+});
+
+describe.for([
+  [
+    'throws',
+    () => {
+      throw new TypeError('Injected failure');
+    },
+  ],
+  [
+    'writes a value that PostgreSQL refuses',
+    () => acceptMutation(updateHousehold({ closedThroughDate: '2027-02-30' })),
+  ],
+])('a mutator that %s', ([, apply]) => {
+  test.beforeEach(() => {
+    vi.spyOn(mutators.removeCard, 'apply').mockImplementation(apply);
+  });
+
+  test('does not block the rest of its batch', async ({ context, household }) => {
+    const outcomes = await listOutcomes({ context, household }, envelopes);
+
+    expect(outcomes).toEqual(['applied', 'internal_error', 'applied']);
+  });
+
+  test('is logged', async ({ context, household }) => {
+    const logger = { error: vi.fn() };
+
+    await listOutcomes({ context, household }, envelopes, logger);
+
+    expect(logger.error).toHaveBeenCalledOnce();
+  });
+
+  test('stays rejected when a duplicate arrives after the fix', async ({ context, household }) => {
+    await listOutcomes({ context, household }, envelopes);
+    vi.restoreAllMocks();
+
+    const outcomes = await listOutcomes({ context, household }, [failingEnvelope]);
+
+    expect(outcomes).toEqual(['internal_error']);
+  });
+});
+
+test('a rejection that quotes U+0000 does not fail the request', async ({ context, household }) => {
+  const input = { taskId: crypto.randomUUID(), fields: { paused: '\0' } };
+
+  const outcomes = await listOutcomes({ context, household }, [buildEnvelope('updateTask', input)]);
+
+  expect(outcomes).toEqual(['internal_error']);
+});
+
+test('a failing day close rejects no mutation', async ({ context, household, database }) => {
+  await sql`
+    alter table households add constraint no_day_close check (closed_through_date is null)
+  `.execute(database);
+
+  try {
+    await expect(listOutcomes({ context, household }, envelopes)).rejects.toThrow('no_day_close');
+  } finally {
+    await sql`alter table households drop constraint no_day_close`.execute(database);
+  }
+});

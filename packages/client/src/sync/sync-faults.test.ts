@@ -1,0 +1,118 @@
+import { syncEndpoint } from '@daily-routine/domain/sync/endpoints';
+import { mutators } from '@daily-routine/domain/sync/mutators';
+import { buildState, buildTask } from '@daily-routine/domain/testing/household-fixture';
+import { afterEach, beforeEach, describe, expect, test, vi } from 'vitest';
+import { createDeviceFixture } from '../testing/device-fixture';
+
+const SERVER_BODY_LIMIT_BYTES = 1024 * 1024;
+
+const task = buildTask();
+const state = buildState({ tasks: [task] });
+let device;
+
+function submitMutation(name, input) {
+  return device.getHousehold().submitMutation(name, input);
+}
+
+function submitPaddedTitle(paddingLength) {
+  const title = `Floss${' '.repeat(paddingLength)}`;
+  return submitMutation('updateTask', { taskId: task.id, fields: { title } });
+}
+
+function throwInjectedError() {
+  throw new Error('Injected failure');
+}
+
+beforeEach(async () => {
+  device = await createDeviceFixture({ role: 'parent', state });
+});
+
+afterEach(() => {
+  vi.restoreAllMocks();
+});
+
+describe('after a failed snapshot write', () => {
+  test('the next sync stores the snapshot although nothing has changed', async () => {
+    device.server.runAsParent('updateHouseholdSettings', { countryCode: 'FR' });
+    vi.spyOn(device.dependencies.storage, 'setItem').mockImplementationOnce(throwInjectedError);
+    await device.client.flushQueues();
+
+    await device.client.flushQueues();
+
+    device.restartClient();
+    expect(device.getVisibleState().household.countryCode).toBe('FR');
+  });
+
+  test('the answered mutations are not replayed over those of the next batch', async () => {
+    for (const countryCode of [...Array(100).fill('IE'), 'FR']) {
+      void submitMutation('updateHouseholdSettings', { countryCode });
+    }
+    vi.spyOn(device.dependencies.storage, 'setItem').mockImplementationOnce(throwInjectedError);
+
+    await device.client.flushQueues();
+
+    expect(device.getVisibleState().household.countryCode).toBe('FR');
+  });
+});
+
+test('a queued mutation whose mutator throws does not stop the app from starting', async () => {
+  device.server.setFailureMode('drop_requests');
+  await submitMutation('deleteTask', { taskId: task.id });
+  vi.spyOn(mutators.deleteTask, 'apply').mockImplementation(throwInjectedError);
+
+  device.restartClient();
+
+  expect(device.getVisibleState().tasks).toEqual([task]);
+});
+
+test('a mutation that could never fit in a request is rejected at once', async () => {
+  expect(await submitPaddedTitle(SERVER_BODY_LIMIT_BYTES)).toMatchObject({ code: 'invalid_input' });
+});
+
+test("an outbox of large mutations is sent in requests under the server's body limit", async () => {
+  const fetchSpy = vi.spyOn(device.server.network, 'fetch');
+  for (let index = 0; index < 100; index += 1) {
+    void submitPaddedTitle(30_000);
+  }
+
+  await device.client.flushQueues();
+
+  const bodySizes = fetchSpy.mock.calls.map(([, { body }]) => Buffer.byteLength(body));
+  expect(Math.max(...bodySizes)).toBeLessThan(SERVER_BODY_LIMIT_BYTES);
+});
+
+test('a mutation that needs the network is answered when the session has just ended', async () => {
+  const household = device.getHousehold();
+  await device.client.session.signOut();
+
+  expect(await household.submitMutation('removeCard', {})).toMatchObject({ status: 'rejected' });
+});
+
+test("a zone that the device does not know is replaced by the device's own", async () => {
+  const household = { ...state.household, timeZone: 'Europe/Unknown' };
+  device.server.handleEndpoint(syncEndpoint, () => ({
+    version: crypto.randomUUID(),
+    serverTime: device.clock.getNow(),
+    results: [],
+    state: { ...state, household },
+  }));
+  await device.client.flushQueues();
+
+  device.restartClient();
+
+  const { timeZone } = new Intl.DateTimeFormat().resolvedOptions();
+  expect(device.getVisibleState().household.timeZone).toBe(timeZone);
+});
+
+test('"I did it" counts when the household moved east before the phone synced', async () => {
+  device = await createDeviceFixture({ role: 'child', state });
+  device.server.setFailureMode('drop_requests');
+  device.clock.setNow('2027-01-11T20:00:00.000Z');
+  await submitMutation('completeTask', { taskId: task.id, date: '2027-01-11' });
+  device.server.runAsParent('setTimeZone', { timeZone: 'Asia/Tokyo' });
+
+  device.server.setFailureMode('none');
+  await device.client.flushQueues();
+
+  expect(device.server.getState().taskInstances).toMatchObject([{ state: 'awaiting' }]);
+});
