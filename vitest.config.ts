@@ -4,6 +4,7 @@ export default defineConfig({
   test: {
     projects: [
       { test: { name: 'packages', include: ['packages/**/*.test.ts'] } },
+      { test: { name: 'simulation', include: ['reliability/simulation/*.test.ts'] } },
       {
         test: {
           name: 'server',
