@@ -7,7 +7,6 @@ import pg from 'pg';
 import type { ServerContext } from '../context';
 import type { Database } from '../database/database';
 import { deviceMutationEffects } from '../devices/mutation-effects';
-import { photoMutationEffects } from '../photos/mutation-effects';
 import type { AnalyticsEventName } from '../services/analytics-client';
 import { lockHousehold, markHouseholdChanged } from './household-version';
 import { getSnapshotScope, loadHousehold, type HistoryScope } from './load-household';
@@ -19,8 +18,6 @@ import {
   type MutationResult,
 } from './mutation-results';
 import { storeChanges } from './store-changes';
-
-const mutationEffects = [...deviceMutationEffects, ...photoMutationEffects];
 
 const analyticsEventNames: Partial<Record<MutationName, AnalyticsEventName>> = {
   validateTask: 'task_validated',
@@ -134,7 +131,7 @@ async function applyUnderLock(
   }
   const mutations = batch.appliedMutations.filter(({ changes }) => changes.length > 0);
   if (mutations.length > 0) {
-    for (const runEffect of mutationEffects) {
+    for (const runEffect of deviceMutationEffects) {
       await runEffect(transaction, { actor, now, mutations, state: batch.state });
     }
   }

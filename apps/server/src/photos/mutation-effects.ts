@@ -1,3 +1,0 @@
-import type { MutationEffect } from '../sync/mutation-effect';
-
-export const photoMutationEffects: MutationEffect[] = [];
