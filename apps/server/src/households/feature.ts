@@ -1,3 +1,4 @@
 import type { Feature } from '../feature';
+import { registerHouseholdRoutes } from './routes';
 
-export const householdsFeature: Feature = {};
+export const householdsFeature: Feature = { registerRoutes: registerHouseholdRoutes };

@@ -15,17 +15,22 @@ export const returnReasonSuggestions = [
   'Let’s do it together.',
 ];
 
-/** Returns "Finished at 7:34 · 2 stars", with the day if it was not `today`. */
-export function describeCompletion(
-  { completedAt, date, stars }: TaskInstance,
-  today: string,
-  { formatTimestamp }: Formatters,
-): string {
-  const starsLabel = formatCount(stars, 'star');
+export const nothingWaitingMessages = {
+  title: 'Nothing is waiting',
+  subtitle: 'Finished tasks and reward swaps appear here for you to approve.',
+};
+
+/** Returns "Finished at 7:34", or "Yesterday, 7:34" if it was not `today`. */
+export function describeFinishTime({ completedAt, date }: TaskInstance, today: string, { formatTimestamp }: Formatters): string | null {
   if (completedAt === null) {
-    return starsLabel;
+    return null;
   }
-  return `${date === today ? 'Finished at ' : ''}${formatTimestamp(completedAt)} · ${starsLabel}`;
+  return `${date === today ? 'Finished at ' : ''}${formatTimestamp(completedAt)}`;
+}
+
+/** Returns "Finished at 7:34 · 2 stars". */
+export function describeCompletion(instance: TaskInstance, today: string, formatters: Formatters): string {
+  return [describeFinishTime(instance, today, formatters), formatCount(instance.stars, 'star')].filter(Boolean).join(' · ');
 }
 
 export function getApproveAllLabel(taskCount: number): string {

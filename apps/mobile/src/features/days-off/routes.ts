@@ -1,10 +1,12 @@
+import type { DayOff } from '@daily-routine/domain/days-off/schemas';
 import type { ScreenMap } from '../../navigation/types';
-import { DaysOffScreen } from './DaysOffScreen';
+import { DayOffEditorScreen } from './DayOffEditorScreen';
 
 export type DaysOffParamList = {
-  DaysOff: undefined;
+  /** A null `dayOff` creates a range. */
+  DayOffEditor: { dayOff: DayOff | null };
 };
 
 export const daysOffScreens: ScreenMap<DaysOffParamList> = {
-  DaysOff: DaysOffScreen,
+  DayOffEditor: DayOffEditorScreen,
 };

@@ -1,10 +1,14 @@
+import type { TaskSource } from '@daily-routine/client/tasks/task-source';
 import type { ScreenMap } from '../../navigation/types';
 import { TaskEditorScreen } from './TaskEditorScreen';
+import { TemplatesScreen } from './TemplatesScreen';
 
 export type TasksParamList = {
-  TaskEditor: { taskId?: string } | undefined;
+  TaskEditor: TaskSource;
+  TaskTemplates: undefined;
 };
 
 export const tasksScreens: ScreenMap<TasksParamList> = {
   TaskEditor: TaskEditorScreen,
+  TaskTemplates: TemplatesScreen,
 };

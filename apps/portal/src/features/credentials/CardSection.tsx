@@ -1,4 +1,4 @@
-import { formatAge } from '@daily-routine/client/format/dates';
+import { credentialMessages, describeCard } from '@daily-routine/client/credentials/messages';
 import { useMutationAction } from '@daily-routine/client/forms/use-mutation-action';
 import { useChildName, useHouseholdState } from '@daily-routine/client/household/hooks';
 import { useNow } from '@daily-routine/client/time/hooks';
@@ -18,14 +18,14 @@ function RemoveCardDialog({ onClose }: { onClose: () => void }): ReactElement {
   async function removeCard(): Promise<void> {
     const outcome = await submitMutation('removeCard', {});
     if (outcome.status === 'applied') {
-      showSuccessToast('Card removed.');
+      showSuccessToast(credentialMessages.cardRemoval.success);
       onClose();
     }
   }
 
   return (
     <ConfirmDialog
-      title="Remove the card?"
+      title={credentialMessages.cardRemoval.title}
       confirmLabel="Remove card"
       isDestructive
       isSaving={isPending}
@@ -33,7 +33,7 @@ function RemoveCardDialog({ onClose }: { onClose: () => void }): ReactElement {
       onConfirm={removeCard}
       onClose={onClose}
     >
-      The card stops working the next time the phone connects. You can still use the PIN.
+      {credentialMessages.cardRemoval.description}
     </ConfirmDialog>
   );
 }
@@ -49,12 +49,7 @@ export function CardSection(): ReactElement {
       <RowList>
         <ListRow
           leading={<IconTile name="contactless-payment" tint={card === null ? 'blue' : 'green'} />}
-          title={card === null ? 'No card registered' : 'A card is registered'}
-          subtitle={
-            card === null
-              ? 'Optional: tap a card instead of typing the PIN'
-              : `Registered ${formatAge(card.updatedAt, now)}`
-          }
+          {...describeCard(card, now)}
           trailing={
             card !== null && (
               <Button size="sm" variant="light" color="urgent" onClick={dialog.open}>
@@ -69,7 +64,7 @@ export function CardSection(): ReactElement {
         items={[
           {
             icon: 'device-mobile',
-            text: `Open the app on your own phone. Or, on ${childName}'s phone, open Help, then Settings.`,
+            text: `Open the app on your own phone. Or, on ${childName}'s phone, open Help, then Settings, then Parent mode.`,
           },
           { icon: 'key', text: 'Choose More, then PIN and card, then Register card.' },
           {

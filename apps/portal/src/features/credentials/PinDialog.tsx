@@ -1,3 +1,4 @@
+import { credentialMessages } from '@daily-routine/client/credentials/messages';
 import { usePinForm } from '@daily-routine/client/credentials/use-pin-form';
 import { useChildName } from '@daily-routine/client/household/hooks';
 import { Text, TextInput } from '@mantine/core';
@@ -26,10 +27,7 @@ export function PinDialog({ title, onClose }: PinDialogProps): ReactElement {
       onSubmit={submitForm}
       onClose={onClose}
     >
-      <Text c="dimmed">
-        Choose 4 to 6 numbers that {childName} will not guess. The phone gets the new PIN the next
-        time it connects.
-      </Text>
+      <Text c="dimmed">{credentialMessages.getPinAdvice(childName)}</Text>
       <TextInput
         {...pinInputProps}
         {...form.register('pin')}

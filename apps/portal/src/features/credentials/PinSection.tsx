@@ -1,4 +1,4 @@
-import { formatAge } from '@daily-routine/client/format/dates';
+import { credentialMessages, describePin } from '@daily-routine/client/credentials/messages';
 import { useChildName, useHouseholdState } from '@daily-routine/client/household/hooks';
 import { useNow } from '@daily-routine/client/time/hooks';
 import { Button } from '@mantine/core';
@@ -15,17 +15,14 @@ export function PinSection(): ReactElement {
   const childName = useChildName();
   const now = useNow();
   const [isDialogOpen, dialog] = useDisclosure();
-  const actionLabel = pin === null ? 'Set PIN' : 'Change PIN';
+  const actionLabel = credentialMessages.getPinAction(pin);
 
   return (
     <SectionCard title="PIN">
       <RowList>
         <ListRow
           leading={<IconTile name="password" tint={pin === null ? 'yellow' : 'green'} />}
-          title={pin === null ? 'No PIN yet' : `A ${pin.length}-digit PIN is set`}
-          subtitle={
-            pin === null ? 'Choose 4 to 6 numbers' : `Saved ${formatAge(pin.updatedAt, now)}`
-          }
+          {...describePin(pin, now)}
           trailing={
             <Button size="sm" variant={pin === null ? 'filled' : 'light'} onClick={dialog.open}>
               {actionLabel}
@@ -34,21 +31,8 @@ export function PinSection(): ReactElement {
         />
       </RowList>
       <GuideList
-        title="How the PIN works"
-        items={[
-          {
-            icon: 'check-circle',
-            text: `Type it on ${childName}'s phone to approve a task. It works without the internet.`,
-          },
-          {
-            icon: 'lock-simple',
-            text: 'It also opens the parent settings on that phone. All parents use the same PIN.',
-          },
-          {
-            icon: 'eye',
-            text: `Change it here if you forget it, or if you think ${childName} has seen it.`,
-          },
-        ]}
+        title={credentialMessages.pinGuideTitle}
+        items={credentialMessages.listPinFacts(childName)}
       />
       {isDialogOpen && <PinDialog title={actionLabel} onClose={dialog.close} />}
     </SectionCard>

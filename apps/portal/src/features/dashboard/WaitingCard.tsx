@@ -1,4 +1,7 @@
-import { getApproveAllLabel } from '@daily-routine/client/dashboard/messages';
+import {
+  getApproveAllLabel,
+  nothingWaitingMessages,
+} from '@daily-routine/client/dashboard/messages';
 import { useDashboard } from '@daily-routine/client/dashboard/use-dashboard';
 import { useTaskReview } from '@daily-routine/client/dashboard/use-task-review';
 import { Button } from '@mantine/core';
@@ -36,11 +39,7 @@ export function WaitingCard(): ReactElement {
         ))}
         <PendingRedemptionRows />
         {isNothingWaiting && (
-          <ListRow
-            leading={<IconTile name="check" />}
-            title="Nothing is waiting"
-            subtitle="Finished tasks and reward swaps appear here for you to approve."
-          />
+          <ListRow leading={<IconTile name="check" />} {...nothingWaitingMessages} />
         )}
       </RowList>
     </SectionCard>

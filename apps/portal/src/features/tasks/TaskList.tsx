@@ -26,7 +26,7 @@ export function TaskList({ onOpenTask, onOpenTemplates }: TaskListProps): ReactE
           description={taskMessages.emptyDescription}
           action={
             <Button variant="light" onClick={onOpenTemplates}>
-              Choose a template
+              Add from templates
             </Button>
           }
         />

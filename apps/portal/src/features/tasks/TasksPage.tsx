@@ -56,15 +56,7 @@ export function TasksPage(): ReactElement {
       {view === 'week' && <WeekView onOpenTask={setSource} />}
       {view === 'days-off' && <DaysOffCard />}
 
-      {searchParams.get('dialog') === 'templates' && source === null && (
-        <TemplateDialog
-          onSelect={(template) => {
-            setSource({ kind: 'template', template });
-            closeTemplates();
-          }}
-          onClose={closeTemplates}
-        />
-      )}
+      {searchParams.get('dialog') === 'templates' && <TemplateDialog onClose={closeTemplates} />}
       {source !== null && <TaskDialog source={source} onClose={() => setSource(null)} />}
     </>
   );

@@ -1,6 +1,6 @@
 .grid {
   display: grid;
-  grid-template-columns: repeat(auto-fill, minmax(14rem, 1fr));
+  grid-template-columns: repeat(auto-fill, minmax(16rem, 1fr));
   gap: var(--mantine-spacing-sm);
 }
 
@@ -11,9 +11,9 @@
   padding: 0.625rem;
   border: 1px solid var(--color-divider);
   border-radius: var(--mantine-radius-lg);
+cursor: pointer;
 
-  &:hover {
-    border-color: var(--color-primary);
-    background: var(--color-background);
-  }
+&:hover { background: var(--color-background); }
+
+&:has(:checked) { border-color: var(--color-primary); background: var(--color-primary-container); }
 }

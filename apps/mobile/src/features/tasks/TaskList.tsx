@@ -1,0 +1,85 @@
+import { useFormatters } from '@daily-routine/client/format/use-formatters';
+import { useHouseholdState, useToday } from '@daily-routine/client/household/hooks';
+import { describeTask, taskMessages } from '@daily-routine/client/tasks/messages';
+import { listTaskGroups } from '@daily-routine/client/tasks/task-groups';
+import { spacing } from '@daily-routine/design/tokens';
+import type { Task } from '@daily-routine/domain/tasks/schemas';
+import type { ReactElement } from 'react';
+import { SectionList, StyleSheet, View } from 'react-native';
+import { Button } from '../../components/Button';
+import { EmptyState } from '../../components/EmptyState';
+import { ListGroupItem } from '../../components/ListGroup';
+import { ListRow } from '../../components/ListRow';
+import { PictureTile } from '../../components/PictureTile';
+import { SectionHeader } from '../../components/SectionHeader';
+import { StarBadge } from '../../components/StarBadge';
+import { useAppNavigation } from '../../navigation/use-app-navigation';
+import { TaskMenu } from './TaskMenu';
+
+/** `header` scrolls with the list. */
+export function TaskList({ header }: { header: ReactElement }): ReactElement {
+  const navigation = useAppNavigation();
+  const groups = listTaskGroups(useHouseholdState(), useToday());
+  const templatesButton = (
+    <Button
+      variant="tonal"
+      size="small"
+      icon="sparkle"
+      label="Add from templates"
+      onPress={() => navigation.navigate('TaskTemplates')}
+    />
+  );
+
+  return (
+    <SectionList
+      sections={groups.map(({ label, tasks }) => ({ key: label, data: tasks }))}
+      keyExtractor={(task) => task.id}
+      initialNumToRender={20}
+      stickySectionHeadersEnabled={false}
+      style={styles.list}
+      contentContainerStyle={styles.content}
+      ListHeaderComponent={header}
+      ListEmptyComponent={
+        <EmptyState
+          picture="clipboard"
+          title={taskMessages.emptyTitle}
+          message={taskMessages.emptyDescription}
+        />
+      }
+      ListFooterComponent={<View style={styles.footer}>{templatesButton}</View>}
+      renderSectionHeader={({ section }) => (
+        <View style={styles.sectionHeader}>
+          <SectionHeader title={section.key} />
+        </View>
+      )}
+      renderItem={({ item: task, index, section }) => (
+        <ListGroupItem index={index} itemCount={section.data.length}>
+          <TaskListRow task={task} />
+        </ListGroupItem>
+      )}
+    />
+  );
+}
+
+function TaskListRow({ task }: { task: Task }): ReactElement {
+  const navigation = useAppNavigation();
+  const description = describeTask(task, useToday(), useFormatters().formatTime);
+
+  return (
+    <ListRow
+      leading={<PictureTile picture={task.icon} />}
+      title={task.title}
+      subtitle={description}
+      trailing={<StarBadge count={task.stars} variant={task.paused ? 'outline' : 'filled'} />}
+      action={<TaskMenu task={task} />}
+      onPress={() => navigation.navigate('TaskEditor', { kind: 'edit', task })}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  list: { marginHorizontal: -spacing.lg },
+  content: { flexGrow: 1, paddingHorizontal: spacing.lg },
+  sectionHeader: { paddingVertical: spacing.md },
+  footer: { paddingTop: spacing.md },
+});
