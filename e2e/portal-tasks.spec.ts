@@ -61,7 +61,8 @@ test.describe('task editor', () => {
   test("saves a template's steps in their edited order", async ({ household, openPortal }) => {
     const page = await openPortal(household.parent, { path: '/tasks?dialog=templates' });
 
-    await page.getByRole('button', { name: 'Feed the pet' }).click();
+    await page.getByRole('checkbox', { name: 'Feed the pet' }).check();
+    await page.getByRole('button', { name: 'Edit before adding' }).click();
     await chooseOption(page, 'step 2', 'Move up');
     await chooseOption(page, 'step 3', 'Remove');
     await saveTask(page);

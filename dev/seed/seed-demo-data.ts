@@ -90,6 +90,8 @@ async function setUpHouseholds({ server, demo }: Seeder): Promise<void> {
   for (const seedModule of seedModules) {
     await seedModule.setUp?.(demo);
   }
+  // The sibling's household keeps its first-run checklist, so that the demo shows both states.
+  await demo.parent.mutate('updateHouseholdSettings', { isSetupFinished: true });
 }
 
 /** The developer may have disabled an account or deleted a household, which must not block start-up. */

@@ -9,10 +9,11 @@ import { createFakeClock } from '@daily-routine/dev/fakes/clock';
 import { createFakePlatform, type FakePlatform } from '@daily-routine/dev/fakes/phone/platform';
 import { reportDeviceStatusEndpoint } from '@daily-routine/domain/devices/endpoints';
 import type { HouseholdState } from '@daily-routine/domain/household/state';
-import { START_TIME } from '@daily-routine/domain/testing/household-fixture';
+import { CHILD_ID, START_TIME } from '@daily-routine/domain/testing/household-fixture';
 import { CommonActions } from '@react-navigation/native';
 import { act, render, screen } from '@testing-library/react-native';
 import { App } from '../App';
+import { getOnboardingKey } from '../features/onboarding/OnboardingGate';
 import { navigationRef } from '../navigation/navigation-ref';
 import type { RootParamList, RouteName } from '../navigation/types';
 import { startRuntime } from '../runtime/start-runtime';
@@ -63,6 +64,7 @@ async function seedStorage(
   if (isSignedIn) {
     await client.session.signIn('email_code', `${role}@example.org`, SIGN_IN_CODE);
     await client.flushQueues();
+    client.storage.writeValue(getOnboardingKey(CHILD_ID), true);
   }
   client.dispose();
 }

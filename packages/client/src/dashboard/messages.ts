@@ -21,7 +21,11 @@ export const nothingWaitingMessages = {
 };
 
 /** Returns "Finished at 7:34", or "Yesterday, 7:34" if it was not `today`. */
-export function describeFinishTime({ completedAt, date }: TaskInstance, today: string, { formatTimestamp }: Formatters): string | null {
+export function describeFinishTime(
+  { completedAt, date }: TaskInstance,
+  today: string,
+  { formatTimestamp }: Formatters,
+): string | null {
   if (completedAt === null) {
     return null;
   }
@@ -29,8 +33,14 @@ export function describeFinishTime({ completedAt, date }: TaskInstance, today: s
 }
 
 /** Returns "Finished at 7:34 · 2 stars". */
-export function describeCompletion(instance: TaskInstance, today: string, formatters: Formatters): string {
-  return [describeFinishTime(instance, today, formatters), formatCount(instance.stars, 'star')].filter(Boolean).join(' · ');
+export function describeCompletion(
+  instance: TaskInstance,
+  today: string,
+  formatters: Formatters,
+): string {
+  return [describeFinishTime(instance, today, formatters), formatCount(instance.stars, 'star')]
+    .filter(Boolean)
+    .join(' · ');
 }
 
 export function getApproveAllLabel(taskCount: number): string {

@@ -9,9 +9,10 @@ export const taskMessages = {
   emptyTitle: 'No tasks yet',
   emptyDescription:
     'Start with two or three things from the day. Templates come with pictures and steps.',
-  templatesDescription: 'Start with two or three. You can change the time, the days and the steps afterwards.',
- editTemplate: 'Edit before adding',
- stepsDescription: 'Steps are shown one at a time. Each has a picture, and can have a timer.',
+  templatesDescription:
+    'Start with two or three. You can change the time, the days and the steps afterwards.',
+  editTemplate: 'Edit before adding',
+  stepsDescription: 'Steps are shown one at a time. Each has a picture, and can have a timer.',
   deleteDescription: 'It will not be planned again. Past days and the stars already earned stay.',
 };
 

@@ -22,6 +22,7 @@ const updateHouseholdSettings = defineMutator({
   input: v.object({
     countryCode: v.exactOptional(countryCodeSchema),
     childPhone: v.exactOptional(v.nullable(phoneNumberSchema)),
+    isSetupFinished: v.exactOptional(v.boolean()),
   }),
   apply: (_state, fields) => acceptMutation(updateHousehold(fields)),
 });

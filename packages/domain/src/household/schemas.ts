@@ -18,6 +18,8 @@ export const householdSchema = v.object({
   card: v.nullable(cardSchema),
   savingsGoalRewardId: v.nullable(uuidSchema),
   helpCard: v.nullable(helpCardSchema),
+  /** True once the first-run checklist has been completed or hidden. */
+  isSetupFinished: v.boolean(),
 });
 export type Household = v.InferOutput<typeof householdSchema>;
 

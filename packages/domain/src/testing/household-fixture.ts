@@ -33,6 +33,7 @@ export function buildState({ household, ...overrides }: StateOverrides = {}): Ho
       pin: null,
       card: null,
       savingsGoalRewardId: null,
+      isSetupFinished: true,
       helpCard: null,
       ...household,
     },

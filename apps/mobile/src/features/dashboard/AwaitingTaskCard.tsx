@@ -1,3 +1,4 @@
+import { describeFinishTime } from '@daily-routine/client/dashboard/messages';
 import { useTaskReview } from '@daily-routine/client/dashboard/use-task-review';
 import { useFormatters } from '@daily-routine/client/format/use-formatters';
 import { useToday } from '@daily-routine/client/household/hooks';

@@ -1,4 +1,7 @@
-import { getApproveAllLabel } from '@daily-routine/client/dashboard/messages';
+import {
+  getApproveAllLabel,
+  nothingWaitingMessages,
+} from '@daily-routine/client/dashboard/messages';
 import { useDashboard } from '@daily-routine/client/dashboard/use-dashboard';
 import { useTaskReview } from '@daily-routine/client/dashboard/use-task-review';
 import type { ReactElement } from 'react';
@@ -8,6 +11,7 @@ import { ListRow } from '../../components/ListRow';
 import { PictureTile } from '../../components/PictureTile';
 import { SectionHeader } from '../../components/SectionHeader';
 import { useToastFeedback } from '../parent-mode/use-toast-feedback';
+import { PendingRedemptionCards } from '../rewards/PendingRedemptionCards';
 import { AwaitingTaskCard } from './AwaitingTaskCard';
 
 export function WaitingSection(): ReactElement {
@@ -30,6 +34,7 @@ export function WaitingSection(): ReactElement {
           onPress={() => approveInstances(awaitingInstances)}
         />
       )}
+      <PendingRedemptionCards />
       {isNothingWaiting && (
         <ListGroup>
           <ListRow

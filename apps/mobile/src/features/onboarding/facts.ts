@@ -17,8 +17,7 @@ export const visibleFacts: Fact[] = [
   {
     picture: 'round-pushpin',
     title: 'Where you are, sometimes',
-    subtitle:
-      'When you ask for help or send a message. Also when you arrive at a saved place, or leave it.',
+    subtitle: 'When you ask for help. Also when you arrive at a saved place, or leave it.',
   },
   {
     picture: 'mobile-phone',

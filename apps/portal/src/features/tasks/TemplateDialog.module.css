@@ -11,9 +11,14 @@
   padding: 0.625rem;
   border: 1px solid var(--color-divider);
   border-radius: var(--mantine-radius-lg);
-cursor: pointer;
+  cursor: pointer;
 
-&:hover { background: var(--color-background); }
+  &:hover {
+    background: var(--color-background);
+  }
 
-&:has(:checked) { border-color: var(--color-primary); background: var(--color-primary-container); }
+  &:has(:checked) {
+    border-color: var(--color-primary);
+    background: var(--color-primary-container);
+  }
 }

@@ -6,6 +6,7 @@ export async function up(database: Kysely<unknown>): Promise<void> {
     -- keys, and never leaves the server.
     alter table households
       add column child_phone text,
+      add column is_setup_finished boolean not null default false,
       add column closed_through_date date,
       add column pin jsonb,
       add column card jsonb,
