@@ -1,7 +1,11 @@
-import { describeFinishTime } from '@daily-routine/client/dashboard/messages';
+import {
+  describeFinishTime,
+  describeReturn,
+  returnReasonSuggestions,
+} from '@daily-routine/client/dashboard/messages';
 import { useTaskReview } from '@daily-routine/client/dashboard/use-task-review';
 import { useFormatters } from '@daily-routine/client/format/use-formatters';
-import { useToday } from '@daily-routine/client/household/hooks';
+import { useChildName, useToday } from '@daily-routine/client/household/hooks';
 import { spacing } from '@daily-routine/design/tokens';
 import type { TaskInstance } from '@daily-routine/domain/tasks/schemas';
 import { useState, type ReactElement } from 'react';
@@ -11,13 +15,15 @@ import { Card } from '../../components/Card';
 import { EqualColumns } from '../../components/Layout';
 import { ListRow } from '../../components/ListRow';
 import { PictureTile } from '../../components/PictureTile';
+import { ReasonSheet } from '../../components/ReasonSheet';
 import { StarBadge } from '../../components/StarBadge';
 import { useToastFeedback } from '../parent-mode/use-toast-feedback';
-import { NotYetSheet } from './NotYetSheet';
 
 export function AwaitingTaskCard({ instance }: { instance: TaskInstance }): ReactElement {
-  const { approveInstances } = useTaskReview(useToastFeedback());
-  const finishTime = describeFinishTime(instance, useToday(), useFormatters());
+  const { approveInstances, returnInstance } = useTaskReview(useToastFeedback());
+  const childName = useChildName();
+  const today = useToday();
+  const finishTime = describeFinishTime(instance, today, useFormatters());
   const [isReturning, setIsReturning] = useState(false);
 
   return (
@@ -46,7 +52,15 @@ export function AwaitingTaskCard({ instance }: { instance: TaskInstance }): Reac
           />
         </EqualColumns>
       </View>
-      <NotYetSheet isOpen={isReturning} instance={instance} onClose={() => setIsReturning(false)} />
+      <ReasonSheet
+        isOpen={isReturning}
+        title="Not finished yet?"
+        description={describeReturn(instance, childName, today)}
+        submitLabel="Send back"
+        suggestions={returnReasonSuggestions}
+        onSubmit={(reason) => returnInstance(instance, reason)}
+        onClose={() => setIsReturning(false)}
+      />
     </Card>
   );
 }
