@@ -2,10 +2,11 @@ import { collectionSchemas } from '@daily-routine/domain/household/state';
 import { sql } from 'kysely';
 import type { Database } from '../database/database';
 
-const BATCH_SIZE = 100;
+/** Small, because a row can hold a photo. */
+const BATCH_SIZE = 50;
 
 /** The tables that are exported with every column. Each has `householdId` and `id`. */
-const tableNames = [...Object.keys(collectionSchemas), 'latestTransitions'];
+const tableNames = [...Object.keys(collectionSchemas), 'latestTransitions', 'photos'];
 
 /** Reads the tables that also hold keys or tokens, so every exported column is named. */
 async function loadAccounts(database: Database, householdId: string): Promise<object> {

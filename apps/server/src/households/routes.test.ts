@@ -8,10 +8,9 @@ import { syncEndpoint } from '@daily-routine/domain/sync/endpoints';
 import { buildEnvelope, buildPinInput } from '@daily-routine/domain/testing/household-fixture';
 import { sql } from 'kysely';
 import { describe, expect } from 'vitest';
-import { insertUser } from '../admin/user-changes';
 import { registerPushToken, syncAs } from '../devices/testing/phones';
 import { insertLogEntries } from '../feelings/testing/log-entries';
-import { insertHousehold } from '../testing/accounts';
+import { insertHousehold, insertUser } from '../testing/accounts';
 import { test } from '../testing/fixtures';
 
 /** Tables that hold no content of the family's: the organisation's log, and delivery bookkeeping. */
@@ -98,6 +97,23 @@ describe('the household export', () => {
     const response = await requestExport(household.parent, household.id);
 
     expect(response.json().logEntries).toHaveLength(250);
+  });
+
+  test('holds each photo in base64', async ({ database, clock, household }) => {
+    const jpeg = Buffer.from([0xff, 0xd8, 0xff]);
+    await database
+      .insertInto('photos')
+      .values({
+        householdId: household.id,
+        id: crypto.randomUUID(),
+        jpeg,
+        createdAt: clock.getNow(),
+      })
+      .execute();
+
+    const response = await requestExport(household.parent, household.id);
+
+    expect(response.json().photos).toMatchObject([{ jpeg: jpeg.toString('base64') }]);
   });
 
   test('holds nothing of another household', async ({ server, database, household }) => {
