@@ -5,7 +5,7 @@ import { StepIndicator } from '../../components/StepIndicator';
 import type { ScreenProps } from '../../navigation/types';
 import { usePlatform } from '../../platform/platform-context';
 import { InstructionList } from '../parent-mode/InstructionList';
-import { failureMessages, ReaderCountdown, ReaderStatus } from '../validate/ReaderStatus';
+import { failureMessages, ReaderCountdown, ReaderStatus } from './ReaderStatus';
 import {
   useCardRegistration,
   type RegistrationFailure,
