@@ -44,6 +44,19 @@ test('a locked keychain keeps the user signed in', async () => {
   expect(getSessionState().status).toBe('signed_in');
 });
 
+test('an account that could not be stored at sign-in is stored at the next refresh', async () => {
+  await device.client.session.signOut();
+  vi.spyOn(device.dependencies.storage, 'setItem').mockImplementationOnce(() => {
+    throw new Error('Disk full');
+  });
+  await device.signIn();
+
+  await device.client.session.refreshAccessToken();
+
+  device.restartClient();
+  expect(getSessionState().status).toBe('signed_in');
+});
+
 test('concurrent refreshes share one request', async () => {
   const handleRefresh = vi.fn(() => ({ accessToken: 'token', account: device.server.account }));
   device.server.handleEndpoint(refreshSessionEndpoint, handleRefresh);

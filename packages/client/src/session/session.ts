@@ -47,6 +47,7 @@ export function createSession(
 ): Session {
   const api = createApiClient(sendRequest);
   const store = createStore<SessionState>(getInitialState);
+  let isAccountStored = true;
   let accessToken: string | null = null;
   let activeRefresh: Promise<string> | null = null;
   /** Incremented by sign-in and sign-out, so that a late refresh response is ignored. */
@@ -69,8 +70,11 @@ export function createSession(
 
   function setSignedIn(response: { accessToken: string; account: Account }): void {
     accessToken = response.accessToken;
-    if (JSON.stringify(response.account) !== JSON.stringify(getAccount())) {
-      storage.writeValue(ACCOUNT_KEY, response.account);
+    const hasAccountChanged = JSON.stringify(response.account) !== JSON.stringify(getAccount());
+    if (hasAccountChanged || !isAccountStored) {
+      isAccountStored = storage.writeValue(ACCOUNT_KEY, response.account);
+    }
+    if (hasAccountChanged) {
       store.setState({ status: 'signed_in', account: response.account }, true);
     }
   }
