@@ -1,14 +1,11 @@
 import type { EndpointResponse } from '@daily-routine/domain/api/endpoint';
 import type { Clock } from '@daily-routine/domain/common/clock';
-import { isValidTimeZone } from '@daily-routine/domain/common/dates';
-import { applyChanges, updateHousehold } from '@daily-routine/domain/household/changes';
 import { getHouseholdDate } from '@daily-routine/domain/household/selectors';
 import type { HouseholdState } from '@daily-routine/domain/household/state';
 import type { syncEndpoint } from '@daily-routine/domain/sync/endpoints';
 import { rejectMutation, type MutatorResult } from '@daily-routine/domain/sync/mutator';
 import { internalErrorRejection, runMutation } from '@daily-routine/domain/sync/run-mutation';
 import type { Envelope, Outcome } from '@daily-routine/domain/sync/schemas';
-import { closePastDays } from '@daily-routine/domain/tasks/day-close';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { JsonStorage } from '../storage/json-storage';
 import { createPersistentQueue } from '../storage/persistent-queue';
@@ -21,12 +18,7 @@ import {
   type OutboxEntry,
   type RejectedMutation,
 } from './stored-schemas';
-
-/** The state that screens show, and the household's date when it was computed. */
-export interface VisibleState {
-  state: HouseholdState;
-  today: string;
-}
+import { applyResult, openSnapshot, type VisibleState } from './visible-state';
 
 export interface ReplicaState {
   /** The snapshot with past days closed and the outbox replayed. Null until the first sync. */
@@ -93,7 +85,7 @@ export function createReplica({ storage, keyPrefix, clock, userId }: ReplicaOpti
       .filter((entry) => !answeredIds.has(entry.id))
       .reduce(
         (visible, entry) => applyResult(visible, runEntry(visible, entry, now), now),
-        openToday(replaceUnknownTimeZone(snapshot.state), now),
+        openSnapshot(snapshot.state, now),
       );
   }
 
@@ -177,28 +169,4 @@ export function createReplica({ storage, keyPrefix, clock, userId }: ReplicaOpti
       store.setState({ rejectedMutations: rejections.listItems() });
     },
   };
-}
-
-/** An old phone can lack a zone that a parent's browser offers, such as Europe/Kyiv. */
-function replaceUnknownTimeZone(state: HouseholdState): HouseholdState {
-  if (isValidTimeZone(state.household.timeZone)) {
-    return state;
-  }
-  const { timeZone } = new Intl.DateTimeFormat().resolvedOptions();
-  return applyChanges(state, [updateHousehold({ timeZone })]);
-}
-
-function openToday(state: HouseholdState, now: string): VisibleState {
-  const today = getHouseholdDate(state, now);
-  return { state: applyChanges(state, closePastDays(state, today)), today };
-}
-
-/** A mutation that is rejected on replay has no effect; the server decides what happens to it. */
-function applyResult(visible: VisibleState, result: MutatorResult, now: string): VisibleState {
-  if (result.status === 'rejected') {
-    return visible;
-  }
-  const state = applyChanges(visible.state, result.changes);
-  const isSameZone = state.household.timeZone === visible.state.household.timeZone;
-  return isSameZone ? { state, today: visible.today } : openToday(state, now);
 }

@@ -1,3 +1,5 @@
+import { createFakeClock } from '@daily-routine/dev/fakes/clock';
+import { HISTORY_DAY_COUNT } from '@daily-routine/domain/household/state';
 import { syncEndpoint } from '@daily-routine/domain/sync/endpoints';
 import { mutators } from '@daily-routine/domain/sync/mutators';
 import { buildState, buildTask } from '@daily-routine/domain/testing/household-fixture';
@@ -115,4 +117,24 @@ test('"I did it" counts when the household moved east before the phone synced', 
   await device.client.flushQueues();
 
   expect(device.server.getState().taskInstances).toMatchObject([{ state: 'awaiting' }]);
+});
+
+test('a clock that is years fast closes only the days that a snapshot holds', () => {
+  device.dependencies.clock = createFakeClock('2037-01-11T07:00:00.000Z');
+
+  device.restartClient();
+
+  expect(device.getVisibleState().taskInstances).toHaveLength(HISTORY_DAY_COUNT);
+});
+
+test('the correction of a fast clock ends when that clock is set right offline', async () => {
+  const deviceClock = createFakeClock('2028-01-11T07:00:00.000Z');
+  device.dependencies.clock = deviceClock;
+  device.restartClient();
+  await device.client.flushQueues();
+
+  deviceClock.setNow('2027-01-11T08:00:00.000Z');
+  device.restartClient();
+
+  expect(device.client.clock.getNow()).toBe('2027-01-11T08:00:00.000Z');
 });

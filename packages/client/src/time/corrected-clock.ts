@@ -8,8 +8,13 @@ import * as v from 'valibot';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { JsonStorage } from '../storage/json-storage';
 
-const OFFSET_KEY = 'clock-offset';
+const CORRECTION_KEY = 'clock-correction';
 const TOLERANCE_MS = SECOND_MS;
+
+/** `measuredAt` is by the server's clock. */
+const correctionSchema = v.object({ offsetMs: v.number(), measuredAt: v.string() });
+type Correction = v.InferOutput<typeof correctionSchema>;
+const noCorrection: Correction = { offsetMs: 0, measuredAt: '' };
 
 /** The device's clock, corrected by its last measured offset from the server's. */
 export interface CorrectedClock extends Clock {
@@ -25,11 +30,23 @@ export interface CorrectedClock extends Clock {
 }
 
 export function createCorrectedClock(deviceClock: Clock, storage: JsonStorage): CorrectedClock {
-  let offsetMs = storage.readValue(OFFSET_KEY, v.number()) ?? 0;
+  let correction = storage.readValue(CORRECTION_KEY, correctionSchema) ?? noCorrection;
   const minuteStore = createStore(() => ({ now: getNow() }));
 
+  function setCorrection(nextCorrection: Correction): void {
+    correction = nextCorrection;
+    storage.writeValue(CORRECTION_KEY, correction);
+  }
+
   function getNow(): string {
-    return addMilliseconds(deviceClock.getNow(), offsetMs);
+    const deviceNow = deviceClock.getNow();
+    const correctedNow = addMilliseconds(deviceNow, correction.offsetMs);
+    // It cannot be earlier than the measurement, so a fast clock has been set right since then.
+    if (correctedNow < correction.measuredAt && deviceNow >= correction.measuredAt) {
+      setCorrection(noCorrection);
+      return deviceNow;
+    }
+    return correctedNow;
   }
 
   function updateMinuteStore(): void {
@@ -43,16 +60,16 @@ export function createCorrectedClock(deviceClock: Clock, storage: JsonStorage): 
     getNow,
     minuteStore,
     updateMinuteStore,
-    convertToDeviceTime: (timestamp) => addMilliseconds(timestamp, -offsetMs),
+    convertToDeviceTime: (timestamp) => addMilliseconds(timestamp, -correction.offsetMs),
     async measureOffset(sendRequest) {
       const sentAt = deviceClock.getNow();
       const response = await sendRequest();
       // The server read its clock between `sentAt` and now, which bounds the true offset.
       const minOffsetMs = getMillisecondsBetween(deviceClock.getNow(), response.serverTime);
       const maxOffsetMs = getMillisecondsBetween(sentAt, response.serverTime);
+      const { offsetMs } = correction;
       if (offsetMs < minOffsetMs - TOLERANCE_MS || offsetMs > maxOffsetMs + TOLERANCE_MS) {
-        offsetMs = minOffsetMs;
-        storage.writeValue(OFFSET_KEY, offsetMs);
+        setCorrection({ offsetMs: minOffsetMs, measuredAt: response.serverTime });
         updateMinuteStore();
       }
       return response;
