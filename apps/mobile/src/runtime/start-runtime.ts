@@ -1,5 +1,6 @@
 import type { Client } from '@daily-routine/client/create-client';
 import { startGeofencing } from '../features/geofencing/start-geofencing';
+import { startPhotoPrefetch } from '../features/photos/start-photo-prefetch';
 import { startReminders } from '../features/reminders/start-reminders';
 import type { AppStatus } from '../platform/app-state';
 import type { Platform } from '../platform/platform';
@@ -15,6 +16,8 @@ export function startRuntime(platform: Platform, client: Client): () => void {
     startStatusReporting(platform, client),
     reminders,
   ];
+  // Not among `services`, because a slow download must not delay the reminders.
+  const photoPrefetch = startPhotoPrefetch(platform, client);
   const stopGeofencing = startGeofencing(platform, client);
 
   async function runServices(): Promise<void> {
@@ -25,12 +28,14 @@ export function startRuntime(platform: Platform, client: Client): () => void {
     await Promise.all([client.flushQueues(), runServices()]);
     // The process may be suspended on return, so the reminders must follow the sync before then.
     await reminders.runNow();
+    await photoPrefetch.runNow();
   }
 
   function handleAppStatus(status: AppStatus): void {
     if (status === 'foreground') {
       client.enterForeground();
       void runServices();
+      void photoPrefetch.runNow();
     } else {
       client.enterBackground();
     }
@@ -46,6 +51,7 @@ export function startRuntime(platform: Platform, client: Client): () => void {
   return () => {
     unsubscribeFromAppState();
     stopGeofencing();
+    photoPrefetch.dispose();
     services.forEach((service) => service.dispose());
     client.enterBackground();
   };

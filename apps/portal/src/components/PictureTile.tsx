@@ -1,10 +1,9 @@
 import spriteUrl from '@daily-routine/design/assets/pictures.generated.svg';
 import { getPicture } from '@daily-routine/design/pictures';
+import { parsePhotoId } from '@daily-routine/domain/photos/references';
 import { Center } from '@mantine/core';
 import type { ReactElement } from 'react';
 import { PhotoImage } from '../features/photos/PhotoImage';
-
-const PHOTO_PREFIX = 'photo:';
 
 interface PictureTileProps {
   /** A catalog id, or `photo:<uuid>`. */
@@ -23,6 +22,12 @@ export function PictureTile({
 }: PictureTileProps): ReactElement {
   const { id, tint } = getPicture(picture);
   const artworkSize = shape === 'circle' ? '54%' : '64%';
+  const photoId = parsePhotoId(picture);
+  const artwork = (
+    <svg width={artworkSize} height={artworkSize}>
+      <use href={`${spriteUrl}#${id}`} />
+    </svg>
+  );
 
   return (
     <Center
@@ -34,13 +39,7 @@ export function PictureTile({
       style={{ borderRadius: shape === 'circle' ? '50%' : '29%', overflow: 'hidden' }}
       aria-hidden
     >
-      {picture.startsWith(PHOTO_PREFIX) ? (
-        <PhotoImage photoId={picture.slice(PHOTO_PREFIX.length)} />
-      ) : (
-        <svg width={artworkSize} height={artworkSize}>
-          <use href={`${spriteUrl}#${id}`} />
-        </svg>
-      )}
+      {photoId === null ? artwork : <PhotoImage photoId={photoId} fallback={artwork} />}
     </Center>
   );
 }

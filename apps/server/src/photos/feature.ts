@@ -1,3 +1,4 @@
 import type { Feature } from '../feature';
+import { registerPhotoRoutes } from './routes';
 
-export const photosFeature: Feature = {};
+export const photosFeature: Feature = { registerRoutes: registerPhotoRoutes };

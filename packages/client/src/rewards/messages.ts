@@ -1,9 +1,5 @@
 import { REWARD_LIMIT_MESSAGE } from '@daily-routine/domain/rewards/mutators';
-import {
-  MAX_REWARD_COST,
-  type Redemption,
-  type Reward,
-} from '@daily-routine/domain/rewards/schemas';
+import { MAX_REWARD_COST, type Redemption } from '@daily-routine/domain/rewards/schemas';
 import { formatCount } from '../format/text';
 
 export const rewardMessages = {
@@ -28,7 +24,7 @@ export const rewardMessages = {
   },
   deletion: {
     confirm: 'Delete reward',
-    getTitle: ({ title }: Reward) => `Delete “${title}”?`,
+    getTitle: (title: string) => `Delete “${title}”?`,
     getDescription: (childName: string) =>
       `${childName} will no longer see this reward. Swaps that are already made stay as they are.`,
   },

@@ -30,3 +30,8 @@ export function listDecidedRedemptions(state: HouseholdState): DecidedRedemption
   );
   return sortByKey(decidedRedemptions, ({ decidedAt }) => decidedAt, 'descending');
 }
+
+/** Returns undefined if the PIN was used, or the parent has since left the household. */
+export function findDeciderName(state: HouseholdState, redemption: Redemption): string | undefined {
+  return state.members.find(({ id }) => id === redemption.decidedByUserId)?.displayName;
+}

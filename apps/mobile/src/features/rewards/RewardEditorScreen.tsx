@@ -1,0 +1,70 @@
+import { rewardMessages } from '@daily-routine/client/rewards/messages';
+import { useRewardForm } from '@daily-routine/client/rewards/use-reward-form';
+import type { ReactElement } from 'react';
+import { useController } from 'react-hook-form';
+import { Banner } from '../../components/Banner';
+import { Button } from '../../components/Button';
+import { FormTextField } from '../../components/FormTextField';
+import { Column, Row } from '../../components/Layout';
+import { PictureField } from '../../components/PictureField';
+import { StackScreen } from '../../components/StackScreen';
+import { useDiscardPrompt } from '../../components/use-discard-prompt';
+import type { ScreenProps } from '../../navigation/types';
+import { usePlatform } from '../../platform/platform-context';
+import { DeleteRewardButton } from './DeleteRewardButton';
+
+export function RewardEditorScreen({ route }: ScreenProps<'RewardEditor'>): ReactElement {
+  const { toast } = usePlatform();
+  const draft = route.params?.draft;
+  const editor = useRewardForm(draft, () => {
+    toast.show(rewardMessages.saved);
+    leaveScreen();
+  });
+  const { control, setFocus } = editor.form;
+  const { discardPrompt, leaveScreen } = useDiscardPrompt(editor.isDirty);
+  const { field: icon } = useController({ control, name: 'icon' });
+
+  return (
+    <StackScreen
+      title={editor.title}
+      action={
+        draft?.id !== undefined && (
+          <DeleteRewardButton rewardId={draft.id} title={draft.title} onDeleted={leaveScreen} />
+        )
+      }
+      footer={
+        <Button
+          label={rewardMessages.form.save}
+          isLoading={editor.isSaving}
+          onPress={editor.submitForm}
+        />
+      }
+    >
+      {editor.errorMessage !== null && <Banner tone="urgent" title={editor.errorMessage} />}
+      <Row gap="md" align="flex-start">
+        <PictureField value={icon.value} onChange={icon.onChange} />
+        <Column flex={1}>
+          <FormTextField
+            control={control}
+            name="title"
+            label="Title"
+            returnKeyType="next"
+            submitBehavior="submit"
+            onChangeText={editor.changeTitle}
+            onSubmitEditing={() => setFocus('cost')}
+          />
+        </Column>
+      </Row>
+      <FormTextField
+        control={control}
+        name="cost"
+        icon="star"
+        label={rewardMessages.form.cost}
+        hint={editor.costHint}
+        inputMode="numeric"
+        selectTextOnFocus
+      />
+      {discardPrompt}
+    </StackScreen>
+  );
+}

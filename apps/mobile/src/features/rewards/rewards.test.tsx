@@ -1,0 +1,87 @@
+import { listPhotosEndpoint, uploadPhotoEndpoint } from '@daily-routine/domain/photos/endpoints';
+import { MAX_PHOTO_BYTES } from '@daily-routine/domain/photos/limits';
+import { formatPhotoPicture } from '@daily-routine/domain/photos/references';
+import { buildRedemption, buildReward } from '@daily-routine/domain/rewards/testing/builders';
+import { buildState } from '@daily-routine/domain/testing/household-fixture';
+import { act, screen, waitFor } from '@testing-library/react-native';
+import { renderApp, renderScreen } from '../../testing/render-app';
+import { fillField, pressButton } from '../../testing/user-actions';
+
+function renderRewards(overrides: Parameters<typeof buildState>[0] = {}) {
+  return renderScreen('Rewards', { role: 'parent', state: buildState(overrides) });
+}
+
+test('a new reward gets the picture that matches its title', async () => {
+  const { server, client } = await renderRewards();
+
+  await pressButton('New reward');
+  await fillField('Title', 'Pizza');
+  await fillField('Cost in stars', '20');
+  await pressButton('Save reward');
+
+  await act(client.flushQueues);
+  expect(server.getState().rewards).toMatchObject([{ title: 'Pizza', icon: 'pizza', cost: 20 }]);
+});
+
+test('a reward is deleted after confirmation', async () => {
+  await renderRewards({ rewards: [buildReward()] });
+
+  await pressButton(/Game time/);
+  await pressButton('Delete');
+  await pressButton('Delete reward');
+
+  expect(await screen.findByText('No rewards yet')).toBeOnTheScreen();
+});
+
+test('a declined swap is listed with its reason', async () => {
+  await renderRewards({ redemptions: [buildRedemption()] });
+
+  await pressButton('Decline Game time');
+  await fillField('Reason (optional)', 'After homework');
+  await pressButton('Decline swap');
+
+  expect(screen.getByText('Declined by Mum · Today “After homework”')).toBeOnTheScreen();
+});
+
+describe("a reward's photo", () => {
+  const photoId = crypto.randomUUID();
+
+  async function renderWithPrefetchedPhoto() {
+    const app = await renderApp({
+      state: buildState({ rewards: [buildReward({ icon: formatPhotoPicture(photoId) })] }),
+      beforeStart({ server }) {
+        server.handleEndpoint(listPhotosEndpoint, () => ({ photoIds: [photoId] }));
+        server.handleEndpoint({ ...uploadPhotoEndpoint, method: 'GET' }, () => ({}));
+      },
+    });
+    await waitFor(() => expect(app.platform.photoCache.getUri(photoId)).not.toBeNull());
+    return app;
+  }
+
+  test('is cached before any screen shows it', async () => {
+    await renderWithPrefetchedPhoto();
+
+    expect(screen.queryByTestId('photo', { includeHiddenElements: true })).toBeNull();
+  });
+
+  test('is erased when the session ends', async () => {
+    const { platform, server, client } = await renderWithPrefetchedPhoto();
+
+    server.endSession();
+    await act(client.flushQueues);
+
+    await waitFor(() => expect(platform.photoCache.getUri(photoId)).toBeNull());
+  });
+
+  test('is refused on the phone if it is over 15 MB', async () => {
+    const { platform, server } = await renderScreen('RewardEditor', { role: 'parent' });
+    server.handleEndpoint(listPhotosEndpoint, () => ({ photoIds: [] }));
+    const bytes = new Uint8Array(MAX_PHOTO_BYTES + 1);
+    platform.photoPicker.store.setState({ result: { status: 'success', bytes } });
+
+    await pressButton('Choose a picture');
+    await pressButton('Add photo');
+
+    expect(await screen.findByText(/bigger than 15 MB/)).toBeOnTheScreen();
+  });
+});
