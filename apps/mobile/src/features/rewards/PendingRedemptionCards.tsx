@@ -1,4 +1,4 @@
-import { useHouseholdState } from '@daily-routine/client/household/hooks';
+import { useChildName, useHouseholdState } from '@daily-routine/client/household/hooks';
 import { redemptionMessages } from '@daily-routine/client/rewards/messages';
 import { useRedemptionReview } from '@daily-routine/client/rewards/use-redemption-review';
 import { spacing } from '@daily-routine/design/tokens';
@@ -11,16 +11,15 @@ import { Card } from '../../components/Card';
 import { EqualColumns } from '../../components/Layout';
 import { ListRow } from '../../components/ListRow';
 import { PictureTile } from '../../components/PictureTile';
-import { usePlatform } from '../../platform/platform-context';
-import { DeclineSheet } from './DeclineSheet';
+import { ReasonSheet } from '../../components/ReasonSheet';
+import { useToastFeedback } from '../parent-mode/use-toast-feedback';
+
+const { decline } = redemptionMessages;
 
 function PendingRedemptionCard({ redemption }: { redemption: Redemption }): ReactElement {
-  const { toast } = usePlatform();
+  const childName = useChildName();
   const [isDeclining, setIsDeclining] = useState(false);
-  const review = useRedemptionReview(redemption, {
-    onSuccess: toast.show,
-    onError: (message) => toast.show(message, 'error'),
-  });
+  const review = useRedemptionReview(redemption, useToastFeedback());
 
   return (
     <Card padding="none" gap="none">
@@ -47,13 +46,15 @@ function PendingRedemptionCard({ redemption }: { redemption: Redemption }): Reac
           />
         </EqualColumns>
       </View>
-      {isDeclining && (
-        <DeclineSheet
-          redemption={redemption}
-          onSubmit={review.declineRedemption}
-          onClose={() => setIsDeclining(false)}
-        />
-      )}
+      <ReasonSheet
+        isOpen={isDeclining}
+        title={decline.getTitle(redemption)}
+        description={decline.getDescription(redemption, childName)}
+        submitLabel={decline.submit}
+        suggestions={decline.suggestions}
+        onSubmit={review.declineRedemption}
+        onClose={() => setIsDeclining(false)}
+      />
     </Card>
   );
 }
@@ -65,4 +66,4 @@ export function PendingRedemptionCards(): ReactElement[] {
   ));
 }
 
-const styles = StyleSheet.create({ buttons: { padding: spacing.md, paddingTop: 2 } });
+const styles = StyleSheet.create({ buttons: { padding: spacing.md, paddingTop: spacing.xs } });
