@@ -4,8 +4,14 @@ import * as v from 'valibot';
 import { createResult, type CheckResult } from './check-result';
 import { MOBILE_DIRECTORY, runExpo } from './run-expo';
 
-const MAX_BUNDLE_MEGABYTES = 7;
+export const MAX_BUNDLE_MEGABYTES = 7;
 const BYTES_PER_MEGABYTE = 1_000_000;
+
+interface Bundle {
+  platformName: string;
+  filePath: string;
+  megabytes: number;
+}
 
 const metadataSchema = v.object({
   fileMetadata: v.record(v.string(), v.object({ bundle: v.string() })),
@@ -32,15 +38,15 @@ export function checkBundleSources(platformName: string, sources: string[]): Che
   );
 }
 
-function checkBundleSize(platformName: string, bundlePath: string): CheckResult {
-  const megabytes = statSync(bundlePath).size / BYTES_PER_MEGABYTE;
+function checkBundleSize({ platformName, filePath, megabytes }: Bundle): CheckResult {
   return createResult(
-    `${platformName} bundle (${path.extname(bundlePath)}) is ${megabytes.toFixed(2)} MB, limit ${MAX_BUNDLE_MEGABYTES} MB`,
+    `${platformName} bundle (${path.extname(filePath)}) is ${megabytes.toFixed(2)} MB, limit ${MAX_BUNDLE_MEGABYTES} MB`,
     megabytes <= MAX_BUNDLE_MEGABYTES,
   );
 }
 
-export function checkBundles(outputDirectory: string): CheckResult[] {
+/** Exports the release bundle of each platform, with its source map beside it. */
+export function exportBundles(outputDirectory: string): Bundle[] {
   // The Hermes compiler has no binary for Linux on Arm, where the bundles stay JavaScript.
   const hasHermesCompiler = process.platform !== 'linux' || process.arch === 'x64';
   runExpo(MOBILE_DIRECTORY, [
@@ -55,9 +61,15 @@ export function checkBundles(outputDirectory: string): CheckResult[] {
     metadataSchema,
     readJsonFile(path.join(outputDirectory, 'metadata.json')),
   );
-  return Object.entries(fileMetadata).flatMap(([platformName, { bundle }]) => {
-    const bundlePath = path.join(outputDirectory, bundle);
-    const { sources } = v.parse(sourceMapSchema, readJsonFile(`${bundlePath}.map`));
-    return [checkBundleSize(platformName, bundlePath), checkBundleSources(platformName, sources)];
+  return Object.entries(fileMetadata).map(([platformName, { bundle }]) => {
+    const filePath = path.join(outputDirectory, bundle);
+    return { platformName, filePath, megabytes: statSync(filePath).size / BYTES_PER_MEGABYTE };
+  });
+}
+
+export function checkBundles(outputDirectory: string): CheckResult[] {
+  return exportBundles(outputDirectory).flatMap((bundle) => {
+    const { sources } = v.parse(sourceMapSchema, readJsonFile(`${bundle.filePath}.map`));
+    return [checkBundleSize(bundle), checkBundleSources(bundle.platformName, sources)];
   });
 }

@@ -11,7 +11,7 @@ function getLocationFields(
   return { ...coordinates, address, isHome: landmarkKey === 'home' };
 }
 
-const demoPlaces: PlaceFields[] = [
+export const demoPlaces: PlaceFields[] = [
   {
     ...getLocationFields('home'),
     name: 'Home',
@@ -37,7 +37,7 @@ const demoPlaces: PlaceFields[] = [
 ];
 
 /** Ofcom reserves 020 7946 0xxx for fiction. */
-const demoContacts: ContactFields[] = [
+export const demoContacts: ContactFields[] = [
   { name: 'Mum', phone: '+442079460120', icon: null },
   { name: 'Dad', phone: '+442079460121', icon: null },
   { name: 'Grandma', phone: '+442079460122', icon: null },
