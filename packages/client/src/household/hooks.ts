@@ -2,7 +2,7 @@ import { findChild, listParents } from '@daily-routine/domain/household/selector
 import type { HouseholdState } from '@daily-routine/domain/household/state';
 import { useStore } from 'zustand';
 import { useClient } from '../client-context';
-import type { VisibleState } from '../sync/visible-state';
+import type { VisibleState } from '../sync/replica';
 import type { HouseholdClient, SubmitMutation } from './household-client';
 
 /** Returns null if nobody is signed in, or the account has no household. */

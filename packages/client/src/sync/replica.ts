@@ -18,7 +18,13 @@ import {
   type OutboxEntry,
   type RejectedMutation,
 } from './stored-schemas';
-import { applyResult, openSnapshot, type VisibleState } from './visible-state';
+import { applyResult, openSnapshot } from './visible-state';
+
+/** The state that screens show, and the household's date when it was computed. */
+export interface VisibleState {
+  state: HouseholdState;
+  today: string;
+}
 
 export interface ReplicaState {
   /** The snapshot with past days closed and the outbox replayed. Null until the first sync. */

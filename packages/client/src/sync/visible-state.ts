@@ -4,12 +4,7 @@ import { getHouseholdDate } from '@daily-routine/domain/household/selectors';
 import { HISTORY_DAY_COUNT, type HouseholdState } from '@daily-routine/domain/household/state';
 import type { MutatorResult } from '@daily-routine/domain/sync/mutator';
 import { closePastDays } from '@daily-routine/domain/tasks/day-close';
-
-/** The state that screens show, and the household's date when it was computed. */
-export interface VisibleState {
-  state: HouseholdState;
-  today: string;
-}
+import type { VisibleState } from './replica';
 
 /** Returns the server's `state` as it stands at `now`, with the days before that closed. */
 export function openSnapshot(state: HouseholdState, now: string): VisibleState {
