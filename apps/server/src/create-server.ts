@@ -4,6 +4,7 @@ import { registerAccessControl } from './auth/access-control';
 import { createAccessTokens } from './auth/access-tokens';
 import type { ServerContext, ServerDependencies } from './context';
 import { createDatabase } from './database/database';
+import { SERVER_QUERY_TIMEOUTS } from './database/pool';
 import { features } from './feature-list';
 import { handleError } from './http/handle-error';
 import { registerHttpPlugins } from './http/plugins';
@@ -39,7 +40,7 @@ export async function createServer(dependencies: ServerDependencies): Promise<Fa
     ...dependencies,
     logger: server.log,
     accessTokens: await createAccessTokens(config.secret, clock),
-    database: createDatabase(config.databaseUrl, (error) => {
+    database: createDatabase(config.databaseUrl, SERVER_QUERY_TIMEOUTS, (error) => {
       server.log.warn({ err: error }, 'Database connection failed');
     }),
   };

@@ -1,9 +1,12 @@
 import { createThrowawayDatabase } from '@daily-routine/dev/database';
+import { startDatabaseProxy } from '@daily-routine/dev/tcp-proxy';
 import { sql } from 'kysely';
 import { expect } from 'vitest';
 import { terminateConnections } from '../testing/connections';
 import { test } from '../testing/fixtures';
+import { createDatabase } from './database';
 import { migrateDatabase } from './migrate';
+import { SERVER_QUERY_TIMEOUTS } from './pool';
 
 test('dates and timestamps are read as strings, and counts as numbers', async ({ database }) => {
   const { rows } = await sql`
@@ -23,6 +26,27 @@ test('the pool recovers when a connection in use is terminated', async ({
   });
 
   await expect.poll(() => database.selectFrom('users').selectAll().execute()).toEqual([]);
+});
+
+test('the pool replaces a connection that was dropped silently', async ({
+  databaseUrl,
+  onTestFinished,
+}) => {
+  const proxy = await startDatabaseProxy(databaseUrl);
+  onTestFinished(proxy.close);
+  const database = createDatabase(proxy.url, { ...SERVER_QUERY_TIMEOUTS, query_timeout: 500 });
+  onTestFinished(() => database.destroy());
+
+  await database.connection().execute(async () => proxy.setMode('hanging'));
+  proxy.setMode('working');
+
+  await expect.poll(() => sql`select 1`.execute(database)).toHaveProperty('rows.length', 1);
+});
+
+test('PostgreSQL ends a transaction that the server leaves idle', async ({ database }) => {
+  const { rows } = await sql`show idle_in_transaction_session_timeout`.execute(database);
+
+  expect(rows).toEqual([{ idleInTransactionSessionTimeout: '10s' }]);
 });
 
 test('several processes can migrate an empty database at once', async ({ onTestFinished }) => {

@@ -20,8 +20,15 @@ function createTypeParsers(): pg.CustomTypesConfig {
  * Connects lazily to `url`. A `date` is read as `YYYY-MM-DD`, a `timestamptz` as an ISO string and a
  * `bigint` as a number. Keys inside JSON values are left as they are.
  */
-export function createDatabase(url: string, onConnectionError?: ConnectionErrorListener): Database {
-  const pool = createPool({ connectionString: url, types: createTypeParsers() }, onConnectionError);
+export function createDatabase(
+  url: string,
+  poolConfig: pg.PoolConfig = {},
+  onConnectionError?: ConnectionErrorListener,
+): Database {
+  const pool = createPool(
+    { ...poolConfig, connectionString: url, types: createTypeParsers() },
+    onConnectionError,
+  );
   return new Kysely<DB>({
     dialect: new PostgresDialect({ pool }),
     plugins: [new CamelCasePlugin({ maintainNestedObjectKeys: true })],

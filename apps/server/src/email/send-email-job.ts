@@ -1,7 +1,11 @@
 import * as v from 'valibot';
 import type { Database } from '../database/database';
-import { defineJob, enqueueJob } from '../jobs/job';
+import { defineJob, enqueueJob, URGENT_PRIORITY } from '../jobs/job';
+import { UnknownRecipientError } from '../services/email-sender';
 import { renderEmail, type EmailContent } from './render-email';
+
+/** These attempts span about a day. */
+const URGENT_JOB_OPTIONS = { priority: URGENT_PRIORITY, maxAttempts: 3600 };
 
 export const sendEmailJob = defineJob({
   name: 'send_email',
@@ -12,7 +16,16 @@ export const sendEmailJob = defineJob({
     text: v.string(),
     html: v.string(),
   }),
-  run: ({ emailSender }, email) => emailSender.sendEmail(email),
+  async run({ emailSender, logger }, email) {
+    try {
+      await emailSender.sendEmail(email);
+    } catch (error) {
+      if (!(error instanceof UnknownRecipientError)) {
+        throw error;
+      }
+      logger.error({ err: error }, 'An email to an unknown recipient was dropped');
+    }
+  },
 });
 
 /** Queues an email, which is sent only if `transaction` commits. */
@@ -21,5 +34,6 @@ export async function enqueueEmail(
   to: string,
   content: EmailContent,
 ): Promise<void> {
-  await enqueueJob(transaction, sendEmailJob, renderEmail(to, content));
+  const options = content.isUrgent ? URGENT_JOB_OPTIONS : {};
+  await enqueueJob(transaction, sendEmailJob, renderEmail(to, content), options);
 }

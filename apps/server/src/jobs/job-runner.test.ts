@@ -1,3 +1,4 @@
+import { sql } from 'kysely';
 import * as v from 'valibot';
 import { expect, onTestFinished, vi } from 'vitest';
 import type { ServerContext } from '../context';
@@ -102,4 +103,27 @@ test('workers carry on after their connections are terminated during a job', asy
   await enqueueJob(database, laterJob, 'alert');
 
   await expect.poll(() => laterJob.payloads).toEqual(['alert']);
+});
+
+test('workers carry on after their first query fails', async ({ context, database }) => {
+  // graphile-worker prints the error of each worker that it stops.
+  const traceSpy = vi.spyOn(console, 'trace').mockReturnValue();
+  onTestFinished(() => traceSpy.mockRestore());
+  const job = createRecordingJob('alerts');
+  await database.transaction().execute(async (transaction) => {
+    await sql`lock table graphile_worker._private_tasks`.execute(transaction);
+    await createRunner(context, { jobs: [job] }).start();
+    const cancelBlockedQueries = sql`
+      select pg_cancel_backend(pid) from pg_stat_activity
+      where datname = current_database() and wait_event_type = 'Lock'
+        and query like 'insert into%_private_tasks%'
+    `;
+    await expect
+      .poll(() => cancelBlockedQueries.execute(database))
+      .toHaveProperty('rows.length', 1);
+  });
+
+  await enqueueJob(database, job, 'alert');
+
+  await expect.poll(() => job.payloads).toEqual(['alert']);
 });

@@ -7,16 +7,17 @@ import {
 } from 'graphile-worker';
 import * as v from 'valibot';
 import type { ServerContext } from '../context';
-import { createPool } from '../database/pool';
+import { createPool, SERVER_QUERY_TIMEOUTS } from '../database/pool';
 import type { Feature } from '../feature';
 import type { CronJob, UntypedJob, WorkerPoolName } from './job';
+import { startJobRecovery } from './job-recovery';
 import { createWorkerLogger } from './worker-logger';
 import { startWorkerPool, type WorkerPool } from './worker-pool';
 
 const CONCURRENCY_BY_POOL: Record<WorkerPoolName, number> = { alerts: 10, email: 5, general: 5 };
 
 export interface JobRunner {
-  /** Starts the workers and the cron schedule. */
+  /** Starts the workers, the cron schedule and the recovery of abandoned jobs. */
   start(): Promise<void>;
   /** Waits for the running jobs, then releases the workers' connections. */
   stop(): Promise<void>;
@@ -29,16 +30,20 @@ export interface JobRunner {
 export function createJobRunner(context: ServerContext, features: Feature[]): JobRunner {
   const jobs = features.flatMap((feature) => feature.jobs ?? []);
   const cronJobs = features.flatMap((feature) => feature.cron ?? []);
-  const pgPool = createPool({ connectionString: context.config.databaseUrl });
+  const pgPool = createPool({
+    ...SERVER_QUERY_TIMEOUTS,
+    connectionString: context.config.databaseUrl,
+  });
   const sharedOptions: RunnerOptions = {
     pgPool,
     logger: createWorkerLogger(context.logger),
     noHandleSignals: true,
-    // Only in batch mode does the library retry and await the query that records a job's result.
-    // Otherwise a connection that is terminated at that moment causes an unhandled rejection.
+    // Only in batch mode does the library handle a failure of the query that records a job's result,
+    // by stopping the runner. Otherwise a terminated connection causes an unhandled rejection.
     preset: { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } },
   };
   let workerPools: WorkerPool[] = [];
+  let stopJobRecovery: (() => Promise<void>) | undefined;
 
   function createRunnerOptions(workerPool: string, concurrency: number): RunnerOptions {
     const poolJobs = jobs.filter((job) => job.workerPool === workerPool);
@@ -64,8 +69,10 @@ export function createJobRunner(context: ServerContext, features: Feature[]): Jo
           startWorkerPool(createRunnerOptions(workerPool, concurrency), context.logger),
         ),
       );
+      stopJobRecovery = startJobRecovery(context);
     },
     async stop() {
+      await stopJobRecovery?.();
       await Promise.all(workerPools.map((workerPool) => workerPool.stop()));
       await pgPool.end();
     },

@@ -33,12 +33,15 @@ export interface CronJob {
   run(context: ServerContext): Promise<void>;
 }
 
+/** A job of this priority runs before all others, and is retried at least every 30 seconds. */
+export const URGENT_PRIORITY = -10;
+
 interface EnqueueOptions {
   /** Within a worker pool, lower numbers run first. The default is 0. */
   priority?: number;
   /** Replaces the queued job that has this key, even if a killed process still holds its lock. */
   jobKey?: string;
-  /** The default is 25, which spans about three days. */
+  /** The default is 25, which spans about three days unless the priority is urgent. */
   maxAttempts?: number;
 }
 

@@ -8,7 +8,7 @@ export interface WorkerPool {
   stop(): Promise<void>;
 }
 
-/** Starts a graphile-worker runner, and restarts it if it gives up during a long database outage. */
+/** Starts a graphile-worker runner, and restarts it if it gives up after a database error. */
 export async function startWorkerPool(
   options: RunnerOptions,
   logger: FastifyBaseLogger,
@@ -17,10 +17,27 @@ export async function startWorkerPool(
   let restartTimer: NodeJS.Timeout | undefined;
   let pendingRestart: Promise<void> | undefined;
   let isStopping = false;
+  let previousFetchError: unknown;
 
   async function startRunner(): Promise<void> {
     runner = await run(options);
     runner.promise.then(scheduleRestart, scheduleRestart);
+    runner.events.on('worker:getJob:error', handleFetchError);
+  }
+
+  /** A runner whose first query fails caches that error, and rethrows it on every later fetch. */
+  function handleFetchError({ error }: { error: unknown }): void {
+    if (error === previousFetchError) {
+      void stopRunner();
+    }
+    previousFetchError = error;
+  }
+
+  async function stopRunner(): Promise<void> {
+    const stoppingRunner = runner;
+    runner = null;
+    // `stop` rejects if the runner is already stopping by itself.
+    await Promise.allSettled([stoppingRunner?.stop(), stoppingRunner?.promise]);
   }
 
   function scheduleRestart(error: unknown): void {
@@ -39,7 +56,7 @@ export async function startWorkerPool(
       isStopping = true;
       clearTimeout(restartTimer);
       await pendingRestart;
-      await runner?.stop();
+      await stopRunner();
     },
   };
 }

@@ -13,6 +13,9 @@ declare module 'fastify' {
   }
 }
 
+/** Per IP address, because a socket authenticates later. A whole school can reconnect at once. */
+const MAX_CONNECTIONS_PER_MINUTE = 10_000;
+
 const socketServerOptions = {
   maxPayload: 4096,
   // A phone that has lost its signal never answers a close frame, and shutdown waits for it.
@@ -43,11 +46,16 @@ export async function registerRealtime(
   server.decorate('isReceivingNotifications', listener.isListening);
   server.addHook('onClose', () => listener.stop());
 
-  server.get(SOCKET_PATH, { websocket: true, config: { access: 'public' } }, (socket) => {
-    if (listener.isListening()) {
-      handleConnection(context, registry, socket);
-    } else {
-      socket.close(SOCKET_CLOSE_TRY_AGAIN_LATER);
-    }
-  });
+  const rateLimit = { max: MAX_CONNECTIONS_PER_MINUTE };
+  server.get(
+    SOCKET_PATH,
+    { websocket: true, config: { access: 'public', rateLimit } },
+    (socket) => {
+      if (listener.isListening()) {
+        handleConnection(context, registry, socket);
+      } else {
+        socket.close(SOCKET_CLOSE_TRY_AGAIN_LATER);
+      }
+    },
+  );
 }

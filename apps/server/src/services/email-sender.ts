@@ -5,6 +5,11 @@ export interface Email {
   html?: string;
 }
 
+/** The mail server has permanently refused the recipient, so a retry cannot succeed. */
+export class UnknownRecipientError extends Error {
+  override name = 'UnknownRecipientError';
+}
+
 export interface EmailSender {
   /** Resolves when the mail server has accepted `email`. Rejects on refusal or timeout. */
   sendEmail(email: Email): Promise<void>;

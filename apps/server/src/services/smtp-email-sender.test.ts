@@ -2,7 +2,8 @@ import { once } from 'node:events';
 import { buffer } from 'node:stream/consumers';
 import PostalMime from 'postal-mime';
 import { SMTPServer, type SMTPServerOptions } from 'smtp-server';
-import { expect, onTestFinished, test } from 'vitest';
+import { expect, onTestFinished, test, vi } from 'vitest';
+import { UnknownRecipientError } from './email-sender';
 import { createSmtpEmailSender } from './smtp-email-sender';
 
 const from = 'Daily Routine <no-reply@example.org>';
@@ -60,4 +61,29 @@ test('rejects when the mail server never answers', async () => {
   await expect(
     createSmtpEmailSender({ smtpUrl, from, timeoutMs: 50 }).sendEmail(email),
   ).rejects.toThrow('code=ETIMEDOUT');
+});
+
+test.for([
+  ['5.1.1 No such user', true],
+  ['5.7.1 Relaying denied', false],
+] as const)('the refusal "%s" is final: %s', async ([response, isFinal]) => {
+  const { smtpUrl } = await startSmtpServer({
+    onRcptTo: (_address, _session, refuse) => refuse(new Error(response)),
+  });
+
+  const error = await createSmtpEmailSender({ smtpUrl, from })
+    .sendEmail(email)
+    .catch((reason: unknown) => reason);
+
+  expect(error instanceof UnknownRecipientError).toBe(isFinal);
+});
+
+test('does not send its password without TLS', async () => {
+  const onAuth = vi.fn((_credentials, _session, accept) => accept(null, { user: 'user' }));
+  const server = await startSmtpServer({ disabledCommands: ['STARTTLS'], onAuth });
+  const smtpUrl = server.smtpUrl.replace('//', '//user:password@');
+
+  await Promise.allSettled([createSmtpEmailSender({ smtpUrl, from }).sendEmail(email)]);
+
+  expect(onAuth).not.toHaveBeenCalled();
 });

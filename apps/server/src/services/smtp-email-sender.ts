@@ -1,6 +1,6 @@
 import { createTransport } from 'nodemailer';
 import * as v from 'valibot';
-import type { EmailSender } from './email-sender';
+import { UnknownRecipientError, type EmailSender } from './email-sender';
 
 const DEFAULT_TIMEOUT_MS = 15_000;
 
@@ -17,10 +17,19 @@ const smtpErrorSchema = v.fallback(
   { code: 'unknown' },
 );
 
+/** RFC 3463. Other permanent codes also report a blocked or misconfigured sender, which can be fixed. */
+const unknownRecipientSchema = v.object({
+  command: v.literal('RCPT TO'),
+  response: v.pipe(v.string(), v.regex(/^5\d\d[ -]5\.1\.[123]\b/)),
+});
+
 /** Keeps only the codes of `error`: its message and fields name the recipient, and it is logged. */
 function redactSmtpError(error: unknown): Error {
   const { code, responseCode } = v.parse(smtpErrorSchema, error);
-  return new Error(`SMTP delivery failed: code=${code}, responseCode=${responseCode ?? 'none'}`);
+  const message = `SMTP delivery failed: code=${code}, responseCode=${responseCode ?? 'none'}`;
+  return v.is(unknownRecipientSchema, error)
+    ? new UnknownRecipientError(message)
+    : new Error(message);
 }
 
 export function createSmtpEmailSender({
@@ -30,6 +39,8 @@ export function createSmtpEmailSender({
 }: SmtpOptions): EmailSender {
   const transport = createTransport({
     url: smtpUrl,
+    // By default nodemailer sends the password in plain text if the server offers no STARTTLS.
+    requireTLS: new URL(smtpUrl).password !== '',
     dnsTimeout: timeoutMs,
     connectionTimeout: timeoutMs,
     greetingTimeout: timeoutMs,

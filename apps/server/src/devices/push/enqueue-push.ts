@@ -2,12 +2,14 @@ import { uuidSchema } from '@daily-routine/domain/common/schemas';
 import * as v from 'valibot';
 import type { ServerContext } from '../../context';
 import type { Database } from '../../database/database';
-import { defineJob, enqueueJob } from '../../jobs/job';
+import { defineJob, enqueueJob, URGENT_PRIORITY } from '../../jobs/job';
 import { householdPushSchema, listPushRecipients, type HouseholdPush } from './household-push';
 import { sendPushToRecipients } from './send-push';
 
-/** The queue's backoff spreads these over about three and a half hours. */
-const MAX_ATTEMPTS = 10;
+/** The queue's backoff spreads these attempts over about three and a half hours. */
+const JOB_OPTIONS = { maxAttempts: 10 };
+/** These attempts span about an hour, after which a reply to an alert would be out of date. */
+const URGENT_JOB_OPTIONS = { priority: URGENT_PRIORITY, maxAttempts: 150 };
 
 const payloadSchema = v.object({ sessionId: uuidSchema, push: householdPushSchema });
 
@@ -43,8 +45,10 @@ export const pushJobs = [sendPushJob, sendUrgentPushJob];
  * repeat the push on another.
  */
 export async function enqueuePush(transaction: Database, push: HouseholdPush): Promise<void> {
-  const job = 'alertId' in push.data ? sendUrgentPushJob : sendPushJob;
+  const isUrgent = 'alertId' in push.data;
+  const job = isUrgent ? sendUrgentPushJob : sendPushJob;
+  const options = isUrgent ? URGENT_JOB_OPTIONS : JOB_OPTIONS;
   for (const { sessionId } of await listPushRecipients(transaction, push)) {
-    await enqueueJob(transaction, job, { sessionId, push }, { maxAttempts: MAX_ATTEMPTS });
+    await enqueueJob(transaction, job, { sessionId, push }, options);
   }
 }

@@ -44,7 +44,11 @@ async function recordTicket(
       await clearPushToken(database, ticket.token);
       return;
     case 'failed':
-      logger.warn({ householdId, reason: ticket.reason }, 'The push service refused a message');
+      // A permanent failure, such as a wrong EXPO_ACCESS_TOKEN, needs an operator.
+      logger[ticket.isRetryable ? 'warn' : 'error'](
+        { householdId, reason: ticket.reason },
+        'The push service refused a message',
+      );
   }
 }
 
