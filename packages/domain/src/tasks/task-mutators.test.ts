@@ -101,3 +101,12 @@ test('deleting a task keeps its past instances', () => {
 
   expect(household.listStatesOn(date)).toEqual(['missed']);
 });
+
+test('saving a new task again after somebody deleted it brings it back', () => {
+  const deletedTask = buildTask({ deletedAt: '2027-01-10T12:00:00.000Z' });
+  const household = createHouseholdFixture({ tasks: [deletedTask] });
+
+  household.runAsParent('createTask', { taskId: deletedTask.id, fields: buildTaskFields() });
+
+  expect(household.state.tasks).toMatchObject([{ deletedAt: null }]);
+});

@@ -13,7 +13,7 @@ const createTask = defineMutator({
   input: v.object({ taskId: uuidSchema, fields: taskFormSchema }),
   apply(state, { taskId, fields }, { createdAt }) {
     const existingTask = findRow(state, 'tasks', taskId);
-    if (existingTask !== undefined) {
+    if (existingTask?.deletedAt === null) {
       // A form that is saved again after a lost response keeps its `taskId`.
       return editRow('tasks', existingTask, fields, createdAt);
     }
