@@ -138,3 +138,15 @@ test('the correction of a fast clock ends when that clock is set right offline',
 
   expect(device.client.clock.getNow()).toBe('2027-01-11T08:00:00.000Z');
 });
+
+test('a clock correction that could not be stored is stored at the next sync', async () => {
+  device.dependencies.clock = createFakeClock('2028-01-11T07:00:00.000Z');
+  device.restartClient();
+  vi.spyOn(device.dependencies.storage, 'setItem').mockImplementationOnce(throwInjectedError);
+  await device.client.flushQueues();
+
+  await device.client.flushQueues();
+
+  device.restartClient();
+  expect(device.client.clock.getNow()).toBe(device.clock.getNow());
+});

@@ -31,11 +31,12 @@ export interface CorrectedClock extends Clock {
 
 export function createCorrectedClock(deviceClock: Clock, storage: JsonStorage): CorrectedClock {
   let correction = storage.readValue(CORRECTION_KEY, correctionSchema) ?? noCorrection;
+  let isCorrectionStored = true;
   const minuteStore = createStore(() => ({ now: getNow() }));
 
   function setCorrection(nextCorrection: Correction): void {
     correction = nextCorrection;
-    storage.writeValue(CORRECTION_KEY, correction);
+    isCorrectionStored = storage.writeValue(CORRECTION_KEY, correction);
   }
 
   function getNow(): string {
@@ -71,6 +72,8 @@ export function createCorrectedClock(deviceClock: Clock, storage: JsonStorage): 
       if (offsetMs < minOffsetMs - TOLERANCE_MS || offsetMs > maxOffsetMs + TOLERANCE_MS) {
         setCorrection({ offsetMs: minOffsetMs, measuredAt: response.serverTime });
         updateMinuteStore();
+      } else if (!isCorrectionStored) {
+        setCorrection(correction);
       }
       return response;
     },
