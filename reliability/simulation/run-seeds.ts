@@ -1,4 +1,3 @@
-import { SECOND_MS } from '@daily-routine/domain/common/dates';
 import fc from 'fast-check';
 import { commandSequence } from './command-sequence';
 import { listReachedCases } from './coverage';
@@ -7,13 +6,19 @@ import { invariants, type Invariant } from './invariants';
 import { runSequence } from './run-sequence';
 import type { SimulatedServer } from './simulated-server';
 
-const SHRINK_TIMEOUT_MS = 30 * SECOND_MS;
+interface Failure {
+  error: unknown;
+  traceLines: string[];
+}
 
-/** Each seed generates one sequence. With bias, fast-check would make that first one very short. */
-const generatorOptions = { numRuns: 1, unbiased: true };
+interface Violation {
+  invariant: Invariant;
+  seed: number;
+  failure: Failure;
+}
 
 interface SimulationResults {
-  violations: { invariant: Invariant; seed: number; error: unknown }[];
+  violations: Violation[];
   caseCounts: Map<string, number>;
 }
 
@@ -24,15 +29,14 @@ export async function runSeeds(
 ): Promise<SimulationResults> {
   const { violations, caseCounts }: SimulationResults = { violations: [], caseCounts: new Map() };
   for (const seed of seeds) {
-    const commands = fc.sample(commandSequence, { ...generatorOptions, seed }).flat();
+    const commands = generateCommands(seed);
     const observation = await runSequence(server, commands).catch((cause: unknown) => {
       throw new Error(`The sequence threw. ${formatReplayCommand(seed)}`, { cause });
     });
     for (const invariant of Object.values(invariants)) {
-      try {
-        invariant(observation);
-      } catch (error) {
-        violations.push({ invariant, seed, error });
+      const failure = findFailure(invariant, observation);
+      if (failure !== null) {
+        violations.push({ invariant, seed, failure });
       }
     }
     for (const label of listReachedCases(observation)) {
@@ -52,21 +56,42 @@ export async function assertNoViolation(
   if (violations[0] === undefined) {
     return;
   }
-  const { seed, error } = violations[0];
-  const { counterexample, errorInstance } = await fc.check(
-    fc.asyncProperty(commandSequence, async (commands) =>
-      invariant(await runSequence(server, commands)),
-    ),
-    // Unlike an interruption, skipping leaves no sequence running on the shared server.
-    { ...generatorOptions, seed, skipAllAfterTimeLimit: SHRINK_TIMEOUT_MS },
-  );
-  const traceLines = counterexample
-    ? (await runSequence(server, counterexample[0])).recorder.traceLines
-    : ['The violation did not recur when the sequence was run again.'];
-  const summary = `Violated by ${violations.length} sequences. ${formatReplayCommand(seed)}`;
-  throw new Error([summary, ...traceLines.map(abbreviateUuids)].join('\n'), {
-    cause: errorInstance ?? error,
-  });
+  const { seed } = violations[0];
+  const { traceLines, error } = await shrinkViolation(server, violations[0]);
+  const summary = `Violated by ${violations.length} of the sequences. ${formatReplayCommand(seed)}`;
+  throw new Error([summary, ...traceLines.map(abbreviateUuids)].join('\n'), { cause: error });
+}
+
+function findFailure(invariant: Invariant, observation: Observation): Failure | null {
+  try {
+    invariant(observation);
+    return null;
+  } catch (error) {
+    return { error, traceLines: observation.recorder.traceLines };
+  }
+}
+
+/**
+ * Removes each command that the failure does not need. That takes one run for each command, where
+ * fast-check's shrinker would take thousands.
+ */
+async function shrinkViolation(server: SimulatedServer, violation: Violation): Promise<Failure> {
+  let commands = generateCommands(violation.seed);
+  let shortestFailure = violation.failure;
+  for (let index = commands.length - 1; index >= 0; index -= 1) {
+    const remainingCommands = commands.toSpliced(index, 1);
+    const failure = findFailure(violation.invariant, await runSequence(server, remainingCommands));
+    if (failure !== null) {
+      commands = remainingCommands;
+      shortestFailure = failure;
+    }
+  }
+  return shortestFailure;
+}
+
+function generateCommands(seed: number): Command[] {
+  // With bias, fast-check would make the first sequence of every seed very short.
+  return fc.sample(commandSequence, { seed, numRuns: 1, unbiased: true }).flat();
 }
 
 function formatReplayCommand(seed: number): string {
