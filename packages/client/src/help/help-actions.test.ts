@@ -137,6 +137,24 @@ describe('a second tap', () => {
     expect(listStatuses()).toEqual(['sent', 'failed']);
   });
 
+  test.for([
+    [1, 'sent'],
+    [60, 'failed'],
+  ] as const)(
+    'made offline %i minutes later has the status %s',
+    async ([minuteCount, expected]) => {
+      const { device, server, getActions, listStatuses } = await createPhone();
+      await getActions().requestHelp(REAL);
+      await device.client.flushQueues();
+      server.setFailureMode('drop_requests');
+      device.clock.advanceBy(minuteCount * MINUTE_MS);
+
+      await getActions().requestHelp(REAL);
+
+      expect(listStatuses()).toEqual([expected]);
+    },
+  );
+
   test('during a practice creates a real alert', async () => {
     const { server, getActions } = await createPhone();
     await getActions().requestHelp({ isPractice: true });

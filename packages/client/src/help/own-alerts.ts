@@ -1,3 +1,4 @@
+import { isRenewal } from '@daily-routine/domain/alerts/build-alert';
 import type { Alert, HelpRequest } from '@daily-routine/domain/alerts/schemas';
 import { getAlertPosition, isHelpAlert, sortAlerts } from '@daily-routine/domain/alerts/selectors';
 import { sortByKey } from '@daily-routine/domain/common/arrays';
@@ -14,7 +15,8 @@ export interface OwnAlert extends Pick<Alert, 'acknowledgedAt' | 'acknowledgedBy
   request: HelpRequest;
   /** The status of "I'm safe now" once it is tapped; before that, of the alert itself. */
   deliveryStatus: DeliveryStatus;
-  receivedAt: string | null;
+  /** When the parents were last alerted. Null until the snapshot has the alert. */
+  sentAt: string | null;
 }
 
 function convertAlert(alert: Alert): OwnAlert {
@@ -25,25 +27,33 @@ function convertAlert(alert: Alert): OwnAlert {
     request:
       message === null ? { ...fields, kind: 'lost' } : { ...fields, kind: 'message', message },
     deliveryStatus: 'sent',
-    receivedAt: alert.receivedAt,
+    sentAt: requestedAt > alert.receivedAt ? requestedAt : alert.receivedAt,
     acknowledgedAt: alert.acknowledgedAt,
     acknowledgedByName: alert.acknowledgedByName,
     replies: alert.replies,
   };
 }
 
-function applyEntry(storedAlert: OwnAlert | undefined, entry: QueueEntry<HelpRequest>): OwnAlert {
-  // A pending position update does not undo the delivery of the alert.
-  const isDelivered =
-    entry.report.safeAt === null && (entry.wasAccepted || storedAlert !== undefined);
+/** True if the parents already have everything in `entry` except, perhaps, its position. */
+function isDelivered(
+  { report, wasAccepted }: QueueEntry<HelpRequest>,
+  storedAlert: Alert | undefined,
+): boolean {
+  if (report.safeAt !== null) {
+    return false;
+  }
+  return storedAlert === undefined ? wasAccepted : !isRenewal(storedAlert, report.requestedAt);
+}
+
+function convertEntry(entry: QueueEntry<HelpRequest>, storedAlert: Alert | undefined): OwnAlert {
   return {
-    receivedAt: null,
+    sentAt: null,
     acknowledgedAt: null,
     acknowledgedByName: null,
     replies: [],
-    ...storedAlert,
+    ...(storedAlert && convertAlert(storedAlert)),
     request: entry.report,
-    deliveryStatus: isDelivered ? 'sent' : entry.status,
+    deliveryStatus: isDelivered(entry, storedAlert) ? 'sent' : entry.status,
   };
 }
 
@@ -55,7 +65,8 @@ export function listOwnAlerts(alerts: Alert[], entries: QueueEntry<HelpRequest>[
   const storedAlerts = sortAlerts(alerts.filter(isHelpAlert)).reverse();
   const alertsById = new Map(storedAlerts.map((alert) => [alert.id, convertAlert(alert)]));
   for (const entry of entries) {
-    alertsById.set(entry.id, applyEntry(alertsById.get(entry.id), entry));
+    const storedAlert = alerts.find(({ id }) => id === entry.id);
+    alertsById.set(entry.id, convertEntry(entry, storedAlert));
   }
   return [...alertsById.values()];
 }
@@ -74,7 +85,7 @@ export function isCurrent(alert: OwnAlert, now: string): boolean {
     request.requestedAt,
     request.position?.recordedAt,
     request.safeAt,
-    alert.receivedAt,
+    alert.sentAt,
     alert.replies.at(-1)?.createdAt,
   ];
   const hasRecentActivity = activityTimes.some(

@@ -65,6 +65,15 @@ export function createHelpAlert(request: HelpRequest, now: string): Alert {
   return applyPosition(alert, request.position, now);
 }
 
+/** True if a tap at `requestedAt` needs a new answer from the parents. */
+export function isRenewal(alert: Alert, requestedAt: string): boolean {
+  const previousEventAt = alert.acknowledgedAt ?? alert.requestedAt;
+  return (
+    requestedAt > alert.receivedAt &&
+    getMillisecondsBetween(previousEventAt, requestedAt) >= RENEWAL_INTERVAL_MS
+  );
+}
+
 /** Applies a repeat of the request that created `storedAlert`. A closed alert never changes. */
 export function applyRepeatedRequest(
   storedAlert: Alert,
@@ -79,11 +88,7 @@ export function applyRepeatedRequest(
     return { alert: { ...alert, safeAt: capTimestamp(request.safeAt, now) }, shouldNotify: true };
   }
   const requestedAt = capTimestamp(request.requestedAt, now);
-  const previousEventAt = alert.acknowledgedAt ?? alert.requestedAt;
-  const isRenewal =
-    requestedAt > alert.receivedAt &&
-    getMillisecondsBetween(previousEventAt, requestedAt) >= RENEWAL_INTERVAL_MS;
-  if (!isRenewal) {
+  if (!isRenewal(alert, requestedAt)) {
     return { alert, shouldNotify: false };
   }
   return {

@@ -6,6 +6,7 @@ import { ListRow } from '../../../components/ListRow';
 import { PictureTile } from '../../../components/PictureTile';
 import { ReadAloudButton } from '../../../components/ReadAloudButton';
 import { StackScreen } from '../../../components/StackScreen';
+import { useAnnouncement } from '../../../components/use-announcement';
 import type { ScreenProps } from '../../../navigation/types';
 import { useParentsText } from '../use-parents-text';
 import { listLocationReasons } from './location-reasons';
@@ -16,6 +17,7 @@ export function LocationPermissionScreen({
 }: ScreenProps<'LocationPermission'>): ReactElement {
   const permission = useLocationPermission();
   const reasons = listLocationReasons(useParentsText());
+  useAnnouncement(permission && `${permission.title}. ${permission.message}`);
   if (permission === null) {
     return <StackScreen title="Your location" />;
   }

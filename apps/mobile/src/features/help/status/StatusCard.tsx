@@ -19,7 +19,7 @@ const IMAGE_SIZE = 56;
 function DeliveryLine({ alert, color }: { alert: OwnAlert; color: ColorName }): ReactElement {
   const { formatTimeOf } = useFormatters();
   const { isOffline } = useSyncStatus();
-  const { request, deliveryStatus, receivedAt, acknowledgedAt, acknowledgedByName } = alert;
+  const { request, deliveryStatus, sentAt, acknowledgedAt, acknowledgedByName } = alert;
   if (deliveryStatus !== 'sent') {
     const icon = deliveryStatus === 'queued' ? 'paper-plane-tilt' : 'cloud-slash';
     return <IconLabel icon={icon} color={color} label={unsentTexts[deliveryStatus]} />;
@@ -30,7 +30,7 @@ function DeliveryLine({ alert, color }: { alert: OwnAlert; color: ColorName }): 
   }
   return (
     <Row wrap gap="xs" style={{ columnGap: 16 }}>
-      <IconLabel {...tickProps} label={`Sent ${formatTimeOf(receivedAt ?? request.createdAt)}`} />
+      <IconLabel {...tickProps} label={`Sent ${formatTimeOf(sentAt ?? request.createdAt)}`} />
       {acknowledgedAt === null ? (
         <IconLabel icon="circle" color={color} label="Not seen yet" />
       ) : (
