@@ -1,11 +1,14 @@
-import { type Alert, POSITION_RETENTION_DAYS } from '@daily-routine/domain/alerts/schemas';
+import {
+  type Alert,
+  type AlertPosition,
+  POSITION_RETENTION_DAYS,
+} from '@daily-routine/domain/alerts/schemas';
 import { getAlertPosition, isUrgent } from '@daily-routine/domain/alerts/selectors';
 import { getAlertTitle } from '@daily-routine/domain/alerts/wording';
 import { sortByKey } from '@daily-routine/domain/common/arrays';
 import { DAY_MS, getMillisecondsBetween, MINUTE_MS } from '@daily-routine/domain/common/dates';
 import { getStraightLine } from '@daily-routine/domain/help/straight-line';
 import type { HouseholdState } from '@daily-routine/domain/household/state';
-import type { Coordinates } from '@daily-routine/domain/maps/schemas';
 import { findHome } from '@daily-routine/domain/places/selectors';
 import { formatAge } from '../format/dates';
 import { useFormatters } from '../format/use-formatters';
@@ -18,6 +21,8 @@ import { getAlertPicture } from './use-alert-summaries';
 
 const NOTABLE_DELAY_MS = 2 * MINUTE_MS;
 const STALE_POSITION_AGE_MS = 10 * MINUTE_MS;
+/** The address of a vaguer fix would send a parent to the wrong street. */
+const MAX_ADDRESS_ACCURACY_M = 250;
 
 interface AlertLocation {
   markers: MapMarker[];
@@ -92,8 +97,17 @@ function getNoLocationReason(alert: Alert, childName: string, now: string): stri
     : 'This alert was sent without a location.';
 }
 
-/** Describes a position whose address is not known. */
-function describeFromHome(position: Coordinates, state: HouseholdState): string {
+function describeWhereabouts(
+  position: AlertPosition,
+  address: string | null,
+  state: HouseholdState,
+): string {
+  if ((position.accuracyM ?? 0) > MAX_ADDRESS_ACCURACY_M) {
+    return 'Somewhere inside the circle';
+  }
+  if (address !== null) {
+    return `Near ${address}`;
+  }
   const home = findHome(state);
   if (home === undefined) {
     return 'At the pin on the map';
@@ -118,7 +132,7 @@ function describeLocation(
     getTone(alert) === 'urgent' && getMillisecondsBetween(recordedAt, now) >= STALE_POSITION_AGE_MS;
   return {
     markers: listAlertMarkers(alert),
-    title: alert.address === null ? describeFromHome(position, state) : `Near ${alert.address}`,
+    title: describeWhereabouts(position, alert.address, state),
     detail: `${accuracyText} · ${formatAge(recordedAt, now)}`,
     staleWarning: isStale ? `${childName} may have moved since then.` : null,
     directionsUrl: getDirectionsUrl(position),

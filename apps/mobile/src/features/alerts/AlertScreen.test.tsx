@@ -73,7 +73,7 @@ test("disables answering in parent mode on the child's phone, with the reason", 
   );
   await pressControl('tab', /Alerts/);
 
-  await pressButton(/Sam needs help getting home/);
+  await pressButton(/Get me home/);
 
   expect(screen.getByRole('button', { name: 'Stay there. I am coming.' })).toBeDisabled();
   expect(screen.getByRole('button', { name: 'I have seen this' })).toBeDisabled();
