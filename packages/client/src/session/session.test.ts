@@ -44,14 +44,14 @@ test('a locked keychain keeps the user signed in', async () => {
   expect(getSessionState().status).toBe('signed_in');
 });
 
-test('an account that could not be stored at sign-in is stored at the next refresh', async () => {
+test('an account that could not be stored at sign-in is stored at the next sync', async () => {
   await device.client.session.signOut();
   vi.spyOn(device.dependencies.storage, 'setItem').mockImplementationOnce(() => {
     throw new Error('Disk full');
   });
   await device.signIn();
 
-  await device.client.session.refreshAccessToken();
+  await device.client.flushQueues();
 
   device.restartClient();
   expect(getSessionState().status).toBe('signed_in');

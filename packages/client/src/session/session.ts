@@ -70,12 +70,17 @@ export function createSession(
 
   function setSignedIn(response: { accessToken: string; account: Account }): void {
     accessToken = response.accessToken;
-    const hasAccountChanged = JSON.stringify(response.account) !== JSON.stringify(getAccount());
-    if (hasAccountChanged || !isAccountStored) {
+    if (JSON.stringify(response.account) !== JSON.stringify(getAccount())) {
       isAccountStored = storage.writeValue(ACCOUNT_KEY, response.account);
-    }
-    if (hasAccountChanged) {
       store.setState({ status: 'signed_in', account: response.account }, true);
+    }
+  }
+
+  /** Without a stored account, the next start would be signed out. */
+  function retryAccountWrite(): void {
+    const account = getAccount();
+    if (account !== null && !isAccountStored) {
+      isAccountStored = storage.writeValue(ACCOUNT_KEY, account);
     }
   }
 
@@ -124,7 +129,10 @@ export function createSession(
     store,
     getAccount,
     refreshAccessToken,
-    getAccessToken: async () => accessToken ?? refreshAccessToken(),
+    async getAccessToken() {
+      retryAccountWrite();
+      return accessToken ?? refreshAccessToken();
+    },
     async requestCode(email) {
       await api.callEndpoint(requestCodeEndpoint, { body: { email } });
     },
