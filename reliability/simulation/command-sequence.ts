@@ -34,14 +34,16 @@ const mutationWeights: Partial<Record<MutationName, number>> = {
   setTimeZone: 2,
 };
 
-/** What the child's phone does offline, and what a parent does in the portal before it syncs. */
+/** What the child's phone does during an outage, and what a parent does in the portal meanwhile. */
 const conflicts: { onPhone: MutationName[]; inPortal: MutationName }[] = [
   { onPhone: ['validateTask'], inPortal: 'validateTask' },
   { onPhone: ['validateTask', 'redeemReward', 'redeemReward'], inPortal: 'setPin' },
   { onPhone: ['completeTask', 'validateTask'], inPortal: 'deleteTask' },
   { onPhone: ['completeTask', 'createLogEntry', 'updateLogEntry'], inPortal: 'setTimeZone' },
   { onPhone: ['completeTask', 'undoCompletion'], inPortal: 'validateTask' },
-  { onPhone: ['completeTask', 'validateTask'], inPortal: 'returnTask' },
+  { onPhone: ['completeTask'], inPortal: 'returnTask' },
+  { onPhone: ['createContact'], inPortal: 'deleteContact' },
+  { onPhone: ['deleteReward'], inPortal: 'createReward' },
   { onPhone: ['redeemReward'], inPortal: 'updateReward' },
   { onPhone: ['cancelRedemption'], inPortal: 'declineRedemption' },
   { onPhone: ['cancelRedemption', 'redeemReward', 'redeemReward'], inPortal: 'approveRedemption' },
@@ -130,27 +132,37 @@ function convertDaysToMinutes(dayCount: number): number {
   return dayCount * DAY_MINUTES;
 }
 
+const outages: Command[] = [
+  { type: 'setOnline', deviceName: 'childPhone', isOnline: false },
+  {
+    type: 'scheduleNetworkFaults',
+    deviceName: 'childPhone',
+    faults: ['drop_response', 'drop_response'],
+  },
+];
+
 /** Single commands seldom collide. The commands of a conflict share `choices`, and so their row. */
 const conflictCommands = fc
   .record({
     conflict: fc.constantFrom(...conflicts),
+    outage: fc.constantFrom(...outages),
     choices,
     isPortalFirst: fc.boolean(),
     reconnects: fc.boolean(),
   })
-  .map(({ conflict, choices, isPortalFirst, reconnects }): Command[] => {
+  .map(({ conflict, outage, choices, isPortalFirst, reconnects }): Command[] => {
     const shared = { type: 'submitMutation', choices } as const;
     const onPhone = conflict.onPhone.map((name) => ({ ...shared, name, ...pinHolder }));
     const inPortal: Command = { ...shared, name: conflict.inPortal, deviceName: 'portal' };
     return [
-      { type: 'setOnline', deviceName: 'childPhone', isOnline: false },
+      outage,
       ...(isPortalFirst ? [inPortal, ...onPhone] : [...onPhone, inPortal]),
       { type: 'setOnline', deviceName: 'childPhone', isOnline: reconnects },
     ];
   });
 
 const commandGroup = fc.oneof(
-  { weight: 12, arbitrary: fc.tuple(command) },
+  { weight: 10, arbitrary: fc.tuple(command) },
   { weight: 1, arbitrary: conflictCommands },
 );
 

@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 import { commandSequence } from './command-sequence';
+import type { Command } from './commands';
 import { listReachedCases } from './coverage';
 import { abbreviateUuids } from './initial-household';
 import { invariants, type Invariant } from './invariants';
@@ -14,6 +15,7 @@ interface Failure {
 interface Violation {
   invariant: Invariant;
   seed: number;
+  commands: Command[];
   failure: Failure;
 }
 
@@ -36,7 +38,7 @@ export async function runSeeds(
     for (const invariant of Object.values(invariants)) {
       const failure = findFailure(invariant, observation);
       if (failure !== null) {
-        violations.push({ invariant, seed, failure });
+        violations.push({ invariant, seed, commands, failure });
       }
     }
     for (const label of listReachedCases(observation)) {
@@ -72,21 +74,22 @@ function findFailure(invariant: Invariant, observation: Observation): Failure | 
 }
 
 /**
- * Removes each command that the failure does not need. That takes one run for each command, where
- * fast-check's shrinker would take thousands.
+ * Removes commands until the failure needs all that remain. A pass takes one run for each command,
+ * where fast-check's shrinker would take thousands.
  */
 async function shrinkViolation(server: SimulatedServer, violation: Violation): Promise<Failure> {
-  let commands = generateCommands(violation.seed);
-  let shortestFailure = violation.failure;
+  let { commands, failure } = violation;
   for (let index = commands.length - 1; index >= 0; index -= 1) {
     const remainingCommands = commands.toSpliced(index, 1);
-    const failure = findFailure(violation.invariant, await runSequence(server, remainingCommands));
-    if (failure !== null) {
+    const observation = await runSequence(server, remainingCommands);
+    const remainingFailure = findFailure(violation.invariant, observation);
+    if (remainingFailure !== null) {
       commands = remainingCommands;
-      shortestFailure = failure;
+      failure = remainingFailure;
     }
   }
-  return shortestFailure;
+  const isMinimal = commands.length === violation.commands.length;
+  return isMinimal ? failure : shrinkViolation(server, { ...violation, commands, failure });
 }
 
 function generateCommands(seed: number): Command[] {
