@@ -4,7 +4,7 @@ import type { Command } from './commands';
 import { listReachedCases } from './coverage';
 import { abbreviateUuids } from './initial-household';
 import { invariants, type Invariant } from './invariants';
-import { runSequence } from './run-sequence';
+import { runSequence, type Observation } from './run-sequence';
 import type { SimulatedServer } from './simulated-server';
 
 interface Failure {
