@@ -61,10 +61,10 @@ async function seedStorage(
   createDisplaySettingsStore(platform.storage, client.storage.failureStore)
     .getState()
     .updateSettings(displaySettings);
+  client.storage.writeValue(getOnboardingKey(CHILD_ID), true);
   if (isSignedIn) {
     await client.session.signIn('email_code', `${role}@example.org`, SIGN_IN_CODE);
     await client.flushQueues();
-    client.storage.writeValue(getOnboardingKey(CHILD_ID), true);
   }
   client.dispose();
 }
