@@ -43,6 +43,7 @@ describe('each caller gets the expected result from', () => {
 test.for([
   'GET /api/households/:householdId/alerts/:alertId',
   'POST /api/households/:householdId/alerts/:alertId/replies',
+  'GET /api/households/:householdId/photos/:photoId',
 ])("%s does not find another household's row", async (route, { scenario }) => {
   const otherScenario = { ...scenario, household: scenario.otherHousehold };
 

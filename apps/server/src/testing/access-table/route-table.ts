@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { START_TIME } from '@daily-routine/domain/testing/household-fixture';
 import { issueCode } from '../../auth/sign-in-codes';
+import { buildImage } from '../../photos/testing/build-image';
 import type { ApiCaller } from '../api-caller';
 import { ROW_ID } from './mutation-table';
 import { helpRequest, type AccessScenario, type Caller, type CallerName } from './scenario';
@@ -83,6 +84,17 @@ export const routeTable: Record<string, RouteRow> = {
   [`GET ${HOUSEHOLD}/log-notes`]: { expected: parentOnly, query: dateRange },
   [`GET ${HOUSEHOLD}/exports/feelings.csv`]: { expected: parentOnly },
   [`GET ${HOUSEHOLD}/exports/tasks.csv`]: { expected: parentOnly },
+  [`GET ${HOUSEHOLD}/export`]: { expected: parentOnly },
+  [`PATCH ${HOUSEHOLD}/members/:userId`]: { expected: parentOnly, body: { displayName: 'Mum' } },
+
+  [`GET ${HOUSEHOLD}/photos`]: { expected: members },
+  [`GET ${HOUSEHOLD}/photos/:photoId`]: { expected: members },
+  [`PUT ${HOUSEHOLD}/photos/:photoId`]: {
+    expected: parentOnly,
+    headers: { 'content-type': 'image/jpeg' },
+    buildBody: () => buildImage().jpeg().toBuffer(),
+  },
+  [`DELETE ${HOUSEHOLD}/photos/:photoId`]: { expected: parentOnly },
 
   [`POST ${HOUSEHOLD}/alerts`]: { expected: childOnly, body: helpRequest },
   [`POST ${HOUSEHOLD}/geofence-transitions`]: {

@@ -3,6 +3,7 @@ import { buildEnvelope, START_TIME } from '@daily-routine/domain/testing/househo
 import type { MutationName } from '@daily-routine/domain/sync/mutators';
 import type { FastifyInstance } from 'fastify';
 import { receiveHelpRequest } from '../../alerts/help-requests';
+import { insertPhoto } from '../../photos/queries';
 import { applyMutations } from '../../sync/apply-mutations';
 import { insertHousehold, insertUser, type TestHousehold, type TestSession } from '../accounts';
 import { createApiCaller } from '../api-caller';
@@ -56,6 +57,12 @@ export async function insertAccessScenario(server: FastifyInstance): Promise<Acc
     );
     await applyMutations(context, actor, envelopes);
   }
+  const parent = {
+    householdId: household.id,
+    userId: household.parent.id,
+    role: 'parent',
+  } as const;
+  await insertPhoto(context, parent, { id: ROW_ID, jpeg: Buffer.from('jpeg') });
   await receiveHelpRequest(context, household.id, helpRequest);
 
   // The session is kept, so that only the check of `active` can refuse this parent.
