@@ -14,7 +14,7 @@ export function getCodeInput(page: Page): Locator {
 
 /** Runs `requestCode`, and returns the code in the next sign-in email to `email`. */
 export async function captureCode(
-  { inbox }: DevServer,
+  { inbox }: Pick<DevServer, 'inbox'>,
   email: string,
   requestCode: () => Promise<void>,
 ): Promise<string> {
@@ -30,7 +30,11 @@ export async function captureCode(
 }
 
 /** Signs in through the real screens, with the code from the real email. */
-export async function signIn(page: Page, server: DevServer, email: string): Promise<void> {
+export async function signIn(
+  page: Page,
+  server: Pick<DevServer, 'inbox'>,
+  email: string,
+): Promise<void> {
   const code = await captureCode(server, email, () => submitEmail(page, email));
   await getCodeInput(page).fill(code);
 }

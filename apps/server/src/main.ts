@@ -54,6 +54,11 @@ async function startServer(): Promise<void> {
   }
   await migrateDatabase(environment.DATABASE_URL);
   const server = await createServer(createDependencies(environment));
+  // graphile-worker leaves some promises unhandled when its connections drop repeatedly. Node would
+  // then end every process at once, although the workers restart by themselves.
+  process.on('unhandledRejection', (error) => {
+    server.log.error({ err: error }, 'Unhandled rejection');
+  });
   await server.listen({ host: environment.HOST, port: environment.PORT });
   await server.jobRunner.start();
   registerGracefulShutdown(server);
