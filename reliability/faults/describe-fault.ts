@@ -27,9 +27,13 @@ async function writeServerLogs(title: string, { servers }: Deployment): Promise<
 
 /** Waits until every kind of write has succeeded, so that no test passes on an empty list. */
 async function startLoad({ load }: System): Promise<void> {
-  const hasWritten = (kind: Write['kind']): boolean => load.writes.some((write) => write.kind === kind);
+  const hasWritten = (kind: Write['kind']): boolean =>
+    load.writes.some((write) => write.kind === kind);
   load.start();
-  await vi.waitUntil(() => hasWritten('feeling') && hasWritten('validation') && hasWritten('reply'), WARM_UP_TIMEOUT_MS);
+  await vi.waitUntil(
+    () => hasWritten('feeling') && hasWritten('validation') && hasWritten('reply'),
+    WARM_UP_TIMEOUT_MS,
+  );
 }
 
 /** Polls until nothing is owed, or returns what is still owed after `RECOVERY_TIMEOUT_MS`. */

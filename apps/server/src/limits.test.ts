@@ -8,6 +8,7 @@ import {
 import { sendHelpRequestEndpoint } from '@daily-routine/domain/alerts/endpoints';
 import { buildLostRequest } from '@daily-routine/domain/alerts/testing/builders';
 import { findWalkingRouteEndpoint } from '@daily-routine/domain/maps/endpoints';
+import { uploadPhotoEndpoint } from '@daily-routine/domain/photos/endpoints';
 import { syncEndpoint } from '@daily-routine/domain/sync/endpoints';
 import { describe, expect } from 'vitest';
 import { insertHousehold } from './testing/accounts';
@@ -17,19 +18,21 @@ import { openAuthenticatedSocket, openSocket } from './testing/sockets';
 
 const syncBody = { version: null, mutations: [] };
 
-// A request counts before its body is validated, so these need none.
+// A request counts before its input is validated, so these need no valid input.
 test.for([
   ['sign-ins', 300, 'parent', signInEndpoint],
   ['sign-ins with a displayed code', 300, 'child', signInChildEndpoint],
   ['displayed codes', 10, 'parent', createChildCodeEndpoint],
   ['walking routes', 60, 'child', findWalkingRouteEndpoint],
+  ['photo uploads', 30, 'parent', uploadPhotoEndpoint],
+  ['photo downloads', 600, 'child', { method: 'GET', path: uploadPhotoEndpoint.path }],
   ['requests for help', 600, 'child', sendHelpRequestEndpoint],
 ] as const)(
   '%s are limited to %i a minute',
   async ([, maxCount, role, endpoint], { household }) => {
     const responses = await Promise.all(
       Array.from({ length: maxCount + 1 }, () =>
-        household[role].send(endpoint, { params: household.params }),
+        household[role].send(endpoint, { params: { ...household.params, photoId: 'invalid' } }),
       ),
     );
 

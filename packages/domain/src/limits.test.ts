@@ -93,3 +93,14 @@ test('the 101st reward is rejected', () => {
 
   expect(outcomes.findIndex((outcome) => outcome?.status === 'rejected')).toBe(100);
 });
+
+test('a mutation of more than 32,000 characters is rejected', () => {
+  const fields = { title: 'Park'.padEnd(32_000), icon: 'star', cost: 1 };
+
+  const outcome = createHouseholdFixture().runAsParent('createReward', {
+    rewardId: createId(),
+    fields,
+  });
+
+  expect(outcome?.status).toBe('rejected');
+});
