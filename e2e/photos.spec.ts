@@ -3,6 +3,7 @@ import type { Page } from '@playwright/test';
 import { expect, test } from './support/fixtures';
 
 async function openPicturePicker(portal: Page): Promise<void> {
+  // "Game time" is one of the ideas until it has been saved as a reward.
   await portal.getByRole('button', { name: 'Game time', exact: true }).click();
   await portal.getByRole('button', { name: 'Change picture' }).click();
 }

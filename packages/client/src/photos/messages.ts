@@ -17,7 +17,7 @@ const kindNames: Record<PictureUse['kind'], string> = {
 
 export const photoMessages = {
   title: 'Your photos',
-  hint: 'A photo of the real thing can be easier to recognise. Only your family can see it.',
+  hint: 'A real photo can be easier to recognise. Only your family sees it.',
   uploading: 'Adding the photo…',
   loadFailed: 'Your photos did not load.',
   showMore: 'Show more photos',

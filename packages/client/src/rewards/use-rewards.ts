@@ -20,7 +20,7 @@ const MAX_DECISION_COUNT = 6;
 
 export interface RewardItem {
   reward: Reward;
-  /** Such as "Sam’s goal · 6 more stars needed". */
+  /** Such as "Sam’s goal · 6 stars to go". */
   progressText: string;
 }
 
@@ -50,7 +50,7 @@ export function useRewards(): RewardOverview {
   function createRewardItem(reward: Reward): RewardItem {
     const missingCount = reward.cost - starBalance;
     const text =
-      missingCount > 0 ? `${formatCount(missingCount, 'more star')} needed` : 'Enough stars now';
+      missingCount > 0 ? `${formatCount(missingCount, 'star')} to go` : 'Enough stars now';
     const isGoal = reward.id === savingsGoalRewardId;
     return { reward, progressText: isGoal ? `${childName}’s goal · ${text}` : text };
   }

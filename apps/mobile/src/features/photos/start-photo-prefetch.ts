@@ -1,7 +1,7 @@
 import type { Client } from '@daily-routine/client/create-client';
 import type { HouseholdClient } from '@daily-routine/client/household/household-client';
 import { fetchPhotoIds } from '@daily-routine/client/photos/photo-requests';
-import { getPhotoUriQueryKey } from '@daily-routine/client/photos/query-keys';
+import { getPhotoUriQueryKey, photoUrisQueryKey } from '@daily-routine/client/photos/query-keys';
 import { listReferencedPhotoIds } from '@daily-routine/domain/photos/references';
 import type { Platform } from '../../platform/platform';
 import { createRuntimeService, type RuntimeService } from '../../runtime/runtime-service';
@@ -31,12 +31,20 @@ function subscribeToHouseholds({ households }: Client, listener: () => void): ()
 export function startPhotoPrefetch({ photoCache }: Platform, client: Client): RuntimeService {
   const { api, households, queryClient } = client;
 
+  /** Includes a photo that has been picked in a form but is not in the state yet. */
+  function listDisplayedPhotoIds(): string[] {
+    return queryClient
+      .getQueriesData({ queryKey: photoUrisQueryKey })
+      .filter(([, uri]) => uri !== null)
+      .map(([queryKey]) => String(queryKey.at(-1)));
+  }
+
   /** Returns the ids of the household's photos that may stay in the cache. */
   async function prefetchPhotos({ householdId, store }: HouseholdClient): Promise<string[]> {
     const state = store.getState().visible?.state;
     const referencedIds = state === undefined ? [] : listReferencedPhotoIds(state);
     if (referencedIds.length === 0) {
-      return [];
+      return listDisplayedPhotoIds();
     }
     const existingIds = await fetchPhotoIds(api, householdId);
     for (const photoId of referencedIds) {
@@ -46,7 +54,7 @@ export function startPhotoPrefetch({ photoCache }: Platform, client: Client): Ru
       // Updates the images that are already on screen.
       queryClient.setQueriesData({ queryKey: getPhotoUriQueryKey(photoId) }, uri);
     }
-    return existingIds;
+    return [...existingIds, ...listDisplayedPhotoIds()];
   }
 
   async function updateCache(): Promise<void> {

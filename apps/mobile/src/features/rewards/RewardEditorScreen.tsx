@@ -2,8 +2,6 @@ import { rewardMessages } from '@daily-routine/client/rewards/messages';
 import { useRewardForm } from '@daily-routine/client/rewards/use-reward-form';
 import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
-import { Banner } from '../../components/Banner';
-import { Button } from '../../components/Button';
 import { FormTextField } from '../../components/FormTextField';
 import { Column, Row } from '../../components/Layout';
 import { PictureField } from '../../components/PictureField';
@@ -11,6 +9,7 @@ import { StackScreen } from '../../components/StackScreen';
 import { useDiscardPrompt } from '../../components/use-discard-prompt';
 import type { ScreenProps } from '../../navigation/types';
 import { usePlatform } from '../../platform/platform-context';
+import { SaveFooter } from '../parent-mode/SaveFooter';
 import { DeleteRewardButton } from './DeleteRewardButton';
 
 export function RewardEditorScreen({ route }: ScreenProps<'RewardEditor'>): ReactElement {
@@ -32,15 +31,8 @@ export function RewardEditorScreen({ route }: ScreenProps<'RewardEditor'>): Reac
           <DeleteRewardButton rewardId={draft.id} title={draft.title} onDeleted={leaveScreen} />
         )
       }
-      footer={
-        <Button
-          label={rewardMessages.form.save}
-          isLoading={editor.isSaving}
-          onPress={editor.submitForm}
-        />
-      }
+      footer={<SaveFooter label={rewardMessages.form.save} form={editor} />}
     >
-      {editor.errorMessage !== null && <Banner tone="urgent" title={editor.errorMessage} />}
       <Row gap="md" align="flex-start">
         <PictureField value={icon.value} onChange={icon.onChange} />
         <Column flex={1}>

@@ -14,21 +14,21 @@ import { Text } from '../../components/Text';
 import { useAppTheme } from '../../theme/theme';
 import { PhotoImage } from '../photos/PhotoImage';
 
-const PICTURE_HEIGHT = 84;
-
 /** A picture across the width of the card. */
 function WidePicture({ picture }: { picture: string }): ReactElement {
-  const { colors } = useAppTheme();
+  const { colors, isLargeText } = useAppTheme();
+  // With large text the card is twice as wide, and a low strip would crop most of a photo.
+  const height = isLargeText ? 132 : 84;
   const photoId = parsePhotoId(picture);
   return (
     <View
       aria-hidden
-      style={[styles.picture, { backgroundColor: colors[getPicture(picture).tint] }]}
+      style={[styles.picture, { height, backgroundColor: colors[getPicture(picture).tint] }]}
     >
       {photoId === null ? (
-        <PictureTile picture={picture} size={PICTURE_HEIGHT} />
+        <PictureTile picture={picture} size={height} />
       ) : (
-        <PhotoImage photoId={photoId} size={PICTURE_HEIGHT} />
+        <PhotoImage photoId={photoId} size={height} />
       )}
     </View>
   );
@@ -68,7 +68,6 @@ export function RewardCard({ reward, starBalance, onSwap }: RewardCardProps): Re
 const styles = StyleSheet.create({
   card: { flexGrow: 1 },
   picture: {
-    height: PICTURE_HEIGHT,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radius.control,

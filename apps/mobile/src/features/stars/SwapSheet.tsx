@@ -17,6 +17,7 @@ import { StarBadge } from '../../components/StarBadge';
 import { Text } from '../../components/Text';
 import { useHaptics } from '../../components/use-haptics';
 import { usePlatform } from '../../platform/platform-context';
+import { useAppTheme } from '../../theme/theme';
 import { useAnyParentText } from './use-any-parent-text';
 
 interface SwapSheetProps {
@@ -27,6 +28,7 @@ interface SwapSheetProps {
 
 export function SwapSheet({ reward, onClose }: SwapSheetProps): ReactElement {
   const { toast } = usePlatform();
+  const { isLargeText } = useAppTheme();
   const playHaptic = useHaptics();
   const { starBalance } = useHouseholdState().household;
   const parents = useAnyParentText();
@@ -62,8 +64,8 @@ export function SwapSheet({ reward, onClose }: SwapSheetProps): ReactElement {
       onCancel={onClose}
     >
       <Card style={styles.summary}>
-        <PictureTile picture={reward.icon} size={96} />
-        <Text variant="title" align="center" style={styles.text}>
+        <PictureTile picture={reward.icon} size={isLargeText ? 64 : 96} />
+        <Text variant={isLargeText ? 'heading' : 'title'} align="center" style={styles.text}>
           {reward.title}
         </Text>
         <Row aria-hidden>

@@ -3,6 +3,7 @@ import {
   useSubmitMutation,
   useToday,
 } from '@daily-routine/client/household/hooks';
+import { spacing } from '@daily-routine/design/tokens';
 import { addDays } from '@daily-routine/domain/common/dates';
 import { getHouseholdDate } from '@daily-routine/domain/household/selectors';
 import type { Redemption } from '@daily-routine/domain/rewards/schemas';
@@ -56,7 +57,7 @@ function PendingRow({ redemption }: { redemption: Redemption }): ReactElement {
           size="small"
           label="Undo"
           accessibilityLabel={`Undo the swap for ${title}`}
-          style={{ paddingHorizontal: 8 }}
+          style={{ paddingHorizontal: spacing.sm }}
           onPress={cancelRedemption}
         />
       }
