@@ -37,11 +37,13 @@ function Section({
 
 function RewardRow({ draft, subtitle }: { draft: RewardDraft; subtitle?: string }): ReactElement {
   const navigation = useAppNavigation();
+  const labelParts = [draft.title, formatCount(draft.cost, 'star'), subtitle];
   return (
     <ListRow
       leading={<PictureTile picture={draft.icon} />}
       title={draft.title}
       subtitle={subtitle}
+      accessibilityLabel={labelParts.filter(Boolean).join(', ')}
       trailing={
         <StarBadge count={draft.cost} variant={draft.id === undefined ? 'outline' : 'filled'} />
       }
