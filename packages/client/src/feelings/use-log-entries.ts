@@ -30,6 +30,12 @@ export interface LogList {
   retry(): void;
 }
 
+/** The two dates count as one filter. */
+function countFilters({ startDate, endDate, ...otherParameters }: Record<string, string>): number {
+  const hasDates = startDate !== undefined || endDate !== undefined;
+  return Object.keys(otherParameters).length + (hasDates ? 1 : 0);
+}
+
 /** Pages through all history. Until the server answers, it lists the snapshot's entries. */
 export function useLogEntries(filters: LogFilters): LogList {
   const { api } = useClient();
@@ -58,7 +64,7 @@ export function useLogEntries(filters: LogFilters): LogList {
       date,
       entries: dayEntries,
     })),
-    filterCount: Object.keys(parameters).length,
+    filterCount: countFilters(parameters),
     isLoading: query.isPending || query.isFetchingNextPage,
     warning: query.isError ? warning : null,
     hasMore: query.hasNextPage && !query.isError,

@@ -64,9 +64,12 @@ export function formatCompletion({ doneCount, totalCount }: Completion): string 
 }
 
 /** `label` is like "More often: 7 of 14, then 12 of 14". */
-export function describeTrend(task: TaskCompletion): { label: string; icon: IconName } {
+export function describeTrend(
+  task: TaskCompletion,
+  separator = ': ',
+): { label: string; icon: IconName } {
   const trend = getTrend(task);
   const { label, icon } = trendDisplays[trend];
   const halves = `${formatCompletion(task.firstHalf)}, then ${formatCompletion(task.secondHalf)}`;
-  return { icon, label: trend === 'insufficient_data' ? label : `${label}: ${halves}` };
+  return { icon, label: trend === 'insufficient_data' ? label : label + separator + halves };
 }

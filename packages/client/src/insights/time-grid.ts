@@ -93,7 +93,7 @@ function summarizeGrid(timeSlots: TimeSlot[], subject: GridSubject): string {
   const countWhere = (isIncluded: (slot: TimeSlot) => boolean): number =>
     countSubject(timeSlots.filter(isIncluded), subject);
   const timeOfDayTotals = timesOfDay.map((timeOfDay) => ({
-    phrase: `in the ${timeOfDay}`,
+    phrase: timeOfDay === 'night' ? 'at night' : `in the ${timeOfDay}`,
     count: countWhere((slot) => slot.timeOfDay === timeOfDay),
   }));
   const weekdayTotals = isoWeekdays.map((weekday) => ({

@@ -7,42 +7,51 @@ import { Column, Row } from '../../components/Layout';
 import { LoadingState } from '../../components/LoadingState';
 import { Text } from '../../components/Text';
 import { useAnnouncement } from '../../components/use-announcement';
-import { SwitchableChart } from './chart/SwitchableChart';
+import { EmotionChart } from './chart/EmotionChart';
+import { EmotionTable } from './chart/EmotionTable';
 
 export function WeekView(): ReactElement {
   const week = useWeeklyChart();
   useAnnouncement(week.title);
+  const fallback = week.hasFailed ? (
+    <ErrorState size="section" onRetry={week.retry} />
+  ) : (
+    <LoadingState />
+  );
+
   return (
-    <Card>
-      <Row>
-        <IconButton
-          icon="caret-left"
-          label="Previous week"
-          background="background"
-          onPress={week.showPreviousWeek}
-        />
-        <Column flex={1}>
-          <Text role="heading" variant="heading" align="center">
-            {week.title}
-          </Text>
-          <Text variant="caption" color="textMuted" align="center">
-            {week.rangeLabel}
-          </Text>
-        </Column>
-        <IconButton
-          icon="caret-right"
-          label="Next week"
-          background="background"
-          isDisabled={!week.hasNextWeek}
-          onPress={week.showNextWeek}
-        />
-      </Row>
-      <SwitchableChart
-        data={week.insights}
-        fallback={
-          week.hasFailed ? <ErrorState size="section" onRetry={week.retry} /> : <LoadingState />
-        }
-      />
-    </Card>
+    <>
+      <Card>
+        <Row>
+          <IconButton
+            icon="caret-left"
+            label="Previous week"
+            background="background"
+            onPress={week.showPreviousWeek}
+          />
+          <Column flex={1}>
+            <Text role="heading" variant="heading" align="center">
+              {week.title}
+            </Text>
+            <Text variant="caption" color="textMuted" align="center">
+              {week.rangeLabel}
+            </Text>
+          </Column>
+          <IconButton
+            icon="caret-right"
+            label="Next week"
+            background="background"
+            isDisabled={!week.hasNextWeek}
+            onPress={week.showNextWeek}
+          />
+        </Row>
+        {week.insights ? <EmotionChart data={week.insights} /> : fallback}
+      </Card>
+      {week.insights && (
+        <Card>
+          <EmotionTable data={week.insights} />
+        </Card>
+      )}
+    </>
   );
 }

@@ -7,6 +7,9 @@ import { screen } from '@testing-library/react-native';
 import { renderScreen } from '../../testing/render-app';
 import { fillField, pressButton, pressControl } from '../../testing/user-actions';
 
+// FlatList and the search field both update on timers.
+jest.useFakeTimers();
+
 /** The server has no handler for history, so every request for it fails. */
 function renderSnapshotLogs(logEntries: LogEntry[]) {
   return renderScreen('Logs', { role: 'parent', state: buildState({ logEntries }) });

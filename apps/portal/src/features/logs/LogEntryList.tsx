@@ -1,7 +1,7 @@
 import { emotionLabels, formatTimeAndTags } from '@daily-routine/client/feelings/messages';
 import { useFormatters } from '@daily-routine/client/format/use-formatters';
 import type { LogEntry } from '@daily-routine/domain/feelings/schemas';
-import { Text } from '@mantine/core';
+import { Center, Text } from '@mantine/core';
 import type { ReactElement } from 'react';
 import { EmotionFace } from '../../components/EmotionFace';
 import { ListRow, RowList } from '../../components/ListRow';
@@ -19,7 +19,11 @@ export function LogEntryList({ entries, maxNoteLines }: LogEntryListProps): Reac
       {entries.map((entry) => (
         <ListRow
           key={entry.id}
-          leading={<EmotionFace emotion={entry.emotion} />}
+          leading={
+            <Center mb="auto">
+              <EmotionFace emotion={entry.emotion} />
+            </Center>
+          }
           title={emotionLabels[entry.emotion]}
           subtitle={
             <>

@@ -71,7 +71,7 @@ function TaskRow({ task }: { task: TaskCompletion }): ReactElement {
           <Text variant="caption">{formatCompletion(task.overall)}</Text>
         </Row>
         <ProgressBar label={task.title} progress={getCompletionRate(task.overall)} />
-        <IconLabel {...describeTrend(task)} />
+        <IconLabel {...describeTrend(task, '\n')} />
       </Column>
     </Row>
   );
