@@ -9,7 +9,7 @@ import * as v from 'valibot';
 import { useClient } from '../client-context';
 import { getChangedFields } from '../forms/changed-fields';
 import { useMutationForm, type MutationForm } from '../forms/use-mutation-form';
-import { useHouseholdClient, useHouseholdState, useSubmitMutation } from '../household/hooks';
+import { useHouseholdClient, useSubmitMutation } from '../household/hooks';
 
 /** A half-written entry, which may lack its emotion or have too long a note. */
 const draftSchema = v.object({
@@ -33,7 +33,6 @@ const emptyDraft: Draft = { emotion: null, intensity: 3, tags: [], note: '' };
 export function useNewLogEntryForm(onSaved: () => void): LogEntryForm & { entryId: string } {
   const { storage, dependencies } = useClient();
   const { keyPrefix, submitMutation } = useHouseholdClient();
-  const { timeZone } = useHouseholdState().household;
   const { createUuid } = dependencies.cryptography;
   const draftKey = `${keyPrefix}log-entry-draft`;
   const [storedDraft] = useState(() => storage.readValue(draftKey, draftSchema));
@@ -43,7 +42,7 @@ export function useNewLogEntryForm(onSaved: () => void): LogEntryForm & { entryI
   const entryForm: LogEntryForm = useMutationForm<Draft, LogEntryFields>({
     schema: formSchema,
     defaultValues: storedDraft ?? emptyDraft,
-    saveValues: (fields) => submitMutation('createLogEntry', { entryId, fields, timeZone }),
+    saveValues: (fields) => submitMutation('createLogEntry', { entryId, fields }),
     onSaved() {
       entryForm.form.reset(emptyDraft);
       storage.removeValue(draftKey);

@@ -1,11 +1,16 @@
 import * as v from 'valibot';
 import { getLocalDate, getLocalTime } from '../common/dates';
-import { dateSchema, timeZoneSchema, uuidSchema } from '../common/schemas';
+import { dateSchema, uuidSchema } from '../common/schemas';
 import { deleteRow, putRow } from '../household/changes';
-import { findRow, getHouseholdDate } from '../household/selectors';
-import type { HouseholdState } from '../household/state';
+import { findRow } from '../household/selectors';
 import { editRow } from '../sync/edit-row';
-import { acceptMutation, defineMutator, rejectMutation, type MutatorResult } from '../sync/mutator';
+import {
+  acceptMutation,
+  defineMutator,
+  rejectMutation,
+  type MutationContext,
+  type MutatorResult,
+} from '../sync/mutator';
 import {
   logEntryFieldsSchema,
   MAX_ENTRIES_PER_DAY,
@@ -18,16 +23,22 @@ const dayEndedRejection = rejectMutation(
   'You can only change or delete a feeling on the day you saved it.',
 );
 
+function isOnEntryDate(
+  entry: LogEntry,
+  { createdAt, createdInTimeZone }: MutationContext,
+): boolean {
+  return entry.date === getLocalDate(createdAt, createdInTimeZone);
+}
+
 function editEntry(
-  state: HouseholdState,
   entry: LogEntry,
   fields: Partial<LogEntryFields>,
-  editedAt: string,
+  context: MutationContext,
 ): MutatorResult {
-  if (entry.date !== getHouseholdDate(state, editedAt)) {
+  if (!isOnEntryDate(entry, context)) {
     return dayEndedRejection;
   }
-  return editRow('logEntries', entry, fields, editedAt);
+  return editRow('logEntries', entry, fields, context.createdAt);
 }
 
 const createLogEntry = defineMutator({
@@ -36,15 +47,14 @@ const createLogEntry = defineMutator({
   input: v.object({
     entryId: uuidSchema,
     fields: logEntryFieldsSchema,
-    /** The household's zone when the entry was written, which can change before an offline sync. */
-    timeZone: v.optional(timeZoneSchema),
   }),
-  apply(state, { entryId, fields, timeZone = state.household.timeZone }, { createdAt }) {
+  apply(state, { entryId, fields }, context) {
     const existingEntry = findRow(state, 'logEntries', entryId);
     if (existingEntry !== undefined) {
-      return editEntry(state, existingEntry, fields, createdAt);
+      return editEntry(existingEntry, fields, context);
     }
-    const date = getLocalDate(createdAt, timeZone);
+    const { createdAt, createdInTimeZone } = context;
+    const date = getLocalDate(createdAt, createdInTimeZone);
     if (state.logEntries.filter((entry) => entry.date === date).length >= MAX_ENTRIES_PER_DAY) {
       return rejectMutation(
         'limit_reached',
@@ -56,7 +66,7 @@ const createLogEntry = defineMutator({
         id: entryId,
         ...fields,
         date,
-        time: getLocalTime(createdAt, timeZone),
+        time: getLocalTime(createdAt, createdInTimeZone),
         createdAt,
         updatedAt: createdAt,
       }),
@@ -73,12 +83,12 @@ const updateLogEntry = defineMutator({
     fields: v.partial(logEntryFieldsSchema),
   }),
   getHistoryScope: ({ date }) => ({ date }),
-  apply(state, { entryId, fields }, { createdAt }) {
+  apply(state, { entryId, fields }, context) {
     const entry = findRow(state, 'logEntries', entryId);
     if (entry === undefined) {
       return rejectMutation('not_found', 'This feeling has been deleted.');
     }
-    return editEntry(state, entry, fields, createdAt);
+    return editEntry(entry, fields, context);
   },
 });
 
@@ -87,12 +97,12 @@ const deleteLogEntry = defineMutator({
   requiredRole: 'child',
   input: v.object({ entryId: uuidSchema, date: dateSchema }),
   getHistoryScope: ({ date }) => ({ date }),
-  apply(state, { entryId }, { createdAt }) {
+  apply(state, { entryId }, context) {
     const entry = findRow(state, 'logEntries', entryId);
     if (entry === undefined) {
       return acceptMutation();
     }
-    if (entry.date !== getHouseholdDate(state, createdAt)) {
+    if (!isOnEntryDate(entry, context)) {
       return dayEndedRejection;
     }
     return acceptMutation(deleteRow('logEntries', entryId));
