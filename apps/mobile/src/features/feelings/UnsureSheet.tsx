@@ -157,6 +157,6 @@ const styles = StyleSheet.create({
   // Fits the tallest step, so that the sheet keeps its size from step to step.
   step: { minHeight: 284 },
   title: { paddingLeft: spacing.xs },
-  answerTile: { flexGrow: 1, alignItems: 'center', paddingVertical: spacing.xxl },
+  answerTile: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', minHeight: 204 },
   answerRow: { flexDirection: 'row', alignItems: 'center' },
 });
