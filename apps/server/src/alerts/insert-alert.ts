@@ -3,6 +3,7 @@ import type { Alert } from '@daily-routine/domain/alerts/schemas';
 import type { HouseholdMessage } from '@daily-routine/domain/realtime/messages';
 import { sql } from 'kysely';
 import type { Database } from '../database/database';
+import { executePrepared } from '../database/prepared-statements';
 import { NOTIFICATION_CHANNEL } from '../realtime/notifications';
 import { deliverAlertJob, getDeliveryJobKey } from './delivery/deliver-alert';
 import { buildDelivery } from './delivery/queries';
@@ -24,7 +25,7 @@ export async function insertAlert(
   const row = convertToRow(householdId, alert);
   const delivery = buildDelivery(householdId, alert, alert.receivedAt);
 
-  const { rows } = await sql`
+  const query = sql`
     with new_alert as (
       insert into alerts (${sql.join(Object.keys(row).map(sql.ref))})
       values (${sql.join(Object.values(row))})
@@ -44,6 +45,7 @@ export async function insertAlert(
         job_key => ${getDeliveryJobKey(key)}
       )
     from new_alert
-  `.execute(database);
+  `;
+  const rows = await executePrepared(database, query);
   return rows.length > 0;
 }

@@ -1,6 +1,7 @@
 import type { ClientKind, Role } from '@daily-routine/domain/accounts/schemas';
 import { sql } from 'kysely';
 import type { Database } from '../database/database';
+import { executePrepared } from '../database/prepared-statements';
 import { UnauthorizedError } from '../http/errors';
 
 /** The signed-in device that made a request. */
@@ -36,8 +37,7 @@ export async function loadSession(
   sessionId: string,
   householdId: string | null,
 ): Promise<Session> {
-  // Every request runs this, and PostgreSQL plans the subqueries faster than two more joins.
-  const { rows } = await sql<Omit<Session, 'householdId'>>`
+  const query = sql<Omit<Session, 'householdId'>>`
     select sessions.id, user_id, role, client_kind, last_contact_at, synced_version, (
       select version from households
       where id = ${householdId} and exists (
@@ -47,9 +47,9 @@ export async function loadSession(
     ) as household_version
     from sessions join users on users.id = sessions.user_id
     where sessions.id = ${sessionId} and users.active
-  `.execute(database);
+  `;
 
-  const [session] = rows;
+  const [session] = await executePrepared(database, query);
   if (session === undefined) {
     throw new UnauthorizedError(`The session has ended: sessionId=${sessionId}`, 'session_ended');
   }

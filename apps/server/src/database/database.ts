@@ -1,6 +1,7 @@
 import { CamelCasePlugin, Kysely, PostgresDialect } from 'kysely';
 import pg from 'pg';
 import { createPool, type ConnectionErrorListener } from './pool';
+import { enablePreparedStatements } from './prepared-statements';
 import type { DB } from './tables.generated';
 
 /** The connection pool or a transaction on it. */
@@ -30,7 +31,7 @@ export function createDatabase(
     onConnectionError,
   );
   return new Kysely<DB>({
-    dialect: new PostgresDialect({ pool }),
+    dialect: new PostgresDialect({ pool: enablePreparedStatements(pool) }),
     plugins: [new CamelCasePlugin({ maintainNestedObjectKeys: true })],
   });
 }

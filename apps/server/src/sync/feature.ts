@@ -10,7 +10,7 @@ import { recordContact } from './record-contact';
 function registerRoutes(server: FastifyInstance, context: ServerContext): void {
   const { database, clock } = context;
 
-  registerEndpoint(server, syncEndpoint, async ({ body, session }) => {
+  registerEndpoint(server, syncEndpoint, async ({ body, session, reply }) => {
     const hasMutations = body.mutations.length > 0;
     const results = hasMutations ? await applyMutations(context, session, body.mutations) : [];
 
@@ -21,6 +21,9 @@ function registerRoutes(server: FastifyInstance, context: ServerContext): void {
       : await loadHousehold(database, session.householdId, getSnapshotScope(now));
 
     await recordContact(database, session, version, now);
+    // The query selects exactly the schema's fields, and they were validated when they were written.
+    // Parsing a snapshot again would cost more than loading it.
+    reply.type('application/json; charset=utf-8').serializer(JSON.stringify);
     return {
       version,
       serverTime: now,

@@ -9,14 +9,17 @@ import type { ServerHousehold } from '@daily-routine/domain/sync/process-batch';
 import { sql, type RawBuilder } from 'kysely';
 import { buildAlertSnapshotFilter } from '../alerts/snapshot-filter';
 import type { Database } from '../database/database';
+import { executePrepared } from '../database/prepared-statements';
 import { NotFoundError } from '../http/errors';
-import { buildJsonObject, buildRowJson } from './row-json';
+import { buildJsonObject, buildSelectList, listColumns } from './row-json';
 
 /** The part of a household's history to load, besides its settings and open items. */
 export interface HistoryScope {
   startDate: string;
   /** Tasks to load even if they were deleted before `startDate`. */
   taskIds: string[];
+  /** Log entries to load even if they are older than `startDate`. */
+  logEntryIds?: string[];
 }
 
 interface StoredHousehold extends ServerHousehold {
@@ -32,15 +35,16 @@ const historyFilters: Partial<Record<CollectionName, RawBuilder<unknown>>> = {
   daysOff: sql`end_date >= ${startDate}`,
   ledgerEntries: sql`date >= ${startDate}`,
   redemptions: sql`decided_at is null or decided_at >= ${startDate} - 1`,
-  logEntries: sql`date >= ${startDate}`,
+  logEntries: sql`date >= ${startDate} or id = any(scope.log_entry_ids)`,
   alerts: buildAlertSnapshotFilter(startDate),
 };
 
 const collectionPairs = (Object.keys(collectionSchemas) as CollectionName[]).map(
   (collection) => sql`${sql.lit(collection)}, (
-    select coalesce(json_agg(${buildRowJson(collection)} order by id), '[]')
-    from ${sql.table(collection)}
-    where household_id = households.id and (${historyFilters[collection] ?? sql`true`})
+    select coalesce(json_agg(fields order by id), '[]') from (
+      select ${buildSelectList(listColumns(collection))} from ${sql.table(collection)}
+      where household_id = households.id and (${historyFilters[collection] ?? sql`true`})
+    ) as fields
   )`,
 );
 
@@ -54,6 +58,9 @@ const stateJson = sql`json_build_object(
   ${sql.join(collectionPairs)}
 )`;
 
+/** The text of `stateJson`, which has no parameters and takes milliseconds to compile. */
+let stateJsonText: string | undefined;
+
 /** Returns the scope of a snapshot at `now`, which is complete in every time zone. */
 export function getSnapshotScope(now: string): HistoryScope {
   return { startDate: addDays(now.slice(0, 10), -HISTORY_DAY_COUNT - 1), taskIds: [] };
@@ -65,17 +72,19 @@ export async function loadHousehold(
   householdId: string,
   scope: HistoryScope,
 ): Promise<StoredHousehold> {
-  const { rows } = await sql<StoredHousehold>`
-    select version, credential_keys as keys, ${stateJson} as state
+  stateJsonText ??= stateJson.compile(database).sql;
+  const query = sql<StoredHousehold>`
+    select version, credential_keys as keys, ${sql.raw(stateJsonText)} as state
     from households, lateral (
       -- After downtime the history starts earlier, so that every unclosed day is in it.
       select
         least(${scope.startDate}::date, closed_through_date) as start_date,
-        ${scope.taskIds}::uuid[] as task_ids
+        ${scope.taskIds}::uuid[] as task_ids,
+        ${scope.logEntryIds ?? []}::uuid[] as log_entry_ids
     ) as scope
     where id = ${householdId}
-  `.execute(database);
-  const [household] = rows;
+  `;
+  const [household] = await executePrepared(database, query);
   if (household === undefined) {
     throw new NotFoundError(`Household not found: householdId=${householdId}`);
   }

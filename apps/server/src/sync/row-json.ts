@@ -10,15 +10,20 @@ export function listColumns(collection: CollectionName): string[] {
   return Object.keys(collectionSchemas[collection].item.entries);
 }
 
-/** Builds a JSON object of `columns`. Those ending in `At` get the form of `Date.toISOString`. */
-export function buildJsonObject<Value>(columns: string[]): RawBuilder<Value> {
-  const pairs = columns.map((column) => {
+/** Selects `columns` under their own names. Those ending in `At` get the form of `Date.toISOString`. */
+export function buildSelectList(columns: string[]): RawBuilder<unknown> {
+  const selections = columns.map((column) => {
     const value = column.endsWith('At')
       ? sql`to_char(${sql.ref(column)} at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`
       : sql.ref(column);
-    return sql`${sql.lit(column)}, ${value}`;
+    // `sql.ref` would convert the alias to snake case.
+    return sql`${value} as "${sql.raw(column)}"`;
   });
-  return sql`json_build_object(${sql.join(pairs)})`;
+  return sql.join(selections);
+}
+
+export function buildJsonObject<Value>(columns: string[]): RawBuilder<Value> {
+  return sql`(select to_json(fields) from (select ${buildSelectList(columns)}) as fields)`;
 }
 
 /** Builds an expression for one row of `collection`, as it appears in a snapshot. */

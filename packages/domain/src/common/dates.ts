@@ -1,4 +1,4 @@
-import { DateTime, IANAZone } from 'luxon';
+import { getZone } from './time-zones';
 
 export const SECOND_MS = 1000;
 export const MINUTE_MS = 60 * SECOND_MS;
@@ -15,7 +15,7 @@ export function isValidDate(text: string): boolean {
 }
 
 export function isValidTimeZone(timeZone: string): boolean {
-  return IANAZone.isValidZone(timeZone);
+  return getZone(timeZone).isValid;
 }
 
 export function addMilliseconds(timestamp: string, durationMs: number): string {
@@ -57,11 +57,11 @@ export function getLocalTime(timestamp: string, timeZone: string): string {
 }
 
 function getLocalIsoString(timestamp: string, timeZone: string): string {
-  const isoString = DateTime.fromMillis(Date.parse(timestamp), { zone: timeZone }).toISO();
-  if (isoString === null) {
+  const offsetMinutes = getZone(timeZone).offset(Date.parse(timestamp));
+  if (Number.isNaN(offsetMinutes)) {
     throw new RangeError(`Invalid instant or zone: timestamp=${timestamp}, timeZone=${timeZone}`);
   }
-  return isoString;
+  return addMilliseconds(timestamp, offsetMinutes * MINUTE_MS);
 }
 
 /**
@@ -69,6 +69,13 @@ function getLocalIsoString(timestamp: string, timeZone: string): string {
  * A skipped local time moves forward by the gap; a repeated one uses its first occurrence.
  */
 export function convertToUtc(date: string, time: string, timeZone: string): string {
-  const occurrences = DateTime.fromISO(`${date}T${time}`, { zone: timeZone }).getPossibleOffsets();
-  return new Date(Math.min(...occurrences.map((dateTime) => dateTime.toMillis()))).toISOString();
+  const zone = getZone(timeZone);
+  const wallClockMs = Date.parse(`${date}T${time}:00Z`);
+  const getEpochMs = (offset: number): number => wallClockMs - offset * MINUTE_MS;
+  const isInEffect = (offset: number): boolean => zone.offset(getEpochMs(offset)) === offset;
+
+  const earlierOffset = zone.offset(wallClockMs - DAY_MS);
+  const laterOffset = zone.offset(wallClockMs + DAY_MS);
+  const offset = [earlierOffset, laterOffset].find(isInEffect) ?? earlierOffset;
+  return new Date(getEpochMs(offset)).toISOString();
 }

@@ -1,0 +1,35 @@
+import type { PostgresPool, PostgresPoolClient, RawBuilder } from 'kysely';
+import type pg from 'pg';
+import type { Database } from './database';
+
+const statementNamesByText = new Map<string, string>();
+
+/**
+ * Runs `query` as a prepared statement, which PostgreSQL parses and plans once per connection. Its
+ * text must not vary with its input, and must not `select *`, whose columns a migration can change.
+ */
+export async function executePrepared<Row>(
+  database: Database,
+  query: RawBuilder<Row>,
+): Promise<Row[]> {
+  const compiledQuery = query.compile(database);
+  if (!statementNamesByText.has(compiledQuery.sql)) {
+    statementNamesByText.set(compiledQuery.sql, `statement_${statementNamesByText.size}`);
+  }
+  const { rows } = await database.executeQuery(compiledQuery);
+  return rows;
+}
+
+/** Adapts `pool` for Kysely, which has no way to pass a statement's name to pg. */
+export function enablePreparedStatements(pool: pg.Pool): PostgresPool {
+  return {
+    end: () => pool.end(),
+    async connect() {
+      const client = await pool.connect();
+      const query = (text: string, values: unknown[]): Promise<pg.QueryResult> =>
+        client.query({ name: statementNamesByText.get(text), text, values });
+      // Kysely's other `query` overload is for cursors, which are not configured.
+      return { query, release: client.release } as unknown as PostgresPoolClient;
+    },
+  };
+}
