@@ -10,10 +10,13 @@ const RELEASE_PROFILES = ['preview', 'production'];
 
 const environment: Record<string, string | undefined> = process.env;
 const applicationId = environment.APPLICATION_ID ?? 'org.example.dailyroutine';
+const profile = environment.EAS_BUILD_PROFILE ?? 'development';
+
+/** The plugin adds a test runner and permits cleartext traffic, so no other profile may have it. */
+const detoxPlugins = profile === 'detox' ? ['@config-plugins/detox'] : [];
 
 function getApiUrl(): string {
   const { protocol, origin } = new URL(environment.API_URL ?? DEVELOPMENT_API_URL);
-  const profile = environment.EAS_BUILD_PROFILE ?? 'development';
   if (RELEASE_PROFILES.includes(profile) && protocol !== 'https:') {
     throw new Error(`API_URL must be an https URL for profile=${profile}, received ${origin}`);
   }
@@ -52,6 +55,7 @@ const config: ExpoConfig = {
     ],
   },
   plugins: [
+    ...detoxPlugins,
     '@maplibre/maplibre-react-native',
     '@react-native-community/datetimepicker',
     'expo-background-task',

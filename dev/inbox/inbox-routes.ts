@@ -3,6 +3,7 @@ import { join } from 'node:path';
 import escapeHtml from 'escape-html';
 import type { FastifyInstance } from 'fastify';
 import { renderInboxPage } from './render-inbox-page';
+import { listSignInCodes } from './sign-in-codes';
 import type { SmtpInbox } from './smtp-inbox';
 
 /** An email runs no script and loads no remote content. Its links open in a new tab. */
@@ -15,6 +16,9 @@ export function registerInboxRoutes(server: FastifyInstance, inbox: SmtpInbox): 
       .type('text/html; charset=utf-8')
       .send(renderInboxPage(inbox.listEmails(), Number(request.query.email))),
   );
+
+  // The Detox suite signs in with these.
+  server.get('/sign-in-codes', () => listSignInCodes(inbox.listEmails()));
 
   server.get('/inbox.css', async (_request, reply) =>
     reply.type('text/css').send(await readFile(join(import.meta.dirname, 'inbox.css'))),
