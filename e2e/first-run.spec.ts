@@ -84,7 +84,7 @@ test('a new household goes from the invitation to its first validated task', asy
   for (const name of ['Next', 'Next', 'Next', 'Not now', 'Not now']) {
     await pressButton(phone, name);
   }
-  for (const name of [/^Start/, 'Next step', 'Next step', 'I did it']) {
+  for (const name of ['Show steps', 'Next step', 'Next step', 'I did it']) {
     await pressButton(phone, name);
   }
   await enterPin(phone, PIN);

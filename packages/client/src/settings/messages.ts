@@ -13,7 +13,7 @@ export const settingsMessages = {
     title: 'Country and time zone',
     countryHint: 'Sets the emergency number and how phone numbers are read.',
     getTimeZoneHint: (childName: string): string =>
-      `Sets when the day begins and ends. It follows ${childName}’s phone when that travels.`,
+      `Sets when the day begins and ends. It changes when ${childName}’s phone moves to another zone.`,
   },
   childCode: {
     label: 'Sign-in code',

@@ -57,8 +57,9 @@ function describeInvalidNumber(text: string, countryCode: string): string {
     return 'Enter one phone number, with no letters or extension.';
   }
   const lengthProblem = validatePhoneNumberLength(compactText, getSupportedCountry(countryCode));
-  const isIncomplete = ['0', '00', '000'].some(
-    (suffix) => normalizePhoneNumber(compactText + suffix, countryCode) !== null,
+  const isIncomplete = [1, 2, 3, 4, 5, 6].some(
+    (missingDigitCount) =>
+      normalizePhoneNumber(compactText + '0'.repeat(missingDigitCount), countryCode) !== null,
   );
   if (lengthProblem === 'TOO_SHORT' || isIncomplete) {
     return 'This number is too short. Check for missing digits.';

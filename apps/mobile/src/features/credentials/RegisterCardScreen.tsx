@@ -65,7 +65,10 @@ export function RegisterCardScreen({ navigation }: ScreenProps<'RegisterCard'>):
   const { toast } = usePlatform();
   const { state, isSecondScan, scanCard, cancelScan } = useCardRegistration(() => {
     toast.show('Card registered.');
-    navigation.goBack();
+    // The parent can leave while the card is being saved.
+    if (navigation.isFocused()) {
+      navigation.goBack();
+    }
   });
   const footer =
     state.status === 'reading' ? (

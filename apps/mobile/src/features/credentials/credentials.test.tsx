@@ -39,6 +39,7 @@ describe('PIN', () => {
   test('a changed PIN opens parent mode', async () => {
     await openCredentials();
     await changePin('135790', '135790');
+    await screen.findByText('A 6-digit PIN is set');
     await pressButton('Back');
     await pressButton('Lock');
 

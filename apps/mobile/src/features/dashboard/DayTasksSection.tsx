@@ -2,8 +2,10 @@ import { describeDirectApproval } from '@daily-routine/client/dashboard/messages
 import { useDayTasks } from '@daily-routine/client/dashboard/use-day-tasks';
 import { useTaskReview } from '@daily-routine/client/dashboard/use-task-review';
 import { useChildName } from '@daily-routine/client/household/hooks';
+import { spacing } from '@daily-routine/design/tokens';
 import type { TaskInstance } from '@daily-routine/domain/tasks/schemas';
 import { useState, type ReactElement } from 'react';
+import { Button } from '../../components/Button';
 import { ConfirmSheet } from '../../components/ConfirmSheet';
 import { IconButton } from '../../components/IconButton';
 import { ListGroup } from '../../components/ListGroup';
@@ -24,7 +26,7 @@ function DayTaskRow({ instance }: { instance: TaskInstance }): ReactElement {
     void approveInstances([instance]);
   }
 
-  if (instance.state === 'done') {
+  if (instance.state === 'done' || instance.state === 'awaiting') {
     return <InstanceRow instance={instance} />;
   }
   return (
@@ -32,11 +34,12 @@ function DayTaskRow({ instance }: { instance: TaskInstance }): ReactElement {
       <InstanceRow
         instance={instance}
         trailing={
-          <IconButton
-            icon="check"
-            color="primary"
-            background="primaryContainer"
-            label={`Mark done: ${instance.title}`}
+          <Button
+            variant="text"
+            size="small"
+            label="Mark done"
+            style={{ paddingHorizontal: spacing.xs }}
+            accessibilityLabel={`Mark done: ${instance.title}`}
             onPress={() => setIsConfirming(true)}
           />
         }

@@ -19,12 +19,12 @@ const switchTexts = {
   isMuted: {
     icon: 'palette',
     title: 'Soft colours',
-    subtitle: 'Colours and pictures are less bright.',
+    subtitle: 'Everything is less bright.',
   },
   showsOneTask: {
     icon: 'square',
     title: 'One task at a time',
-    subtitle: 'Today does not show the whole list.',
+    subtitle: 'Today hides the long list.',
   },
   hidesStars: { icon: 'star', title: 'Hide stars on Today', subtitle: 'You still earn them.' },
   isMotionReduced: {
@@ -35,7 +35,7 @@ const switchTexts = {
   hasHaptics: {
     icon: 'vibrate',
     title: 'Vibration',
-    subtitle: 'Some buttons buzz when you tap them.',
+    subtitle: 'Some buttons buzz.',
   },
 } as const;
 

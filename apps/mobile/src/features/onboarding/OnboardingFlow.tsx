@@ -1,6 +1,6 @@
 import { spacing } from '@daily-routine/design/tokens';
 import { useState, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { IconButton } from '../../components/IconButton';
@@ -35,10 +35,14 @@ function PageContent({
   confirmation,
 }: OnboardingPage): ReactElement {
   const { isLargeText } = useAppTheme();
+  const { height } = useWindowDimensions();
+
   return (
     <>
       <Column align="center" gap="md" style={styles.heading}>
-        {!isLargeText && <PictureTile picture={picture} shape="circle" size={96} />}
+        {!isLargeText && (
+          <PictureTile picture={picture} shape="circle" size={Math.round(height / 6.5)} />
+        )}
         <Text role="heading" variant="title" align="center">
           {title}
         </Text>

@@ -28,7 +28,7 @@ export function useOnboardingPages(): [OnboardingPage, ...OnboardingPage[]] {
   const notifications = useNotificationPermission();
   const location = useLocationPermission();
   const notificationRequest = {
-    message: 'Your phone will ask about notifications. Choose “Allow”.',
+    message: 'Tap “Turn on reminders”. Then allow notifications.',
     label: 'Turn on reminders',
     runStep: notifications.turnOnNotifications,
   };

@@ -8,7 +8,7 @@ import {
   type RenderedApp,
   type RenderOptions,
 } from '../../testing/render-app';
-import { fillField, openTab, pressButton } from '../../testing/user-actions';
+import { enterPin, fillField, openTab, pressButton } from '../../testing/user-actions';
 import { openUnlockScreen, unlockParentMode } from './testing/unlock-parent-mode';
 
 async function renderParentMode(options?: RenderOptions) {
@@ -36,10 +36,11 @@ describe('unlocking', () => {
 
   test('a wrong PIN is refused', async () => {
     await renderApp();
+    await openUnlockScreen();
 
-    await unlockParentMode('9999');
+    await enterPin('9999');
 
-    expect(screen.getByText('Wrong PIN.')).toBeOnTheScreen();
+    expect(await screen.findByText('Wrong PIN.')).toBeOnTheScreen();
   });
 
   test('without a PIN, the screen says where to set one', async () => {

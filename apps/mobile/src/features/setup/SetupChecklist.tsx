@@ -20,7 +20,7 @@ import { useToastFeedback } from '../parent-mode/use-toast-feedback';
 const routesByStepId = {
   pin: 'PinEditor',
   tasks: 'TaskTemplates',
-  reward: 'Rewards',
+  reward: 'RewardEditor',
   contact: 'ContactEditor',
   home: 'PlaceEditor',
   phone: 'ChildCode',

@@ -1,12 +1,11 @@
 import { useFormatters } from '@daily-routine/client/format/use-formatters';
 import { useHouseholdState, useToday } from '@daily-routine/client/household/hooks';
-import { describeTask, taskMessages } from '@daily-routine/client/tasks/messages';
+import { describeRepeat, taskMessages } from '@daily-routine/client/tasks/messages';
 import { listTaskGroups } from '@daily-routine/client/tasks/task-groups';
 import { spacing } from '@daily-routine/design/tokens';
 import type { Task } from '@daily-routine/domain/tasks/schemas';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { SectionList, StyleSheet, View } from 'react-native';
-import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { ListGroupItem } from '../../components/ListGroup';
 import { ListRow } from '../../components/ListRow';
@@ -16,19 +15,14 @@ import { StarBadge } from '../../components/StarBadge';
 import { useAppNavigation } from '../../navigation/use-app-navigation';
 import { TaskMenu } from './TaskMenu';
 
-/** `header` scrolls with the list. */
-export function TaskList({ header }: { header: ReactElement }): ReactElement {
-  const navigation = useAppNavigation();
+interface TaskListProps {
+  header: ReactElement;
+  footer: ReactNode;
+}
+
+/** `header` and `footer` scroll with the list. */
+export function TaskList({ header, footer }: TaskListProps): ReactElement {
   const groups = listTaskGroups(useHouseholdState(), useToday());
-  const templatesButton = (
-    <Button
-      variant="tonal"
-      size="small"
-      icon="sparkle"
-      label="Add from templates"
-      onPress={() => navigation.navigate('TaskTemplates')}
-    />
-  );
 
   return (
     <SectionList
@@ -46,7 +40,7 @@ export function TaskList({ header }: { header: ReactElement }): ReactElement {
           message={taskMessages.emptyDescription}
         />
       }
-      ListFooterComponent={<View style={styles.footer}>{templatesButton}</View>}
+      ListFooterComponent={<View style={styles.footer}>{footer}</View>}
       renderSectionHeader={({ section }) => (
         <View style={styles.sectionHeader}>
           <SectionHeader title={section.key} />
@@ -63,13 +57,14 @@ export function TaskList({ header }: { header: ReactElement }): ReactElement {
 
 function TaskListRow({ task }: { task: Task }): ReactElement {
   const navigation = useAppNavigation();
-  const description = describeTask(task, useToday(), useFormatters().formatTime);
+  const { formatTime } = useFormatters();
+  const today = useToday();
 
   return (
     <ListRow
       leading={<PictureTile picture={task.icon} />}
       title={task.title}
-      subtitle={description}
+      subtitle={`${formatTime(task.dueTime)} · ${describeRepeat(task, today)}`}
       trailing={<StarBadge count={task.stars} variant={task.paused ? 'outline' : 'filled'} />}
       action={<TaskMenu task={task} />}
       onPress={() => navigation.navigate('TaskEditor', { kind: 'edit', task })}

@@ -1,10 +1,11 @@
 import { useState, type ReactElement } from 'react';
 import { Button } from '../../components/Button';
 import type { FieldOption } from '../../components/Field';
-import { Column } from '../../components/Layout';
+import { Column, EqualColumns } from '../../components/Layout';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { TabScreen } from '../../components/TabScreen';
 import { useAppNavigation } from '../../navigation/use-app-navigation';
+import { useAppTheme } from '../../theme/theme';
 import { UrgentAlertBanner } from '../alerts/UrgentAlertBanner';
 import { DaysOffList } from '../days-off/DaysOffList';
 import { LockButton } from '../parent-mode/LockButton';
@@ -19,8 +20,45 @@ const viewOptions: FieldOption<TasksView>[] = [
   { value: 'days_off', label: 'Days off' },
 ];
 
-export function TasksScreen(): ReactElement {
+function TemplatesButton(): ReactElement {
   const navigation = useAppNavigation();
+  return (
+    <Button
+      variant="tonal"
+      icon="sparkle"
+      label="Templates"
+      onPress={() => navigation.navigate('TaskTemplates')}
+    />
+  );
+}
+
+function TasksFooter({ view }: { view: TasksView }): ReactElement {
+  const navigation = useAppNavigation();
+  const { isLargeText } = useAppTheme();
+
+  if (view === 'days_off') {
+    return (
+      <Button
+        icon="plus"
+        label="Add days off"
+        onPress={() => navigation.navigate('DayOffEditor', { dayOff: null })}
+      />
+    );
+  }
+  return (
+    <EqualColumns gap="sm">
+      {!isLargeText && <TemplatesButton />}
+      <Button
+        icon="plus"
+        label="New task"
+        onPress={() => navigation.navigate('TaskEditor', { kind: 'new' })}
+      />
+    </EqualColumns>
+  );
+}
+
+export function TasksScreen(): ReactElement {
+  const { isLargeText } = useAppTheme();
   const [view, setView] = useState<TasksView>('list');
   const header = (
     <Column gap="md">
@@ -28,29 +66,19 @@ export function TasksScreen(): ReactElement {
       <SegmentedControl label="View" options={viewOptions} value={view} onChange={setView} />
     </Column>
   );
-  const footer =
-    view === 'days_off' ? (
-      <Button
-        icon="plus"
-        label="Add days off"
-        onPress={() => navigation.navigate('DayOffEditor', { dayOff: null })}
-      />
-    ) : (
-      <Button
-        icon="plus"
-        label="New task"
-        onPress={() => navigation.navigate('TaskEditor', { kind: 'new' })}
-      />
-    );
 
   return (
     <TabScreen
       title="Tasks"
       action={<LockButton />}
-      footer={footer}
+      footer={<TasksFooter view={view} />}
       layout={view === 'list' ? 'fixed' : 'scroll'}
     >
-      {view === 'list' ? <TaskList header={header} /> : header}
+      {view === 'list' ? (
+        <TaskList header={header} footer={isLargeText && <TemplatesButton />} />
+      ) : (
+        header
+      )}
       {view === 'week' && <TaskWeekView />}
       {view === 'days_off' && <DaysOffList />}
     </TabScreen>

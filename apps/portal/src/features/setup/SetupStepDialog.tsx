@@ -3,13 +3,13 @@ import { setupMessages } from '@daily-routine/client/setup/messages';
 import type { SetupStepId } from '@daily-routine/client/setup/setup-steps';
 import { Button, Text } from '@mantine/core';
 import type { ReactElement } from 'react';
-import { Navigate } from 'react-router';
 import { Dialog } from '../../components/Dialog';
 import { DialogFooter } from '../../components/DialogFooter';
 import { ContactDialog } from '../contacts/ContactDialog';
 import { GuideList } from '../credentials/GuideList';
 import { PinDialog } from '../credentials/PinDialog';
 import { PlaceDialog } from '../places/PlaceDialog';
+import { RewardDialog } from '../rewards/RewardDialog';
 import { ChildCodeDialog } from '../settings/ChildCodeDialog';
 import { TemplateDialog } from '../tasks/TemplateDialog';
 
@@ -42,7 +42,7 @@ export function SetupStepDialog({ stepId, onClose }: SetupStepDialogProps): Reac
     case 'tasks':
       return <TemplateDialog onClose={onClose} />;
     case 'reward':
-      return <Navigate to="/rewards" />;
+      return <RewardDialog draft={undefined} onClose={onClose} />;
     case 'contact':
       return <ContactDialog contact={undefined} onClose={onClose} />;
     case 'home':

@@ -1,3 +1,4 @@
+import { screen } from '@testing-library/react-native';
 import { TEST_PIN } from '../../../testing/render-app';
 import { enterPin, openTab, pressButton } from '../../../testing/user-actions';
 
@@ -11,4 +12,5 @@ export async function openUnlockScreen(): Promise<void> {
 export async function unlockParentMode(pin = TEST_PIN): Promise<void> {
   await openUnlockScreen();
   await enterPin(pin);
+  await screen.findByRole('tab', { name: 'Dashboard' });
 }
