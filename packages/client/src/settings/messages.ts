@@ -31,5 +31,5 @@ export const settingsMessages = {
 };
 
 export function formatTimeZone(timeZone: string): string {
-  return timeZone.replaceAll('_', ' ');
+  return timeZone.replaceAll('_', ' ').replaceAll('/', ' / ');
 }

@@ -52,6 +52,7 @@ test.each([
 
 test.each([
   [' ', 'Enter a phone number'],
+  ['07400 12', 'too short'],
   ['07400 1234', 'too short'],
   ['07400 12345', 'too short'],
   ['07400 1234567', 'too long'],

@@ -1,21 +1,18 @@
 import { spacing } from '@daily-routine/design/tokens';
 import { useState, type ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions } from 'react-native';
-import { Banner } from '../../components/Banner';
+import { StyleSheet } from 'react-native';
 import { Button } from '../../components/Button';
 import { IconButton } from '../../components/IconButton';
-import { Column, Row, Spacer } from '../../components/Layout';
-import { PictureTile } from '../../components/PictureTile';
+import { Row, Spacer } from '../../components/Layout';
 import { ReadAloudButton } from '../../components/ReadAloudButton';
 import { Screen } from '../../components/Screen';
 import { StepIndicator } from '../../components/StepIndicator';
-import { Text } from '../../components/Text';
 import { useAnnouncement } from '../../components/use-announcement';
 import { useAndroidBack } from '../../navigation/use-android-back';
 import { useAppTheme } from '../../theme/theme';
-import { FactList } from './FactList';
 import { formatSpokenFacts } from './facts';
-import { useOnboardingPages, type OnboardingPage } from './use-onboarding-pages';
+import { OnboardingPageView } from './OnboardingPageView';
+import { useOnboardingPages } from './use-onboarding-pages';
 
 interface OnboardingFlowProps {
   onComplete: () => void;
@@ -25,35 +22,6 @@ interface OnboardingFlowProps {
 function PreviousPageButton({ onPress }: { onPress: () => void }): ReactElement {
   useAndroidBack(onPress);
   return <IconButton icon="arrow-left" label="Back" onPress={onPress} />;
-}
-
-function PageContent({
-  picture,
-  title,
-  facts,
-  permissionRequest,
-  confirmation,
-}: OnboardingPage): ReactElement {
-  const { isLargeText } = useAppTheme();
-  const { height } = useWindowDimensions();
-
-  return (
-    <>
-      <Column align="center" gap="md" style={styles.heading}>
-        {!isLargeText && (
-          <PictureTile picture={picture} shape="circle" size={Math.round(height / 6.5)} />
-        )}
-        <Text role="heading" variant="title" align="center">
-          {title}
-        </Text>
-      </Column>
-      <FactList facts={facts} />
-      {permissionRequest && <Banner tone="info" title={permissionRequest.message} />}
-      {confirmation !== undefined && (
-        <Banner tone="info" icon="check-circle" title={confirmation} />
-      )}
-    </>
-  );
 }
 
 export function OnboardingFlow({ onComplete, onOpenHelp }: OnboardingFlowProps): ReactElement {
@@ -96,13 +64,11 @@ export function OnboardingFlow({ onComplete, onOpenHelp }: OnboardingFlowProps):
   return (
     <Screen key={pageIndex} header={header} footer={footer}>
       <StepIndicator stepIndex={pageIndex} stepCount={pages.length} />
-      <PageContent {...page} />
-      {isLargeText && skipButton}
+      <OnboardingPageView page={page}>{isLargeText && skipButton}</OnboardingPageView>
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
   header: { paddingTop: spacing.sm, paddingBottom: spacing.md },
-  heading: { paddingVertical: spacing.xs },
 });

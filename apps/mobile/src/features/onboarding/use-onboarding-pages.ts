@@ -47,7 +47,7 @@ export function useOnboardingPages(): [OnboardingPage, ...OnboardingPage[]] {
     },
     {
       picture: 'compass',
-      title: 'How the app uses your location',
+      title: 'Your location',
       facts: listLocationReasons(parentsText),
       ...(location?.step === 'always'
         ? { confirmation: location.title }

@@ -18,8 +18,8 @@ interface OptionListProps {
 
 function OptionList({ options, value, onChange }: OptionListProps): ReactElement {
   const [query, setQuery] = useState('');
-  const matches = options.filter(({ label, description = '' }) =>
-    `${label} ${description}`.toLowerCase().includes(query.trim().toLowerCase()),
+  const matches = options.filter(({ label, description, keywords = [] }) =>
+    [label, description, ...keywords].join(' ').toLowerCase().includes(query.trim().toLowerCase()),
   );
 
   return (

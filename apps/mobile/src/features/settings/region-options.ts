@@ -7,8 +7,9 @@ import { rawTimeZones } from '@vvo/tzdb';
 export interface SearchOption {
   value: string;
   label: string;
-  /** Also searched. */
   description?: string;
+  /** Searched, but not shown. */
+  keywords?: string[];
 }
 
 const countryNamesByCode = new Map(
@@ -33,6 +34,7 @@ export function listTimeZoneOptions(countryCode: string): SearchOption[] {
   ].map((zone) => ({
     value: zone.name,
     label: formatTimeZone(zone.name),
-    description: `${zone.countryName}: ${zone.mainCities.join(', ')}`,
+    description: zone.countryName,
+    keywords: zone.mainCities,
   }));
 }

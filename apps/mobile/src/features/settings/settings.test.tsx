@@ -66,9 +66,9 @@ test('the country and time zone are chosen by search', async () => {
   await pressButton('Country: United Kingdom');
   await fillField('Search', 'irel');
   await pressControl('radio', 'Ireland');
-  await pressButton('Time zone: Europe/London');
+  await pressButton('Time zone: Europe / London');
   await fillField('Search', 'dublin');
-  await pressControl('radio', /^Europe\/Dublin/);
+  await pressControl('radio', /Dublin/);
   await pressButton('Save');
 
   expect(server.getState().household).toMatchObject({

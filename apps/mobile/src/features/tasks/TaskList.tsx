@@ -1,3 +1,4 @@
+import { formatCount } from '@daily-routine/client/format/text';
 import { useFormatters } from '@daily-routine/client/format/use-formatters';
 import { useHouseholdState, useToday } from '@daily-routine/client/household/hooks';
 import { describeRepeat, taskMessages } from '@daily-routine/client/tasks/messages';
@@ -58,13 +59,14 @@ export function TaskList({ header, footer }: TaskListProps): ReactElement {
 function TaskListRow({ task }: { task: Task }): ReactElement {
   const navigation = useAppNavigation();
   const { formatTime } = useFormatters();
-  const today = useToday();
+  const schedule = `${formatTime(task.dueTime)} · ${describeRepeat(task, useToday())}`;
 
   return (
     <ListRow
       leading={<PictureTile picture={task.icon} />}
       title={task.title}
-      subtitle={`${formatTime(task.dueTime)} · ${describeRepeat(task, today)}`}
+      subtitle={schedule}
+      accessibilityLabel={`${task.title}, ${schedule}, ${formatCount(task.stars, 'star')}`}
       trailing={<StarBadge count={task.stars} variant={task.paused ? 'outline' : 'filled'} />}
       action={<TaskMenu task={task} />}
       onPress={() => navigation.navigate('TaskEditor', { kind: 'edit', task })}

@@ -3,6 +3,7 @@ import { Button } from '../../components/Button';
 import type { FieldOption } from '../../components/Field';
 import { Column, EqualColumns } from '../../components/Layout';
 import { SegmentedControl } from '../../components/SegmentedControl';
+import { SelectField } from '../../components/SelectField';
 import { TabScreen } from '../../components/TabScreen';
 import { useAppNavigation } from '../../navigation/use-app-navigation';
 import { useAppTheme } from '../../theme/theme';
@@ -60,10 +61,15 @@ function TasksFooter({ view }: { view: TasksView }): ReactElement {
 export function TasksScreen(): ReactElement {
   const { isLargeText } = useAppTheme();
   const [view, setView] = useState<TasksView>('list');
+  const viewProps = { label: 'View', options: viewOptions, value: view, onChange: setView };
   const header = (
     <Column gap="md">
       <UrgentAlertBanner />
-      <SegmentedControl label="View" options={viewOptions} value={view} onChange={setView} />
+      {isLargeText ? (
+        <SelectField isLabelHidden {...viewProps} />
+      ) : (
+        <SegmentedControl {...viewProps} />
+      )}
     </Column>
   );
 
