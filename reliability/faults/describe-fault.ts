@@ -93,12 +93,10 @@ export function describeFault(title: string, injectFault: (system: System) => Pr
       expect(backlog[listName]).toEqual([]);
     });
 
-    test('no server process crashes', () => {
-      const crashedServers = deployment.servers.filter(
-        (server) => server.hasExited() && !server.childProcess.killed,
-      );
+    test('no server process exits with an error', () => {
+      const exitCodes = deployment.servers.map(({ childProcess }) => childProcess.exitCode);
 
-      expect(crashedServers.map(({ childProcess }) => childProcess.pid)).toEqual([]);
+      expect(exitCodes.filter((exitCode) => exitCode !== null && exitCode !== 0)).toEqual([]);
     });
 
     test('the logs hold no private data', () => {

@@ -1,12 +1,14 @@
 import type { Alert } from '@daily-routine/domain/alerts/schemas';
-import { getAlertPosition } from '@daily-routine/domain/alerts/selectors';
+import { getAlertPosition, isUrgent } from '@daily-routine/domain/alerts/selectors';
 import type { ServerContext } from '../context';
 import type { Database } from '../database/database';
-import { defineJob, enqueueJob } from '../jobs/job';
+import { defineJob, enqueueJob, URGENT_PRIORITY } from '../jobs/job';
 import { lockHousehold } from '../sync/household-version';
 import { type AlertKey, alertKeySchema, findAlert, updateAlert } from './queries';
 
-const MAX_ATTEMPTS = 8;
+// With either priority, the attempts span about half an hour.
+const JOB_OPTIONS = { maxAttempts: 8 };
+const URGENT_JOB_OPTIONS = { priority: URGENT_PRIORITY, maxAttempts: 75 };
 
 async function lookUpAddress(
   { database, mapsClient }: ServerContext,
@@ -49,6 +51,6 @@ export async function enqueueAddressLookup(
     return;
   }
   const jobKey = `${lookUpAddressJob.name}:${householdId}:${alert.id}`;
-  const options = { jobKey, priority: -1, maxAttempts: MAX_ATTEMPTS };
+  const options = { ...(isUrgent(alert) ? URGENT_JOB_OPTIONS : JOB_OPTIONS), jobKey };
   await enqueueJob(transaction, lookUpAddressJob, { householdId, alertId: alert.id }, options);
 }

@@ -1,6 +1,7 @@
 import { SECOND_MS } from '@daily-routine/domain/common/dates';
 import type { FastifyInstance } from 'fastify';
 import type { ServerContext } from '../context';
+import { startPeriodicTask } from '../jobs/periodic-task';
 import { enqueueDelivery } from './delivery/deliver-alert';
 import { releaseDueTransitions } from './transitions';
 
@@ -25,22 +26,14 @@ export async function sweepAlerts(context: ServerContext): Promise<void> {
  * with a process, so cron alone cannot push an alert within 60 seconds of a recovery.
  */
 export function registerSweepTimer(server: FastifyInstance, context: ServerContext): void {
-  let timer: NodeJS.Timeout | undefined;
-  let activeSweep: Promise<void> | null = null;
-
-  function startSweep(): void {
-    activeSweep ??= sweepAlerts(context)
-      .catch((error: unknown) => context.logger.warn({ err: error }, 'The alert sweep failed'))
-      .finally(() => {
-        activeSweep = null;
-      });
-  }
+  let stopSweeping: (() => Promise<void>) | undefined;
 
   server.addHook('onListen', async () => {
-    timer = setInterval(startSweep, SWEEP_INTERVAL_MS);
+    stopSweeping = startPeriodicTask(SWEEP_INTERVAL_MS, () =>
+      sweepAlerts(context).catch((error: unknown) => {
+        context.logger.warn({ err: error }, 'The alert sweep failed');
+      }),
+    );
   });
-  server.addHook('preClose', async () => {
-    clearInterval(timer);
-    await activeSweep;
-  });
+  server.addHook('preClose', async () => stopSweeping?.());
 }

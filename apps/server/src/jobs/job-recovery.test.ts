@@ -64,6 +64,21 @@ test("a long cron job does not unlock its worker's other jobs", async ({
   expect(emailSender.sentEmails).toEqual([]);
 });
 
+test("a cron job's next occurrence replaces the run of a killed worker", async ({ database }) => {
+  const addOccurrence = sql`
+    select graphile_worker.add_job('close_days', job_key => 'close_days', max_attempts => 1)
+  `;
+  await addOccurrence.execute(database);
+  await lockJobs(database, 600);
+
+  await addOccurrence.execute(database);
+
+  const { rows } = await sql`select key from graphile_worker.jobs where locked_at is null`.execute(
+    database,
+  );
+  expect(rows).toEqual([{ key: 'close_days' }]);
+});
+
 test.for([true, false])(
   'only an urgent email is retried within 20 seconds: isUrgent=%s',
   async (isUrgent, { database }) => {

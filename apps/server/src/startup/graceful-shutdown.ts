@@ -4,6 +4,7 @@ import { exitWithError } from './exit-with-error';
 
 /** Below the 30 seconds after which most process managers send SIGKILL. */
 const SHUTDOWN_TIMEOUT_MS = 25 * SECOND_MS;
+const IDLE_CHECK_INTERVAL_MS = 100;
 
 /** On SIGTERM or SIGINT, finishes the requests and jobs in progress and then exits. */
 export function registerGracefulShutdown(server: FastifyInstance): void {
@@ -20,6 +21,8 @@ export function registerGracefulShutdown(server: FastifyInstance): void {
       () => exitWithError('Shutdown failed', `timeoutMs=${SHUTDOWN_TIMEOUT_MS}`),
       SHUTDOWN_TIMEOUT_MS,
     );
+    // `close` waits for keep-alive connections, and ends only those that are idle when it starts.
+    setInterval(() => server.server.closeIdleConnections(), IDLE_CHECK_INTERVAL_MS);
     server.close().then(
       () => process.exit(0),
       (error: unknown) => exitWithError('Shutdown failed', error),
