@@ -32,6 +32,8 @@ test('acceptance 1: a new household has nothing planned and no stars', async ({
   const phone = await openPhone(household.child);
 
   await expect(phone.getByText('Nothing planned today.')).toBeVisible();
+  await phone.getByRole('tab', { name: 'Stars' }).click();
+  await phone.getByRole('heading', { name: 'Your stars' }).waitFor();
   await expect(getBalance(phone, 0)).toBeVisible();
 });
 
