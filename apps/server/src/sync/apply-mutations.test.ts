@@ -1,3 +1,4 @@
+import { buildLogEntryFields } from '@daily-routine/domain/feelings/testing/log-entries';
 import { updateHousehold } from '@daily-routine/domain/household/changes';
 import { acceptMutation } from '@daily-routine/domain/sync/mutator';
 import { mutators } from '@daily-routine/domain/sync/mutators';
@@ -82,4 +83,23 @@ test('a failing day close rejects no mutation', async ({ context, household, dat
   } finally {
     await sql`alter table households drop constraint no_day_close`.execute(database);
   }
+});
+
+test('a new feeling cannot replace one that is older than the snapshot', async ({
+  context,
+  household,
+  clock,
+  runCronJobs,
+}) => {
+  const actor = { householdId: household.id, userId: household.child.id, role: 'child' };
+  const input = { entryId: crypto.randomUUID(), fields: buildLogEntryFields() };
+  await applyMutations(context, actor, [buildEnvelope('createLogEntry', input)]);
+  clock.setNow('2027-02-01T10:00:00.000Z');
+  await runCronJobs();
+
+  const results = await applyMutations(context, actor, [
+    buildEnvelope('createLogEntry', input, { createdAt: clock.getNow() }),
+  ]);
+
+  expect(results).toMatchObject([{ outcome: { code: 'day_ended' } }]);
 });

@@ -146,9 +146,10 @@ function getBatchScope(envelopes: Envelope[], now: string): HistoryScope {
     .flatMap(({ mutation }) => getMutator(mutation).getHistoryScope?.(mutation.input) ?? []);
   return {
     startDate: scopes.reduce(
-      (earliest, { date }) => (date < earliest ? date : earliest),
+      (earliest, { date = earliest }) => (date < earliest ? date : earliest),
       getSnapshotScope(now).startDate,
     ),
     taskIds: scopes.flatMap(({ taskId }) => taskId ?? []),
+    logEntryIds: scopes.flatMap(({ logEntryId }) => logEntryId ?? []),
   };
 }

@@ -48,6 +48,7 @@ const createLogEntry = defineMutator({
     entryId: uuidSchema,
     fields: logEntryFieldsSchema,
   }),
+  getHistoryScope: ({ entryId }) => ({ logEntryId: entryId }),
   apply(state, { entryId, fields }, context) {
     const existingEntry = findRow(state, 'logEntries', entryId);
     if (existingEntry !== undefined) {

@@ -38,9 +38,13 @@ export interface Mutator<Schema extends v.GenericSchema = v.GenericSchema> {
   input: Schema;
   /**
    * What `apply` reads that a snapshot may no longer hold. The server loads the history back to
-   * `date`, and `taskId` even if it was deleted long ago.
+   * `date`, and the rows `taskId` and `logEntryId` whatever their age.
    */
-  getHistoryScope?(input: v.InferOutput<Schema>): { date: string; taskId?: string };
+  getHistoryScope?(input: v.InferOutput<Schema>): {
+    date?: string;
+    taskId?: string;
+    logEntryId?: string;
+  };
   /** A pure function. Applying it to a state that already contains its effect changes nothing. */
   apply(
     state: HouseholdState,
