@@ -28,7 +28,7 @@ export function TitleFields({ taskForm, stepIndex }: TitleFieldsProps): ReactEle
         <TextField
           ref={title.field.ref}
           label={isStep ? 'What to do' : 'Title'}
-          placeholder={isStep ? 'Such as Put on socks' : 'Such as Brush teeth'}
+          placeholder={isStep ? undefined : 'Such as Get up'}
           autoFocus={isStep && title.field.value === ''}
           enterKeyHint="done"
           value={title.field.value}
