@@ -24,6 +24,18 @@ export async function fetchPhotoIds(api: ApiClient, householdId: string): Promis
   return photoIds;
 }
 
+/** On Android, expo/fetch resolves with the part that has arrived when a download is interrupted. */
+async function readCompleteBody(response: Response): Promise<Uint8Array<ArrayBuffer>> {
+  const bytes = new Uint8Array(await response.arrayBuffer());
+  const contentLength = Number(response.headers.get('content-length'));
+  if (bytes.byteLength < contentLength) {
+    throw new Error(
+      `Truncated body: byteLength=${bytes.byteLength}, contentLength=${contentLength}`,
+    );
+  }
+  return bytes;
+}
+
 /** Returns the JPEG's bytes, or null if the photo has been deleted. */
 export async function downloadPhoto(
   api: ApiClient,
@@ -34,7 +46,7 @@ export async function downloadPhoto(
     return await api.sendRequest({
       method: 'GET',
       path: getPhotoPath(householdId, photoId),
-      readBody: async (response) => new Uint8Array(await response.arrayBuffer()),
+      readBody: readCompleteBody,
     });
   } catch (error) {
     if (hasErrorCode(error, 'not_found')) {
