@@ -1,6 +1,6 @@
 import { radius, spacing } from '@daily-routine/design/tokens';
 import { useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import { useAppTheme } from '../theme/theme';
 import { Icon } from './Icon';
 import { PicturePicker } from './PicturePicker';
@@ -26,9 +26,15 @@ export function PictureField({
 }: PictureFieldProps): ReactElement {
   const { colors } = useAppTheme();
   const [isOpen, setIsOpen] = useState(false);
+
+  function openPicker(): void {
+    Keyboard.dismiss();
+    setIsOpen(true);
+  }
+
   return (
     <>
-      <Touchable aria-label={label} style={styles.button} onPress={() => setIsOpen(true)}>
+      <Touchable aria-label={label} style={styles.button} onPress={openPicker}>
         <PictureTile
           picture={value ?? 'camera'}
           size={size}

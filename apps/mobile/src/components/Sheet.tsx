@@ -1,11 +1,13 @@
 import { radius, spacing } from '@daily-routine/design/tokens';
-import { useState, type ReactElement, type ReactNode } from 'react';
-import { Animated, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { NavigationContext } from '@react-navigation/native';
+import { useContext, useEffect, useState, type ReactElement, type ReactNode } from 'react';
+import { Animated, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { MAX_CONTENT_WIDTH, useAppTheme } from '../theme/theme';
 import { IconButton } from './IconButton';
 import { Column, Row } from './Layout';
+import { ModalLayer } from './ModalLayer';
 import { Text } from './Text';
 
 const SLIDE_DISTANCE = 48;
@@ -14,7 +16,7 @@ const SLIDE_DURATION_MS = 180;
 interface SheetProps {
   isOpen: boolean;
   title: string;
-  /** Called by the Close button, a tap outside the sheet and Android's Back. */
+  /** Called by the Close button, a tap outside the sheet, Android's Back and a change of screen. */
   onClose: () => void;
   /** Buttons that stay visible under the content. With large text they scroll with it. */
   footer?: ReactNode;
@@ -65,6 +67,8 @@ function SheetContent({ title, onClose, footer, layout, children }: SheetProps):
 }
 
 function OpenSheet(props: SheetProps): ReactElement {
+  const { onClose } = props;
+  const navigation = useContext(NavigationContext);
   const { colors, isMotionReduced } = useAppTheme();
   const insets = useSafeAreaInsets();
   const [translateY] = useState(() => new Animated.Value(isMotionReduced ? 0 : SLIDE_DISTANCE));
@@ -76,41 +80,33 @@ function OpenSheet(props: SheetProps): ReactElement {
     transform: [{ translateY }],
   };
 
-  function startSlide(): void {
-    Animated.timing(translateY, {
+  useEffect(() => {
+    const slide = Animated.timing(translateY, {
       toValue: 0,
       duration: SLIDE_DURATION_MS,
       useNativeDriver: true,
-    }).start();
-  }
+    });
+    slide.start();
+    return () => slide.stop();
+  }, [translateY]);
 
-  // The Modal itself is not animated: iOS cannot present one while another is animating out.
+  // A tapped notification opens its screen underneath the sheet.
+  useEffect(() => navigation?.addListener('blur', () => onClose()), [navigation, onClose]);
+
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={props.title}
-      onShow={startSlide}
-      onRequestClose={props.onClose}
-    >
+    <ModalLayer label={props.title} onClose={onClose}>
       <View style={[styles.backdrop, { backgroundColor: colors.backdrop }]}>
         <KeyboardAvoidingView
           behavior="padding"
           style={[styles.container, { paddingTop: insets.top + spacing.md }]}
         >
-          <Pressable
-            aria-hidden
-            tabIndex={-1}
-            style={StyleSheet.absoluteFill}
-            onPress={props.onClose}
-          />
-          <Animated.View style={[styles.sheet, sheetStyle]} onAccessibilityEscape={props.onClose}>
+          <Pressable aria-hidden tabIndex={-1} style={StyleSheet.absoluteFill} onPress={onClose} />
+          <Animated.View style={[styles.sheet, sheetStyle]} onAccessibilityEscape={onClose}>
             <SheetContent {...props} />
           </Animated.View>
         </KeyboardAvoidingView>
       </View>
-    </Modal>
+    </ModalLayer>
   );
 }
 

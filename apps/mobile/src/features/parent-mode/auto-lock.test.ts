@@ -49,13 +49,23 @@ test('going to the background after a dialog has closed locks', async () => {
   expect(onLock).toHaveBeenCalled();
 });
 
-test('returning from a photo picker after 5 minutes locks', () => {
+test('the idle timeout does not lock under an open photo picker', () => {
   const { autoLock, onLock, clock, appState } = startAutoLock();
   void autoLock.platform.photoPicker.pickPhoto('library');
   appState.setStatus('background');
 
   clock.setNow(addMilliseconds(START_TIME, 5 * MINUTE_MS));
   appState.setStatus('foreground');
+
+  expect(onLock).not.toHaveBeenCalled();
+});
+
+test('a dialog that closes after the idle timeout locks', async () => {
+  const { autoLock, onLock, clock } = startAutoLock();
+  const dialogResult = autoLock.platform.location.requestBackgroundPermission();
+
+  clock.setNow(addMilliseconds(START_TIME, 5 * MINUTE_MS));
+  await dialogResult;
 
   expect(onLock).toHaveBeenCalled();
 });

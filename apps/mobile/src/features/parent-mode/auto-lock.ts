@@ -25,11 +25,18 @@ export function createAutoLock(platform: Platform, onLock: () => void): AutoLock
     }
   }
 
+  /** On iOS, a sheet that is unmounted under the photo picker stays on screen and blocks every touch. */
+  function lockIfIdleWithoutDialog(): void {
+    if (openDialogCount === 0) {
+      lockIfIdle();
+    }
+  }
+
   function handleAppStatus(status: AppStatus): void {
     if (status === 'background' && openDialogCount === 0) {
       onLock();
     } else {
-      lockIfIdle();
+      lockIfIdleWithoutDialog();
     }
   }
 
@@ -40,6 +47,7 @@ export function createAutoLock(platform: Platform, onLock: () => void): AutoLock
       return await openDialog();
     } finally {
       openDialogCount -= 1;
+      lockIfIdle();
     }
   }
 
@@ -64,7 +72,7 @@ export function createAutoLock(platform: Platform, onLock: () => void): AutoLock
       lastActivityAt = clock.getNow();
     },
     startWatching() {
-      const timer = setInterval(lockIfIdle, SECOND_MS);
+      const timer = setInterval(lockIfIdleWithoutDialog, SECOND_MS);
       const unsubscribe = appState.subscribe(handleAppStatus);
       // The user can leave the app while the PIN is still being checked.
       handleAppStatus(appState.getStatus());

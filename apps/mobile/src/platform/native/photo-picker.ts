@@ -1,4 +1,5 @@
 import * as ImagePicker from 'expo-image-picker';
+import { Platform } from 'react-native';
 import { toByteArray } from 'react-native-quick-base64';
 import type { PhotoPicker, PhotoPickResult, PhotoSource } from '../photo-picker';
 
@@ -12,6 +13,18 @@ const pickerOptions: ImagePicker.ImagePickerOptions = {
   base64: true,
 };
 
+const IOS_DISMISSAL_DURATION_MS = 600;
+
+/**
+ * On iOS the library reports the result before its picker has slid away, and has no event for that.
+ * A Modal that closes under the picker stays on screen and blocks every touch.
+ */
+async function waitForDismissal(): Promise<void> {
+  if (Platform.OS === 'ios') {
+    await new Promise((resolve) => setTimeout(resolve, IOS_DISMISSAL_DURATION_MS));
+  }
+}
+
 async function launchPicker(source: PhotoSource): Promise<PhotoPickResult> {
   // The system's library picker needs no permission.
   if (source === 'camera' && !(await ImagePicker.requestCameraPermissionsAsync()).granted) {
@@ -20,6 +33,7 @@ async function launchPicker(source: PhotoSource): Promise<PhotoPickResult> {
   const launch =
     source === 'camera' ? ImagePicker.launchCameraAsync : ImagePicker.launchImageLibraryAsync;
   const { canceled, assets } = await launch(pickerOptions);
+  await waitForDismissal();
   if (canceled) {
     return { status: 'cancelled' };
   }
