@@ -132,3 +132,10 @@ test('a second read waits until the first has been released', async () => {
 
   expect(nfcManager.requestTechnology).toHaveBeenCalledTimes(1);
 });
+
+test('reader mode outlasts a successful read, so that the card can be taken away', async () => {
+  await createNativeNfcReader().readTag(options);
+  await jest.runAllTimersAsync();
+
+  expect(nfcManager.cancelTechnologyRequest).toHaveBeenCalledWith({ delayMsAndroid: 3000 });
+});

@@ -10,6 +10,12 @@ const readerModeOptions = {
     NfcAdapter.FLAG_READER_NO_PLATFORM_SOUNDS,
 };
 
+/**
+ * Once reader mode ends, Android opens its own tag viewer for a card that is still on the phone.
+ * That sends the app to the background, which locks parent mode between a registration's two scans.
+ */
+const CARD_REMOVAL_DELAY_MS = 3000;
+
 async function getStatus(): Promise<NfcStatus> {
   // `isEnabled` is always true on iOS, even without the hardware.
   if (!(await NfcManager.isSupported().catch(() => false))) {
@@ -76,7 +82,7 @@ function createPendingRead(timeoutMs: number): PendingRead {
 export function createNativeNfcReader(): NfcReader {
   let isStarted = false;
   let currentRead: PendingRead | undefined;
-  /** Overlapping requests fail, and Android takes a second to release the previous one. */
+  /** Overlapping requests fail, and Android takes seconds to release the previous one. */
   let readerReleased = Promise.resolve();
 
   async function scanTag(read: PendingRead, promptMessage: string): Promise<TagReadResult> {
@@ -103,8 +109,10 @@ export function createNativeNfcReader(): NfcReader {
       currentRead = read;
       readerReleased = readerReleased.then(async () => {
         void scanTag(read, promptMessage).catch(convertError).then(read.finish);
-        await read.result;
-        await NfcManager.cancelTechnologyRequest();
+        const { status } = await read.result;
+        await NfcManager.cancelTechnologyRequest({
+          delayMsAndroid: status === 'success' ? CARD_REMOVAL_DELAY_MS : undefined,
+        });
       });
       return read.result;
     },
