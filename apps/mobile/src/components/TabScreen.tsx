@@ -6,11 +6,30 @@ import { Column, Row } from './Layout';
 import { Screen, type ScreenLayoutProps } from './Screen';
 import { Text } from './Text';
 
-interface TabScreenProps extends ScreenLayoutProps {
+interface TabHeaderProps {
   title: string;
   subtitle?: string;
   /** A badge or small button beside the title. */
   action?: ReactNode;
+}
+
+export function TabHeader({ title, subtitle, action }: TabHeaderProps): ReactElement {
+  const { isLargeText } = useAppTheme();
+  const subtitleText = subtitle !== undefined && <Text color="textMuted">{subtitle}</Text>;
+  return (
+    <Column justify="center" style={styles.header}>
+      <Row wrap={isLargeText} justify="space-between">
+        <Column style={styles.titles}>
+          <Text role="heading" variant="display">
+            {title}
+          </Text>
+          {!isLargeText && subtitleText}
+        </Column>
+        {action}
+      </Row>
+      {isLargeText && subtitleText}
+    </Column>
+  );
 }
 
 /** The screen of a tab. Its large title scrolls with the content. */
@@ -20,23 +39,10 @@ export function TabScreen({
   action,
   children,
   ...layoutProps
-}: TabScreenProps): ReactElement {
-  const { isLargeText } = useAppTheme();
-  const subtitleText = subtitle !== undefined && <Text color="textMuted">{subtitle}</Text>;
+}: TabHeaderProps & ScreenLayoutProps): ReactElement {
   return (
     <Screen {...layoutProps}>
-      <Column justify="center" style={styles.header}>
-        <Row wrap={isLargeText} justify="space-between">
-          <Column style={styles.titles}>
-            <Text role="heading" variant="display">
-              {title}
-            </Text>
-            {!isLargeText && subtitleText}
-          </Column>
-          {action}
-        </Row>
-        {isLargeText && subtitleText}
-      </Column>
+      <TabHeader title={title} subtitle={subtitle} action={action} />
       {children}
     </Screen>
   );

@@ -1,52 +1,28 @@
 import { alertMessages } from '@daily-routine/client/alerts/messages';
 import { useResponseDisabledReason } from '@daily-routine/client/alerts/use-acknowledgement';
-import { useAlertInbox } from '@daily-routine/client/alerts/use-alert-inbox';
+import { useAlertInbox, type AlertInbox } from '@daily-routine/client/alerts/use-alert-inbox';
 import { useChildName, useHouseholdClient } from '@daily-routine/client/household/hooks';
-import { Fragment, type ReactElement } from 'react';
+import { spacing } from '@daily-routine/design/tokens';
+import type { ReactElement } from 'react';
+import { FlatList, StyleSheet } from 'react-native';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { ErrorState } from '../../components/ErrorState';
 import { IconLabel } from '../../components/IconLabel';
+import { Column } from '../../components/Layout';
 import { ListGroup } from '../../components/ListGroup';
 import { LoadingState } from '../../components/LoadingState';
+import { Screen } from '../../components/Screen';
 import { SectionHeader } from '../../components/SectionHeader';
-import { TabScreen } from '../../components/TabScreen';
+import { TabHeader } from '../../components/TabScreen';
 import { AcknowledgeButton } from './AcknowledgeButton';
 import { AlertRow } from './AlertRow';
 import { UrgentAlertBanner } from './UrgentAlertBanner';
 
-export function AlertsScreen(): ReactElement {
-  const { sections, unseenRoutineAlertIds, historyStatus, loadHistory } = useAlertInbox();
-  const { householdId } = useHouseholdClient();
+function InboxFooter({ sections, historyStatus, loadHistory }: AlertInbox): ReactElement {
   const childName = useChildName();
-  const canAcknowledgeAll =
-    useResponseDisabledReason() === null && unseenRoutineAlertIds.length > 0;
-
   return (
-    <TabScreen
-      title="Alerts"
-      action={
-        canAcknowledgeAll && (
-          <AcknowledgeButton
-            alertIds={unseenRoutineAlertIds}
-            variant="surface"
-            size="small"
-            label={alertMessages.acknowledgeAll}
-          />
-        )
-      }
-    >
-      <UrgentAlertBanner excludedHouseholdId={householdId} />
-      {sections.map(({ title, summaries }) => (
-        <Fragment key={title}>
-          <SectionHeader title={title} />
-          <ListGroup>
-            {summaries.map((summary) => (
-              <AlertRow key={summary.alert.id} summary={summary} />
-            ))}
-          </ListGroup>
-        </Fragment>
-      ))}
+    <Column gap="md" style={styles.footer}>
       {historyStatus === 'complete' && sections.length === 0 && (
         <EmptyState
           picture="bell"
@@ -62,6 +38,66 @@ export function AlertsScreen(): ReactElement {
         <Button variant="surface" label={alertMessages.loadOlder} onPress={loadHistory} />
       )}
       <IconLabel isCentered icon="shield-check" label={alertMessages.retention} />
-    </TabScreen>
+    </Column>
   );
 }
+
+export function AlertsScreen(): ReactElement {
+  const inbox = useAlertInbox();
+  const { sections, unseenRoutineAlertIds } = inbox;
+  const { householdId } = useHouseholdClient();
+  const canAcknowledgeAll =
+    useResponseDisabledReason() === null && unseenRoutineAlertIds.length > 0;
+
+  const header = (
+    <Column gap="md">
+      <TabHeader
+        title="Alerts"
+        action={
+          canAcknowledgeAll && (
+            <AcknowledgeButton
+              alertIds={unseenRoutineAlertIds}
+              variant="surface"
+              size="small"
+              label={alertMessages.acknowledgeAll}
+            />
+          )
+        }
+      />
+      <UrgentAlertBanner excludedHouseholdId={householdId} />
+    </Column>
+  );
+
+  return (
+    <Screen layout="fixed">
+      <FlatList
+        data={sections}
+        keyExtractor={(section) => section.title}
+        renderItem={({ item: { title, summaries } }) => (
+          <Column gap="md" style={styles.section}>
+            <SectionHeader title={title} />
+            <ListGroup>
+              {summaries.map((summary) => (
+                <AlertRow key={summary.alert.id} summary={summary} />
+              ))}
+            </ListGroup>
+          </Column>
+        )}
+        ListHeaderComponent={header}
+        ListFooterComponent={<InboxFooter {...inbox} />}
+        ListFooterComponentStyle={[styles.section, styles.footer]}
+        initialNumToRender={4}
+        style={styles.list}
+        contentContainerStyle={styles.listContent}
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  // Puts the scroll indicator at the edge of the screen.
+  list: { marginHorizontal: -spacing.lg },
+  listContent: { flexGrow: 1, paddingHorizontal: spacing.lg, paddingBottom: spacing.lg },
+  section: { paddingTop: spacing.md },
+  footer: { flexGrow: 1 },
+});
