@@ -114,3 +114,9 @@ describe('a render error in Today', () => {
     expect(screen.getByRole('heading', { name: 'Help' })).toBeOnTheScreen();
   });
 });
+
+test("the system's dialogs follow the chosen theme", async () => {
+  const { platform } = await renderApp({ displaySettings: { theme: 'dark' } });
+
+  expect(platform.display.store.getState().colorScheme).toBe('dark');
+});

@@ -10,7 +10,11 @@ import { Screen } from './components/Screen';
 import { RootNavigator } from './navigation/RootNavigator';
 import type { Platform } from './platform/platform';
 import { PlatformContext, usePlatform } from './platform/platform-context';
-import { createDisplaySettingsStore, DisplaySettingsContext } from './theme/display-settings';
+import {
+  createDisplaySettingsStore,
+  DisplaySettingsContext,
+  useDisplaySettings,
+} from './theme/display-settings';
 import { fontSources } from './theme/fonts';
 import { useAppTheme } from './theme/theme';
 import { ThemeProvider } from './theme/ThemeProvider';
@@ -33,11 +37,14 @@ function renderAppFailure(retry: () => void): ReactElement {
 }
 
 function AppContent(): ReactElement | null {
-  const { splashScreen } = usePlatform();
+  const { display, splashScreen } = usePlatform();
+  const { theme } = useDisplaySettings().settings;
   const { dark } = useAppTheme();
   const [areFontsLoaded, fontError] = useFonts(fontSources);
   // If the fonts fail to load, the app opens with the system's font.
   const isReady = areFontsLoaded || fontError !== null;
+
+  useEffect(() => display.setColorScheme(theme), [display, theme]);
 
   useEffect(() => {
     if (isReady) {

@@ -9,6 +9,7 @@ import { createFakeAppState, type FakeAppState } from './app-state';
 import { createFakeBackgroundTasks, type FakeBackgroundTasks } from './background-tasks';
 import { webCryptography } from './cryptography';
 import { createFakeDeviceInfo, type FakeDeviceInfo } from './device-info';
+import { createFakeDisplay, type FakeDisplay } from './display';
 import {
   createFakeHaptics,
   createFakeSpeech,
@@ -38,6 +39,7 @@ export interface FakePlatform extends Platform {
   backgroundTasks: FakeBackgroundTasks;
   clock: FakeClock;
   deviceInfo: FakeDeviceInfo;
+  display: FakeDisplay;
   geofencing: FakeGeofencing;
   haptics: FakeHaptics;
   linking: FakeLinking;
@@ -88,6 +90,7 @@ export function createFakePlatform({
     appState: createFakeAppState(),
     backgroundTasks,
     deviceInfo: createFakeDeviceInfo(systemStorage),
+    display: createFakeDisplay(),
     geofencing: createFakeGeofencing(location, backgroundTasks, systemStorage),
     haptics: createFakeHaptics(),
     linking: createFakeLinking(),

@@ -2,6 +2,7 @@ import type { ClientDependencies } from '@daily-routine/client/dependencies';
 import type { AppState } from './app-state';
 import type { BackgroundTasks } from './background-tasks';
 import type { DeviceInfo } from './device-info';
+import type { Display } from './display';
 import type { Geofencing } from './geofencing';
 import type { Haptics } from './haptics';
 import type { Linking } from './linking';
@@ -23,6 +24,7 @@ export interface Platform extends ClientDependencies {
   appState: AppState;
   backgroundTasks: BackgroundTasks;
   deviceInfo: DeviceInfo;
+  display: Display;
   geofencing: Geofencing;
   haptics: Haptics;
   linking: Linking;

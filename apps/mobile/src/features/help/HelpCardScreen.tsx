@@ -4,6 +4,7 @@ import type { HouseholdState } from '@daily-routine/domain/household/state';
 import type { ReactElement } from 'react';
 import { ReadAloudButton } from '../../components/ReadAloudButton';
 import { StackScreen } from '../../components/StackScreen';
+import { useKeepAwake } from '../../components/use-keep-awake';
 import { HelpCardView } from '../support-plan/HelpCardView';
 import { FirstContactButton } from './calls/FirstContactButton';
 
@@ -14,6 +15,7 @@ interface HelpCardLayoutProps {
 
 /** Takes `state` as a prop, so that it also works after the session has ended. */
 export function HelpCardLayout({ state, onBack }: HelpCardLayoutProps): ReactElement {
+  useKeepAwake();
   const card = getDisplayedHelpCard(state);
   const spokenText = [card.headline, ...card.lines.map(({ text }) => text)].join('\n');
   return (

@@ -4,6 +4,7 @@ import { Button } from '../../components/Button';
 import { Text } from '../../components/Text';
 import { useAnnouncement } from '../../components/use-announcement';
 import { useHaptics } from '../../components/use-haptics';
+import { useKeepAwake } from '../../components/use-keep-awake';
 import { useAppTheme } from '../../theme/theme';
 import type { Countdown } from './use-countdown';
 
@@ -31,6 +32,7 @@ export function TimerButton({ countdown }: { countdown: Countdown }): ReactEleme
     finished: { icon: 'arrow-counter-clockwise', label: 'Start timer again' },
   } as const;
 
+  useKeepAwake(countdown.status === 'running');
   useAnnouncement(isFinished ? timerFinishedMessage : null);
   useEffect(() => {
     if (isFinished) {

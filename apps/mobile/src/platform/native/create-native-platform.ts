@@ -6,6 +6,7 @@ import { nativeBackgroundTasks } from './background-tasks';
 import { getBuildSettings } from './build-settings';
 import { nativeCryptography } from './cryptography';
 import { nativeDeviceInfo, nativeDeviceName } from './device-info';
+import { nativeDisplay } from './display';
 import { nativeGeofencing } from './geofencing';
 import { nativeHaptics } from './haptics';
 import { nativeLinking } from './linking';
@@ -39,6 +40,7 @@ export async function createNativePlatform(): Promise<Platform> {
     appState: nativeAppState,
     backgroundTasks: nativeBackgroundTasks,
     deviceInfo: nativeDeviceInfo,
+    display: nativeDisplay,
     geofencing: nativeGeofencing,
     haptics: nativeHaptics,
     linking: nativeLinking,

@@ -1,11 +1,13 @@
 import { webCryptography } from '@daily-routine/dev/fakes/phone/cryptography';
 import NetInfo from '@react-native-community/netinfo';
+import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { getCalendars } from 'expo-localization';
 import { AppState } from 'react-native';
 import { nativeAppState } from './app-state';
 import { getBuildSettings } from './build-settings';
 import { nativeCryptography } from './cryptography';
 import { nativeDeviceInfo } from './device-info';
+import { nativeDisplay } from './display';
 import { createNativeNetwork } from './network';
 
 jest.mock('@react-native-community/netinfo', () =>
@@ -14,7 +16,11 @@ jest.mock('@react-native-community/netinfo', () =>
 jest.mock('expo-constants', () => ({
   expoConfig: jest.requireActual('../../../app.config').default,
 }));
-jest.mock('expo-crypto', () => ({}));
+jest.mock('expo-crypto', () => ({ randomUUID: jest.requireActual('node:crypto').randomUUID }));
+jest.mock('expo-keep-awake', () => ({
+  activateKeepAwakeAsync: jest.fn(async () => {}),
+  deactivateKeepAwake: jest.fn(async () => {}),
+}));
 jest.mock('expo-localization', () => ({ getCalendars: jest.fn() }));
 // The library implements Node's interface.
 jest.mock('react-native-quick-crypto', () => jest.requireActual('node:crypto'));
@@ -59,6 +65,17 @@ test('the time zone is read again on each call', () => {
   jest.mocked(getCalendars).mockReturnValue([{ timeZone: 'Europe/Paris' }]);
 
   expect(nativeDeviceInfo.getTimeZone()).toBe('Europe/Paris');
+});
+
+test('ending one request to keep the screen on leaves another active', () => {
+  const endFirstRequest = nativeDisplay.keepAwake();
+  nativeDisplay.keepAwake();
+
+  endFirstRequest();
+
+  const endedTags = jest.mocked(deactivateKeepAwake).mock.calls.flat();
+  const tags = jest.mocked(activateKeepAwakeAsync).mock.calls.flat();
+  expect(tags.filter((tag) => !endedTags.includes(tag))).toHaveLength(1);
 });
 
 describe('network', () => {
