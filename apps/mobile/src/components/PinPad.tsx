@@ -81,7 +81,7 @@ export function PinPad({
   }
 
   return (
-    <View style={[styles.pad, isDisabled && styles.disabled]}>
+    <View testID="pin-pad" style={[styles.pad, isDisabled && styles.disabled]}>
       <PinDots length={length} enteredCount={enteredCount} />
       {digitRows.map((digits) => (
         <View key={digits.join('')} style={styles.row}>

@@ -2,6 +2,7 @@ import { minTouchTarget, spacing } from '@daily-routine/design/tokens';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useAndroidBack } from '../navigation/use-android-back';
 import { useAppTheme } from '../theme/theme';
 import { IconButton } from './IconButton';
 import { Row } from './Layout';
@@ -12,7 +13,7 @@ interface StackScreenProps extends ScreenLayoutProps {
   title: string;
   /** An IconButton or ReadAloudButton opposite the back button. */
   action?: ReactNode;
-  /** Replaces going back one screen. */
+  /** Replaces going back one screen, for the back button and for Android's Back. */
   onBack?: () => void;
 }
 
@@ -26,6 +27,7 @@ export function StackScreen({
 }: StackScreenProps): ReactElement {
   const navigation = useNavigation();
   const { isLargeText } = useAppTheme();
+  useAndroidBack(onBack);
   const heading = (
     <Text role="heading" variant="heading" align="center">
       {title}

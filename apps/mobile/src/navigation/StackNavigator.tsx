@@ -18,7 +18,12 @@ export function StackNavigator({ screens }: StackNavigatorProps): ReactElement {
   return (
     <Stack.Navigator
       screenLayout={renderScreenLayout}
-      screenOptions={{ headerShown: false, animation: isMotionReduced ? 'none' : 'default' }}
+      screenOptions={{
+        headerShown: false,
+        animation: isMotionReduced ? 'none' : 'default',
+        // iOS 26 would take a drag to the right on a slider or a map as the back gesture.
+        fullScreenGestureEnabled: false,
+      }}
     >
       {entries.map(([name, component]) => (
         <Stack.Screen key={name} name={name} component={component} />

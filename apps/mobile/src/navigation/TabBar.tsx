@@ -6,7 +6,7 @@ import {
 } from '@react-navigation/bottom-tabs';
 import type { Route } from '@react-navigation/native';
 import { useContext, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View, type AccessibilityProps } from 'react-native';
 import { Badge } from 'react-native-paper';
 import { Text } from '../components/Text';
 import { Touchable } from '../components/Touchable';
@@ -14,6 +14,13 @@ import { OfflineNote } from '../features/sync/OfflineNote';
 import { SyncNoticeBar } from '../features/sync/SyncNoticeBar';
 import { fontFamilies } from '../theme/fonts';
 import { MAX_CONTENT_WIDTH, useAppTheme } from '../theme/theme';
+
+/** iOS ignores the `tablist` and `tab` roles. Android throws for `tabbar`. */
+const tabListProps: AccessibilityProps =
+  Platform.OS === 'ios' ? { accessibilityRole: 'tabbar' } : { role: 'tablist' };
+
+/** iOS's inset has free space above the home bar. Android's buttons fill theirs. */
+const INSET_OVERLAP = Platform.OS === 'android' ? 0 : spacing.sm;
 
 interface TabButtonProps {
   label: string;
@@ -28,6 +35,7 @@ function TabButton({ label, options, isSelected, onPress }: TabButtonProps): Rea
   const { tabBarIcon, tabBarBadge } = options;
   return (
     <Touchable
+      testID={`tab-${label}`}
       role="tab"
       aria-label={tabBarBadge ? `${label}, ${tabBarBadge} new` : label}
       aria-selected={isSelected}
@@ -71,7 +79,7 @@ export function TabBar({
   const barStyle = {
     backgroundColor: colors.surface,
     borderTopColor: colors.divider,
-    paddingBottom: Math.max(insets.bottom - spacing.sm, spacing.xs),
+    paddingBottom: Math.max(insets.bottom - INSET_OVERLAP, spacing.xs),
   };
 
   function selectTab(route: Route<string>): void {
@@ -88,7 +96,7 @@ export function TabBar({
     >
       <SyncNoticeBar />
       <OfflineNote />
-      <View role="tablist" style={styles.tabs}>
+      <View {...tabListProps} style={styles.tabs}>
         {state.routes.map((route, index) => (
           <TabButton
             key={route.key}

@@ -1,10 +1,10 @@
 import { useEffect } from 'react';
 import { BackHandler, Platform } from 'react-native';
 
-/** While the caller is mounted, Android's Back calls `onBack` instead of leaving the screen. */
-export function useAndroidBack(onBack: () => void): void {
+/** While `onBack` is defined, Android's Back calls it instead of leaving the screen. */
+export function useAndroidBack(onBack: (() => void) | undefined): void {
   useEffect(() => {
-    if (Platform.OS !== 'android') {
+    if (Platform.OS !== 'android' || onBack === undefined) {
       return undefined;
     }
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => {

@@ -31,8 +31,9 @@ export function PlaceFields({ placeForm }: { placeForm: PlaceForm }): ReactEleme
     <>
       <Field label={`${messages.radius}: ${placeForm.radiusText}`} hint={messages.radiusHint}>
         <Slider
-          aria-label={messages.radius}
-          aria-valuetext={placeForm.radiusText}
+          // The library passes its props straight to a native view, which has no `aria-*` props.
+          accessibilityLabel={messages.radius}
+          accessibilityValue={{ text: placeForm.radiusText }}
           style={{ height: minTouchTarget }}
           tapToSeek
           minimumValue={MIN_RADIUS_M}

@@ -46,6 +46,7 @@ export function CodeField({ value, error, onChange }: CodeFieldProps): ReactElem
         </View>
         {/* No maxLength: it would cut a pasted "004 217" before the space is removed. */}
         <TextInput
+          testID="code-input"
           aria-label="Code"
           accessibilityHint={error}
           autoComplete="one-time-code"

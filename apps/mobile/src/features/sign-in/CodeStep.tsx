@@ -5,7 +5,6 @@ import type { ReactElement } from 'react';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { StackScreen } from '../../components/StackScreen';
-import { useAndroidBack } from '../../navigation/use-android-back';
 import { CodeField } from './CodeField';
 import { SignInHeading } from './SignInHeading';
 
@@ -32,14 +31,10 @@ function ResendButton({ form }: { form: SignInForm }): ReactElement {
 }
 
 export function CodeStep({ method, form }: CodeStepProps): ReactElement {
-  const { returnToEmail } = form;
-  // This step shares its route with the email step, so Android's Back needs its own handler.
-  useAndroidBack(returnToEmail);
-
   return (
     <StackScreen
       title="Sign in"
-      onBack={returnToEmail}
+      onBack={form.returnToEmail}
       footer={<Button label="Sign in" isLoading={form.isBusy} onPress={form.submitCode} />}
     >
       {method === 'email_code' ? (

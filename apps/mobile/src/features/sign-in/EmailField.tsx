@@ -10,6 +10,7 @@ interface EmailFieldProps {
 export function EmailField({ label, form }: EmailFieldProps): ReactElement {
   return (
     <TextField
+      testID="email-input"
       label={label}
       icon="envelope-simple"
       autoCapitalize="none"
