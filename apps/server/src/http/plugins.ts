@@ -1,10 +1,10 @@
 import { MINUTE_MS } from '@daily-routine/domain/common/dates';
 import fastifyCompress from '@fastify/compress';
 import fastifyCookie from '@fastify/cookie';
-import fastifyHelmet, { type FastifyHelmetOptions } from '@fastify/helmet';
 import fastifyRateLimit, { normalizeIP } from '@fastify/rate-limit';
 import fastifySwagger from '@fastify/swagger';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
+import helmet, { type HelmetOptions } from 'helmet';
 import type { ServerContext } from '../context';
 import { RateLimitedError } from './errors';
 import { openApiOptions } from './openapi';
@@ -17,7 +17,11 @@ export async function registerHttpPlugins(
   server: FastifyInstance,
   context: ServerContext,
 ): Promise<void> {
-  await server.register(fastifyHelmet, createSecurityHeaderOptions(context));
+  // @fastify/helmet would build this middleware again for every request.
+  const setSecurityHeaders = helmet(createSecurityHeaderOptions(context));
+  server.addHook('onRequest', (request, reply, done) => {
+    setSecurityHeaders(request.raw, reply.raw, () => done());
+  });
   await server.register(fastifyCookie);
   await server.register(fastifySwagger, openApiOptions);
   await server.register(fastifyCompress, {
@@ -46,7 +50,7 @@ function isApiRequest(request: FastifyRequest): boolean {
   return request.routeOptions.config.access !== undefined;
 }
 
-function createSecurityHeaderOptions({ config, mapsClient }: ServerContext): FastifyHelmetOptions {
+function createSecurityHeaderOptions({ config, mapsClient }: ServerContext): HelmetOptions {
   const isHttps = config.publicUrl.startsWith('https:');
   const socketOrigin = config.publicUrl.replace(/^http/, 'ws');
   const tileOrigin = new URL(mapsClient.getTileConfig().tileUrl).origin;
