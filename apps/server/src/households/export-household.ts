@@ -2,8 +2,8 @@ import { collectionSchemas } from '@daily-routine/domain/household/state';
 import { sql } from 'kysely';
 import type { Database } from '../database/database';
 
-/** Small, because a row can hold a photo. */
-const BATCH_SIZE = 50;
+const ROW_BATCH_SIZE = 1000;
+const PHOTO_BATCH_SIZE = 50;
 
 /** The tables that are exported with every column. Each has `householdId` and `id`. */
 const tableNames = [...Object.keys(collectionSchemas), 'latestTransitions', 'photos'];
@@ -58,21 +58,24 @@ async function loadAccounts(database: Database, householdId: string): Promise<ob
   return { household, householdMembers, sessions };
 }
 
-async function* readRows(
+async function* readBatches(
   database: Database,
   tableName: string,
   householdId: string,
-): AsyncGenerator<object> {
+): AsyncGenerator<object[]> {
+  const batchSize = tableName === 'photos' ? PHOTO_BATCH_SIZE : ROW_BATCH_SIZE;
   let lastId: string | undefined;
   do {
     const { rows } = await sql<{ id: string }>`
       select * from ${sql.table(tableName)}
       where household_id = ${householdId} and ${lastId === undefined ? sql`true` : sql`id > ${lastId}`}
       order by id
-      limit ${BATCH_SIZE}
+      limit ${batchSize}
     `.execute(database);
-    yield* rows;
-    lastId = rows[BATCH_SIZE - 1]?.id;
+    if (rows.length > 0) {
+      yield rows;
+    }
+    lastId = rows[batchSize - 1]?.id;
   } while (lastId !== undefined);
 }
 
@@ -99,8 +102,8 @@ export async function* generateHouseholdExport(
   for (const tableName of tableNames) {
     yield `,\n"${tableName}": [`;
     let separator = '';
-    for await (const row of readRows(database, tableName, householdId)) {
-      yield `${separator}\n${serializeRow(row)}`;
+    for await (const rows of readBatches(database, tableName, householdId)) {
+      yield `${separator}\n${rows.map(serializeRow).join(',\n')}`;
       separator = ',';
     }
     yield ']';

@@ -63,6 +63,7 @@ export async function up(database: Kysely<unknown>): Promise<void> {
       created_at timestamptz not null,
       primary key (household_id, reason, ref_id)
     );
+    create index on ledger_entries (household_id, id);
     create index on ledger_entries (household_id, date, created_at, id);
 
     create table days_off (
