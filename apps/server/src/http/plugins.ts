@@ -1,3 +1,4 @@
+import { constants as zlibConstants } from 'node:zlib';
 import { MINUTE_MS } from '@daily-routine/domain/common/dates';
 import fastifyCompress from '@fastify/compress';
 import fastifyCookie from '@fastify/cookie';
@@ -12,6 +13,10 @@ import { openApiOptions } from './openapi';
 const DEFAULT_MAX_REQUESTS_PER_MINUTE = 600;
 /** A smaller response fits in one TCP packet anyway. */
 const COMPRESSION_THRESHOLD_BYTES = 1400;
+/** Covers a typical snapshot, for which a stream on the thread pool costs more than the work itself. */
+const SYNCHRONOUS_COMPRESSION_LIMIT_BYTES = 200_000;
+/** Halves the default levels' time, for a snapshot that is about a tenth larger. */
+const COMPRESSION_LEVEL = 3;
 
 export async function registerHttpPlugins(
   server: FastifyInstance,
@@ -27,6 +32,9 @@ export async function registerHttpPlugins(
   await server.register(fastifyCompress, {
     encodings: ['br', 'gzip'],
     threshold: COMPRESSION_THRESHOLD_BYTES,
+    syncThreshold: SYNCHRONOUS_COMPRESSION_LIMIT_BYTES,
+    zlibOptions: { level: COMPRESSION_LEVEL },
+    brotliOptions: { params: { [zlibConstants.BROTLI_PARAM_QUALITY]: COMPRESSION_LEVEL } },
     globalDecompression: false,
   });
   await server.register(fastifyRateLimit, {

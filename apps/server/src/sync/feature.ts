@@ -1,10 +1,10 @@
 import { syncEndpoint } from '@daily-routine/domain/sync/endpoints';
-import type { FastifyInstance } from 'fastify';
+import type { FastifyInstance, FastifyReply } from 'fastify';
 import type { ServerContext } from '../context';
 import type { Feature } from '../feature';
 import { registerEndpoint } from '../http/register-endpoint';
 import { applyMutations } from './apply-mutations';
-import { getSnapshotScope, loadHousehold } from './load-household';
+import { getSnapshotScope, loadSerializedHousehold } from './load-household';
 import { recordContact } from './record-contact';
 
 function registerRoutes(server: FastifyInstance, context: ServerContext): void {
@@ -18,19 +18,24 @@ function registerRoutes(server: FastifyInstance, context: ServerContext): void {
     const isUpToDate = !hasMutations && body.version === session.householdVersion;
     const { version, state } = isUpToDate
       ? { version: session.householdVersion, state: undefined }
-      : await loadHousehold(database, session.householdId, getSnapshotScope(now));
+      : await loadSerializedHousehold(database, session.householdId, getSnapshotScope(now));
 
     await recordContact(database, session, version, now);
-    // The query selects exactly the schema's fields, and they were validated when they were written.
-    // Parsing a snapshot again would cost more than loading it.
-    reply.type('application/json; charset=utf-8').serializer(JSON.stringify);
-    return {
-      version,
-      serverTime: now,
-      results,
-      state: version === body.version ? undefined : state,
-    };
+    if (state !== undefined && version !== body.version) {
+      appendState(reply, state);
+    }
+    return { version, serverTime: now, results };
   });
+}
+
+/**
+ * Adds PostgreSQL's JSON text to the response as `state`. The query selects exactly the schema's
+ * fields, and parsing and validating them again would cost more than the rest of the request.
+ */
+function appendState(reply: FastifyReply, stateJson: string): void {
+  reply
+    .type('application/json; charset=utf-8')
+    .serializer((response) => `${JSON.stringify(response).slice(0, -1)},"state":${stateJson}}`);
 }
 
 export const syncFeature: Feature = { registerRoutes };

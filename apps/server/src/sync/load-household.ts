@@ -4,6 +4,7 @@ import {
   collectionSchemas,
   HISTORY_DAY_COUNT,
   type CollectionName,
+  type HouseholdState,
 } from '@daily-routine/domain/household/state';
 import type { ServerHousehold } from '@daily-routine/domain/sync/process-batch';
 import { sql, type RawBuilder } from 'kysely';
@@ -22,8 +23,9 @@ export interface HistoryScope {
   logEntryIds?: string[];
 }
 
-interface StoredHousehold extends ServerHousehold {
+interface StoredHousehold<State> extends Pick<ServerHousehold, 'keys'> {
   version: string;
+  state: State;
 }
 
 const startDate = sql`scope.start_date`;
@@ -66,15 +68,24 @@ export function getSnapshotScope(now: string): HistoryScope {
   return { startDate: addDays(now.slice(0, 10), -HISTORY_DAY_COUNT - 1), taskIds: [] };
 }
 
-/** Loads a household in one statement, so that `state` and `version` are consistent. */
 export async function loadHousehold(
   database: Database,
   householdId: string,
   scope: HistoryScope,
-): Promise<StoredHousehold> {
+): Promise<StoredHousehold<HouseholdState>> {
+  const household = await loadSerializedHousehold(database, householdId, scope);
+  return { ...household, state: JSON.parse(household.state) as HouseholdState };
+}
+
+/** Loads `state` as JSON text. It is one statement, so `state` and `version` are consistent. */
+export async function loadSerializedHousehold(
+  database: Database,
+  householdId: string,
+  scope: HistoryScope,
+): Promise<StoredHousehold<string>> {
   stateJsonText ??= stateJson.compile(database).sql;
-  const query = sql<StoredHousehold>`
-    select version, credential_keys as keys, ${sql.raw(stateJsonText)} as state
+  const query = sql<StoredHousehold<string>>`
+    select version, credential_keys as keys, ${sql.raw(stateJsonText)}::text as state
     from households, lateral (
       -- After downtime the history starts earlier, so that every unclosed day is in it.
       select
