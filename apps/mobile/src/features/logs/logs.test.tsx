@@ -67,7 +67,7 @@ test('the chart goes back a week', async () => {
   await pressControl('radio', 'Week');
   await pressButton('Previous week');
 
-  expect(screen.getByLabelText('Tuesday 5 January: 2 worried')).toBeVisible();
+  expect(screen.getByRole('img', { name: 'Tuesday 5 January: 2 worried' })).toBeVisible();
 });
 
 test('two weeks of insights come from the snapshot', async () => {
