@@ -1,6 +1,7 @@
+import { EventEmitter } from 'node:events';
 import { SECOND_MS } from '@daily-routine/domain/common/dates';
 import type { FastifyBaseLogger } from 'fastify';
-import { run, type Runner, type RunnerOptions } from 'graphile-worker';
+import { run, type Runner, type RunnerOptions, type WorkerEvents } from 'graphile-worker';
 
 const RESTART_DELAY_MS = 2 * SECOND_MS;
 
@@ -8,7 +9,19 @@ export interface WorkerPool {
   stop(): Promise<void>;
 }
 
-/** Starts a graphile-worker runner, and restarts it if it gives up after a database error. */
+/** A runner whose first query fails caches that error, and rethrows it on every later fetch. */
+function shutDownOnCachedError(events: WorkerEvents): void {
+  let previousError: unknown;
+  events.on('worker:getJob:error', ({ error, worker: { workerPool } }) => {
+    if (error === previousError) {
+      events.removeAllListeners('worker:getJob:error');
+      void workerPool.gracefulShutdown('The workers cannot fetch jobs');
+    }
+    previousError = error;
+  });
+}
+
+/** Starts a graphile-worker runner, and replaces it if it gives up after a database error. */
 export async function startWorkerPool(
   options: RunnerOptions,
   logger: FastifyBaseLogger,
@@ -17,27 +30,13 @@ export async function startWorkerPool(
   let restartTimer: NodeJS.Timeout | undefined;
   let pendingRestart: Promise<void> | undefined;
   let isStopping = false;
-  let previousFetchError: unknown;
 
   async function startRunner(): Promise<void> {
-    runner = await run(options);
-    runner.promise.then(scheduleRestart, scheduleRestart);
-    runner.events.on('worker:getJob:error', handleFetchError);
-  }
-
-  /** A runner whose first query fails caches that error, and rethrows it on every later fetch. */
-  function handleFetchError({ error }: { error: unknown }): void {
-    if (error === previousFetchError) {
-      void stopRunner();
-    }
-    previousFetchError = error;
-  }
-
-  async function stopRunner(): Promise<void> {
-    const stoppingRunner = runner;
-    runner = null;
-    // `stop` rejects if the runner is already stopping by itself.
-    await Promise.allSettled([stoppingRunner?.stop(), stoppingRunner?.promise]);
+    const events: WorkerEvents = new EventEmitter();
+    // `runner.promise` waits for the running jobs, and may never settle after repeated errors.
+    events.once('pool:gracefulShutdown', ({ message }) => scheduleRestart(new Error(message)));
+    shutDownOnCachedError(events);
+    runner = await run({ ...options, events });
   }
 
   function scheduleRestart(error: unknown): void {
@@ -56,7 +55,7 @@ export async function startWorkerPool(
       isStopping = true;
       clearTimeout(restartTimer);
       await pendingRestart;
-      await stopRunner();
+      await runner?.stop();
     },
   };
 }
