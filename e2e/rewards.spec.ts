@@ -30,7 +30,7 @@ test('acceptance 7: a swap takes the stars and a decline returns them', async ({
 
   await swapForGameTime(phone);
   await expect(getBalance(phone, 2)).toBeVisible();
-  await portal.getByRole('button', { name: 'Decline Game time' }).click();
+  await portal.getByRole('button', { name: 'Decline: Game time' }).click();
   await portal.getByLabel('Reason (optional)').fill('After homework');
   await portal.getByRole('button', { name: 'Decline swap' }).click();
 

@@ -4,6 +4,7 @@ import { StrictMode } from 'react';
 import { createRoot } from 'react-dom/client';
 import { App } from './app/App';
 import { createBrowserDependencies } from './app/browser-dependencies';
+import { ignoreDisplacedClicks } from './app/ignore-displaced-clicks';
 import { persistSelectedHousehold } from './app/persist-selected-household';
 
 const rootElement = document.getElementById('root');
@@ -16,6 +17,8 @@ persistSelectedHousehold(client.households);
 // The socket stays open in a hidden tab, so that an urgent alert still arrives.
 client.enterForeground();
 void client.session.restoreSession();
+
+ignoreDisplacedClicks();
 
 createRoot(rootElement).render(
   <StrictMode>

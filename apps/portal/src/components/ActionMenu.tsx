@@ -1,15 +1,7 @@
-import type { IconName } from '@daily-routine/design/icons';
 import { ActionIcon, Menu } from '@mantine/core';
 import { useRef, type ReactElement } from 'react';
 import { Icon } from './Icon';
-
-interface MenuAction {
-  label: string;
-  icon: IconName;
-  onClick: () => void;
-  isDestructive?: boolean;
-  isDisabled?: boolean;
-}
+import type { MenuAction } from './menu-actions';
 
 interface ActionMenuProps {
   /** The accessible name of the button, such as "Options for Brush teeth". */
@@ -28,7 +20,7 @@ export function ActionMenu({ label, actions }: ActionMenuProps): ReactElement {
   }
 
   return (
-    <Menu withInitialFocusPlaceholder={false}>
+    <Menu>
       <Menu.Target>
         <ActionIcon ref={buttonRef} aria-label={label}>
           <Icon name="dots-three" size={28} color="var(--color-text)" />

@@ -2,6 +2,7 @@ import { Button, Text } from '@mantine/core';
 import type { ReactElement, ReactNode } from 'react';
 import { Dialog } from './Dialog';
 import { DialogFooter } from './DialogFooter';
+import { SubmitButton } from './SubmitButton';
 
 interface ConfirmDialogProps {
   title: string;
@@ -37,13 +38,13 @@ export function ConfirmDialog({
         <Button variant="default" onClick={onClose} data-autofocus>
           {cancelLabel}
         </Button>
-        <Button
+        <SubmitButton
           color={isDestructive ? 'urgent' : 'primary'}
-          loading={isSaving}
+          isSaving={isSaving}
           onClick={() => onConfirm()}
         >
           {confirmLabel}
-        </Button>
+        </SubmitButton>
       </DialogFooter>
     </Dialog>
   );

@@ -7,8 +7,19 @@
 }
 
 .header {
+  display: grid;
+  grid-template-columns: minmax(0, 1fr) auto;
   gap: var(--mantine-spacing-md);
   padding: 1.125rem calc(var(--dialog-padding) - 0.75rem) 0.5rem var(--dialog-padding);
+}
+
+.banner {
+  grid-column: 1 / -1;
+  margin-left: -0.75rem;
+
+  &:empty {
+    display: none;
+  }
 }
 
 .title {
@@ -36,6 +47,12 @@
   padding: var(--mantine-spacing-lg) var(--dialog-padding) var(--mantine-spacing-xl);
   background: var(--color-surface);
   box-shadow: 0 -0.25rem 0.375rem var(--color-surface);
+}
+
+/* A larger dialog can scroll, and the line shows that the content continues below it. */
+.body:not([data-size='sm']) .footer {
+  margin-top: var(--mantine-spacing-xl);
+  box-shadow: 0 -1px var(--color-divider);
 }
 
 .buttons {

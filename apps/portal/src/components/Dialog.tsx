@@ -1,6 +1,7 @@
 import { Modal } from '@mantine/core';
 import { notifications } from '@mantine/notifications';
 import { createContext, use, useEffect, useState, type ReactElement, type ReactNode } from 'react';
+import { DialogBannerContext } from './dialog-banner-context';
 import classes from './Dialog.module.css';
 import { Icon } from './Icon';
 
@@ -16,13 +17,19 @@ export interface DialogProps {
 /** A nested dialog reports itself to its parent, so that Escape closes only the top one. */
 const NestedDialogContext = createContext<((isOpen: boolean) => void) | null>(null);
 
+/** Returns the topmost dialog, or else the page's content, for when a dialog has removed its trigger. */
+function findFocusFallback(): Element | undefined {
+  return [...document.querySelectorAll('main, [role="dialog"]')].at(-1);
+}
+
 /** Mantine restores focus when `opened` becomes false, but not on unmount. */
 function useRestoreFocus(): void {
   const [trigger] = useState(() => document.activeElement);
   useEffect(
     () => () => {
-      if (trigger instanceof HTMLElement) {
-        trigger.focus({ preventScroll: true });
+      const target = trigger?.isConnected ? trigger : findFocusFallback();
+      if (target instanceof HTMLElement) {
+        target.focus({ preventScroll: true });
       }
     },
     [trigger],
@@ -33,6 +40,7 @@ function useRestoreFocus(): void {
 export function Dialog({ title, size = 'md', onClose, children }: DialogProps): ReactElement {
   const [hasNestedDialog, setHasNestedDialog] = useState(false);
   const reportToParent = use(NestedDialogContext);
+  const banner = use(DialogBannerContext);
   useRestoreFocus();
   // An earlier toast would cover the dialog's buttons.
   useEffect(() => notifications.clean(), []);
@@ -60,10 +68,11 @@ export function Dialog({ title, size = 'md', onClose, children }: DialogProps): 
       <Modal.Overlay backgroundOpacity={0.45} />
       <Modal.Content>
         <Modal.Header role="presentation">
+          <div className={classes.banner}>{banner}</div>
           <Modal.Title>{title}</Modal.Title>
           <Modal.CloseButton aria-label="Close" size={44} radius="xl" icon={<Icon name="x" />} />
         </Modal.Header>
-        <Modal.Body>
+        <Modal.Body data-size={size}>
           <NestedDialogContext value={setHasNestedDialog}>{children}</NestedDialogContext>
         </Modal.Body>
       </Modal.Content>

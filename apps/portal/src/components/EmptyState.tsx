@@ -23,6 +23,8 @@ export function EmptyState({
   return (
     <Stack
       align="center"
+      justify="center"
+      flex="auto"
       ta="center"
       style={{ textWrap: 'balance' }}
       gap="xs"

@@ -3,6 +3,7 @@ import { useState, type ReactElement, type SyntheticEvent } from 'react';
 import { NavigationType, type BlockerFunction } from 'react-router';
 import { Dialog, type DialogProps } from './Dialog';
 import { DialogFooter } from './DialogFooter';
+import { SubmitButton } from './SubmitButton';
 import { DiscardDialog, UnsavedChangesGuard } from './UnsavedChangesGuard';
 
 interface FormDialogProps extends DialogProps {
@@ -16,9 +17,9 @@ interface FormDialogProps extends DialogProps {
   onSubmit: () => unknown;
 }
 
-/** The overlay covers every link, so any other navigation comes from the form's own code. */
-const isHistoryTraversal: BlockerFunction = ({ historyAction }) =>
-  historyAction === NavigationType.Pop;
+/** The overlay covers every link but the urgent alert's, so any other navigation is the form's own. */
+const isUserNavigation: BlockerFunction = ({ historyAction, nextLocation }) =>
+  historyAction === NavigationType.Pop || nextLocation.pathname.startsWith('/alerts/');
 
 /** Open while mounted. The caller unmounts it once the save succeeds. */
 export function FormDialog({
@@ -53,12 +54,16 @@ export function FormDialog({
           <Button variant="default" onClick={requestClose}>
             Cancel
           </Button>
-          <Button type="submit" color={isDestructive ? 'urgent' : 'primary'} loading={isSaving}>
+          <SubmitButton
+            type="submit"
+            color={isDestructive ? 'urgent' : 'primary'}
+            isSaving={isSaving}
+          >
             {submitLabel}
-          </Button>
+          </SubmitButton>
         </DialogFooter>
       </form>
-      {isDirty && <UnsavedChangesGuard shouldBlock={isHistoryTraversal} />}
+      {isDirty && <UnsavedChangesGuard shouldBlock={isUserNavigation} />}
       {isConfirmingDiscard && (
         <DiscardDialog onDiscard={onClose} onClose={() => setIsConfirmingDiscard(false)} />
       )}

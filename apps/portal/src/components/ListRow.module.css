@@ -38,6 +38,11 @@
   justify-content: flex-end;
   gap: 0.375rem;
   margin-left: auto;
+
+  /* Aligns the three dots with the edge of the row, which leaves more width for the text. */
+  & > [aria-haspopup='menu']:last-child {
+    margin-inline: -0.25rem -0.625rem;
+  }
 }
 
 .rowAction {

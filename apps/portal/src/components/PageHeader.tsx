@@ -31,7 +31,7 @@ export function PageHeader({ title, subtitle, actions, backLink }: PageHeaderPro
         </Button>
       )}
       <Group justify="space-between" gap="lg">
-        <Box flex="1 1 10rem" miw={0}>
+        <Box flex="auto" miw={0}>
           <Title order={1}>{title}</Title>
           {subtitle && (
             <Text component="div" c="dimmed">

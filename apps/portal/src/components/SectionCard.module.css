@@ -25,6 +25,10 @@
   row-gap: var(--mantine-spacing-xs);
   margin-bottom: var(--mantine-spacing-md);
 
+  & h2 {
+    text-wrap: balance;
+  }
+
   &:has(+ ul) {
     margin-bottom: var(--mantine-spacing-xs);
   }

@@ -18,6 +18,8 @@ export function TimeZoneSelect({
       placeholder="Search for a city"
       nothingFoundMessage="No match. Try the nearest large city."
       searchable
+      selectFirstOptionOnChange
+      autoSelectOnBlur
       data={timeZones.map((timeZone) => ({
         value: timeZone,
         label: timeZone.replaceAll('_', ' '),

@@ -4,6 +4,7 @@ import { useAccount } from '@daily-routine/client/session/hooks';
 import { Text, UnstyledButton } from '@mantine/core';
 import { useDisclosure } from '@mantine/hooks';
 import type { ReactElement } from 'react';
+import { useMatch, useNavigate } from 'react-router';
 import { Avatar } from '../components/Avatar';
 import { Icon } from '../components/Icon';
 import classes from './Sidebar.module.css';
@@ -24,8 +25,18 @@ function ChildLabel({ name, caption }: { name: string; caption: string }): React
   );
 }
 
-export function ChildSwitcher(): ReactElement {
+/** An alert belongs to one child, so switching from its page opens the other child's inbox. */
+function useSwitchHousehold(): (householdId: string) => void {
   const { selectHousehold } = useClient().households;
+  const navigate = useNavigate();
+  const isAlertOpen = useMatch('/alerts/:alertId') !== null;
+  return isAlertOpen
+    ? (householdId) => void navigate(`/alerts?household=${householdId}`)
+    : selectHousehold;
+}
+
+export function ChildSwitcher(): ReactElement {
+  const switchHousehold = useSwitchHousehold();
   const { household } = useHouseholdState();
   const childName = useChildName();
   const otherHouseholds = useAccount().households.filter(({ id }) => id !== household.id);
@@ -51,7 +62,7 @@ export function ChildSwitcher(): ReactElement {
           <UnstyledButton
             key={other.id}
             className={classes.child}
-            onClick={() => selectHousehold(other.id)}
+            onClick={() => switchHousehold(other.id)}
           >
             <ChildLabel name={other.childName ?? other.name} caption={other.name} />
           </UnstyledButton>

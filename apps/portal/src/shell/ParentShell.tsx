@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { Outlet } from 'react-router';
+import { DialogBannerContext } from '../components/dialog-banner-context';
 import { AlertsNavBadge } from '../features/alerts/AlertsNavBadge';
 import { UrgentAlertBanner } from '../features/alerts/UrgentAlertBanner';
 import { AppFrame } from './AppFrame';
@@ -34,7 +35,9 @@ export function ParentShell(): ReactElement {
     >
       <UrgentAlertBanner />
       <OfflineBanner />
-      <Outlet />
+      <DialogBannerContext value={<UrgentAlertBanner />}>
+        <Outlet />
+      </DialogBannerContext>
     </AppFrame>
   );
 }

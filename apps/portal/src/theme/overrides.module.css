@@ -14,15 +14,21 @@
   &[data-variant='subtle'] {
     padding-inline: 0.875rem;
   }
+
+  &[data-variant='subtle']:disabled {
+    background: none;
+    opacity: 0.6;
+  }
 }
 
 .buttonInner {
   gap: var(--mantine-spacing-xs);
 }
 
-.actionIcon[data-variant='subtle']:disabled:not([data-loading]) {
+.actionIcon[aria-disabled='true'] {
   background: none;
   opacity: 0.35;
+  cursor: not-allowed;
 }
 
 .badge {
@@ -44,9 +50,15 @@
 
 .input {
   color: var(--color-text);
+  text-overflow: ellipsis;
 
   &:focus-within {
     outline: 1px solid var(--input-bd);
+  }
+
+  &::-webkit-search-cancel-button,
+  &::-webkit-calendar-picker-indicator {
+    filter: grayscale(1) opacity(0.6);
   }
 
   &::placeholder {
@@ -72,17 +84,9 @@
   border-color: var(--color-outline);
 }
 
-.chip {
-  height: 2.5rem;
-  border: 1px solid var(--color-divider);
-  background: var(--color-surface);
-  font-size: var(--mantine-font-size-sm);
-
-  &[data-checked] {
-    border-color: var(--color-primary);
-    background: var(--color-primary-container);
-    color: var(--color-primary);
-  }
+/* In the dark theme, a shadow does not set a dropdown apart from the card below it. */
+[data-mantine-color-scheme='dark'] .dropdown {
+  border-color: var(--color-outline);
 }
 
 .menuItem {

@@ -1,5 +1,7 @@
 import { colors, fontFamily, radius, spacing, typography } from '@daily-routine/design/tokens';
 import { colorsTuple, createTheme, rem, type MantineThemeComponents } from '@mantine/core';
+import { createElement } from 'react';
+import { Icon } from '../components/Icon';
 import classes from './overrides.module.css';
 import { resolveVariantColors } from './variant-colors';
 
@@ -7,19 +9,14 @@ const { light, dark } = colors;
 const { display, title, heading, body, caption } = typography;
 const fontStack = `'${fontFamily} Variable', system-ui, sans-serif`;
 
-const inputNames = [
-  'Autocomplete',
-  'DateInput',
-  'DatePickerInput',
-  'InputBase',
-  'MultiSelect',
-  'NativeSelect',
-  'NumberInput',
-  'PasswordInput',
-  'TextInput',
-  'Textarea',
-  'TimeInput',
-];
+const inputNames = ['DatePickerInput', 'InputBase', 'TextInput', 'Textarea'];
+
+const selectProps = {
+  size: 'md',
+  rightSection: createElement(Icon, { name: 'caret-down', size: 16 }),
+  rightSectionWidth: 30,
+  rightSectionPointerEvents: 'none',
+};
 
 // Plain objects, because `Component.extend` would put every themed component in the entry chunk.
 const components: MantineThemeComponents = {
@@ -38,8 +35,6 @@ const components: MantineThemeComponents = {
     defaultProps: { size: 'md', radius: 'xs', iconColor: 'var(--color-on-primary)' },
     classNames: { input: classes.choiceInput },
   },
-  Chip: { defaultProps: { size: 'md', variant: 'light' }, classNames: { label: classes.chip } },
-  Divider: { defaultProps: { color: 'var(--color-divider)' } },
   Input: { classNames: { wrapper: classes.inputWrapper, input: classes.input } },
   InputWrapper: {
     defaultProps: { inputWrapperOrder: ['label', 'input', 'error', 'description'] },
@@ -49,12 +44,19 @@ const components: MantineThemeComponents = {
       error: classes.inputNote,
     },
   },
-  Menu: { defaultProps: { position: 'bottom-end' }, classNames: { item: classes.menuItem } },
+  Menu: {
+    defaultProps: { position: 'bottom-end', withInitialFocusPlaceholder: false },
+    classNames: { dropdown: classes.dropdown, item: classes.menuItem },
+  },
+  NativeSelect: { defaultProps: selectProps },
   Pagination: {
     defaultProps: { radius: 'xl', size: 'lg' },
     classNames: { control: classes.pageControl },
   },
-  Popover: { defaultProps: { radius: 'md', shadow: 'md' } },
+  Popover: {
+    defaultProps: { radius: 'md', shadow: 'md' },
+    classNames: { dropdown: classes.dropdown },
+  },
   Progress: { defaultProps: { radius: 'xl' } },
   Radio: {
     defaultProps: { size: 'md', iconColor: 'var(--color-on-primary)' },
@@ -69,8 +71,13 @@ const components: MantineThemeComponents = {
     },
   },
   Select: {
-    defaultProps: { size: 'md', allowDeselect: false, checkIconPosition: 'right' },
-    classNames: { option: classes.option },
+    defaultProps: {
+      ...selectProps,
+      rightSectionWidth: 44,
+      allowDeselect: false,
+      checkIconPosition: 'right',
+    },
+    classNames: { dropdown: classes.dropdown, option: classes.option },
   },
   Switch: {
     defaultProps: { size: 'md', withThumbIndicator: false },
@@ -80,7 +87,6 @@ const components: MantineThemeComponents = {
     defaultProps: { verticalSpacing: 'md', horizontalSpacing: 'md', fz: 'md' },
     classNames: { th: classes.tableHeader },
   },
-  Tooltip: { defaultProps: { radius: 'sm', events: { hover: true, focus: true, touch: true } } },
 };
 
 function createHeadingSize(style: { fontSize: number; lineHeight: number }): {

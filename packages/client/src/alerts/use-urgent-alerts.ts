@@ -38,7 +38,7 @@ function findUrgentAlert({ householdId, store }: HouseholdClient, now: string): 
   };
 }
 
-/** Returns the most serious unanswered alert of each of the user's households that has one. */
+/** Returns the most serious unanswered alert of each household that has one. A practice comes last. */
 export function useUrgentAlerts(): UrgentAlert[] {
   const households = useAllHouseholdClients();
   const now = useNow();
@@ -53,5 +53,6 @@ export function useUrgentAlerts(): UrgentAlert[] {
   useSyncExternalStore(subscribeToHouseholds, () =>
     households.map(({ store }) => store.getState().version).join(),
   );
-  return households.flatMap((household) => findUrgentAlert(household, now) ?? []);
+  const alerts = households.flatMap((household) => findUrgentAlert(household, now) ?? []);
+  return sortByKey(alerts, ({ isPractice }) => Number(isPractice));
 }

@@ -24,8 +24,8 @@ export function AddMemberDialog({
   const { submitRequest } = useAdminAction(addMemberEndpoint, ({ displayName, isExistingUser }) => {
     showSuccessToast(
       isExistingUser
-        ? `${displayName} already has an account, and has been added with it.`
-        : `${displayName} has been added.`,
+        ? `${displayName} already has an account, and has been added with it`
+        : `${displayName} has been added`,
     );
   });
 

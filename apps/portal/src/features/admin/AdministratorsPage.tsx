@@ -18,7 +18,7 @@ export function AdministratorsPage(): ReactElement {
   const [isInviting, inviteDialog] = useDisclosure();
   const query = useAdminQuery(listAdminsEndpoint, {});
   const { submitRequest } = useAdminAction(inviteAdminEndpoint, () =>
-    showSuccessToast('Invitation sent.'),
+    showSuccessToast('Invitation sent'),
   );
   const admins = query.data?.admins ?? [];
   const enabledCount = admins.filter((admin) => admin.status !== 'disabled').length;
@@ -27,7 +27,7 @@ export function AdministratorsPage(): ReactElement {
     <>
       <PageHeader
         title="Administrators"
-        subtitle="Staff who set up households and manage accounts."
+        subtitle="Staff who set up households and manage accounts"
         actions={
           <Button leftSection={<Icon name="plus" />} onClick={inviteDialog.open}>
             Invite administrator

@@ -48,7 +48,7 @@ function DeleteHouseholdDialog({
   const { id, name, members } = household;
   const navigate = useNavigate();
   const { submitRequest } = useAdminAction(deleteHouseholdEndpoint, () => {
-    showSuccessToast(`${name} has been deleted.`);
+    showSuccessToast(`${name} has been deleted`);
     void navigate('/admin/households', { replace: true });
   });
   const { form, submitForm, ...formStatus } = useMutationForm({

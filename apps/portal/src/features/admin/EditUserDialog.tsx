@@ -18,7 +18,7 @@ interface EditUserDialogProps {
 
 export function EditUserDialog({ user, onClose }: EditUserDialogProps): ReactElement {
   const { submitRequest } = useAdminAction(updateUserEndpoint, () =>
-    showSuccessToast('Changes saved.'),
+    showSuccessToast('Changes saved'),
   );
   const isChild = user.role === 'child';
   const endsSessions = user.email !== null && user.sessionCount > 0;

@@ -1,4 +1,5 @@
 import { useMutationForm } from '@daily-routine/client/forms/use-mutation-form';
+import { formatTimeZone } from '@daily-routine/client/settings/messages';
 import { renameHouseholdEndpoint } from '@daily-routine/domain/admin/endpoints';
 import {
   householdNameInputSchema,
@@ -7,6 +8,7 @@ import {
 import { Button, TextInput } from '@mantine/core';
 import { useDisclosure } from '@mantine/hooks';
 import type { ReactElement } from 'react';
+import { getCountryName } from '../../components/country-names';
 import { FormDialog } from '../../components/FormDialog';
 import { IconTile } from '../../components/IconTile';
 import { ListRow, RowList } from '../../components/ListRow';
@@ -14,8 +16,6 @@ import { SectionCard } from '../../components/SectionCard';
 import { showSuccessToast } from '../../components/toasts';
 import { useAdminAction } from './admin-requests';
 import { useLocalFormatters } from './use-local-formatters';
-
-const countryNames = new Intl.DisplayNames('en-GB', { type: 'region' });
 
 export function HouseholdDetailsCard({ household }: { household: ManagedHousehold }): ReactElement {
   const [isRenaming, renameDialog] = useDisclosure();
@@ -33,8 +33,8 @@ export function HouseholdDetailsCard({ household }: { household: ManagedHousehol
       <RowList>
         <ListRow
           leading={<IconTile name="globe" tint="blue" />}
-          title={countryNames.of(household.countryCode)}
-          subtitle={`Time zone: ${household.timeZone.replaceAll('_', ' ')}`}
+          title={getCountryName(household.countryCode)}
+          subtitle={`Time zone: ${formatTimeZone(household.timeZone)}`}
         />
         <ListRow
           leading={<IconTile name="calendar-blank" tint="purple" />}
@@ -55,7 +55,7 @@ function RenameHouseholdDialog({
   onClose: () => void;
 }): ReactElement {
   const { submitRequest } = useAdminAction(renameHouseholdEndpoint, () =>
-    showSuccessToast('Household renamed.'),
+    showSuccessToast('Household renamed'),
   );
   const { form, submitForm, ...formStatus } = useMutationForm({
     schema: householdNameInputSchema,

@@ -47,21 +47,21 @@ export function HouseholdPage(): ReactElement {
         subtitle="You manage the accounts. Only the family sees their tasks, feelings, places and alerts."
         backLink={backLink}
       />
-      <Grid gap="lg">
+      <Grid gap="var(--page-gap)">
         <Grid.Col span={{ base: 12, lg: 8 }}>
-          <Stack gap="lg">
+          <Stack gap="var(--page-gap)">
             <MembersCard household={household} role="parent" />
             <MembersCard household={household} role="child" />
+            <RecentChangesCard householdId={household.id} />
           </Stack>
         </Grid.Col>
         <Grid.Col span={{ base: 12, lg: 4 }}>
-          <Stack gap="lg">
+          <Stack gap="var(--page-gap)">
             <HouseholdDetailsCard household={household} />
             <DeleteHouseholdCard household={household} />
           </Stack>
         </Grid.Col>
       </Grid>
-      <RecentChangesCard householdId={household.id} />
     </>
   );
 }

@@ -4,6 +4,7 @@ import { Box, Group, Table, Text } from '@mantine/core';
 import type { ReactElement } from 'react';
 import { Link } from 'react-router';
 import { Avatar } from '../../components/Avatar';
+import { Icon } from '../../components/Icon';
 import { ListRow, RowList } from '../../components/ListRow';
 import classes from './HouseholdTable.module.css';
 import { HouseholdStatusBadge } from './StatusBadges';
@@ -39,9 +40,16 @@ export function HouseholdTable({ households }: { households: ManagedHousehold[] 
             <ListRow
               key={id}
               to={`/admin/households/${id}`}
-              title={name}
+              title={
+                <Group gap="sm">
+                  <Box component="span" miw={0}>
+                    {name}
+                  </Box>
+                  <HouseholdStatusBadge members={members} />
+                </Group>
+              }
               subtitle={formatNames(members) || 'Nobody yet'}
-              trailing={<HouseholdStatusBadge members={members} />}
+              trailing={<Icon name="caret-right" size={16} />}
             />
           ))}
         </RowList>

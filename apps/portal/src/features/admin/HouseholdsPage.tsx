@@ -22,7 +22,7 @@ export function HouseholdsPage(): ReactElement {
     <>
       <PageHeader
         title="Households"
-        subtitle="Each household is one child and their parents."
+        subtitle="Each household is one child and their parents"
         actions={
           <Button leftSection={<Icon name="plus" />} onClick={newHouseholdDialog.open}>
             New household

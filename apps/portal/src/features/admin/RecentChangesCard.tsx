@@ -1,10 +1,9 @@
 import { listAuditEntriesEndpoint } from '@daily-routine/domain/admin/endpoints';
 import { Text } from '@mantine/core';
 import type { ReactElement } from 'react';
-import { RowList } from '../../components/ListRow';
 import { SectionCard } from '../../components/SectionCard';
 import { useAdminQuery } from './admin-requests';
-import { AuditEntryRow } from './AuditEntryRow';
+import { AuditEntryList } from './AuditEntryList';
 import { QueryContent } from './QueryContent';
 
 export function RecentChangesCard({ householdId }: { householdId: string }): ReactElement {
@@ -17,11 +16,7 @@ export function RecentChangesCard({ householdId }: { householdId: string }): Rea
         {entries.length === 0 ? (
           <Text c="dimmed">No administrator has changed this household yet.</Text>
         ) : (
-          <RowList>
-            {entries.map((entry) => (
-              <AuditEntryRow key={entry.id} entry={entry} />
-            ))}
-          </RowList>
+          <AuditEntryList entries={entries} />
         )}
       </QueryContent>
     </SectionCard>

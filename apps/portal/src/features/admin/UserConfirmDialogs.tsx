@@ -34,7 +34,7 @@ export function RevokeSessionsDialog({ user, onClose }: UserDialogProps): ReactE
       title={`Sign ${user.displayName} out everywhere?`}
       description={`Use this when a device is lost. ${signOutEffects[user.role]} until they sign in again.`}
       confirmLabel="Sign out"
-      successMessage={`${user.displayName} has been signed out.`}
+      successMessage={`${user.displayName} has been signed out`}
       onClose={onClose}
     />
   );
@@ -54,7 +54,7 @@ export function DisableUserDialog({
       description={`They are signed out of ${scope} at once. ${signOutEffects[user.role]}. You can enable the account again.`}
       warning={isLastParent && lastParentWarning}
       confirmLabel="Disable account"
-      successMessage={`${user.displayName}’s account is disabled.`}
+      successMessage={`${user.displayName}’s account is disabled`}
       isDestructive
       onClose={onClose}
     />
@@ -69,7 +69,7 @@ export function EnableUserDialog({ user, onClose }: UserDialogProps): ReactEleme
       title={`Enable ${user.displayName}’s account?`}
       description="They can sign in again, and see everything that they could before."
       confirmLabel="Enable account"
-      successMessage={`${user.displayName} can sign in again.`}
+      successMessage={`${user.displayName} can sign in again`}
       onClose={onClose}
     />
   );
@@ -89,7 +89,7 @@ export function RemoveParentDialog({
       description={`They are signed out on every device at once, and can no longer see ${household.name} or get its alerts.`}
       warning={isLastParent && lastParentWarning}
       confirmLabel="Remove parent"
-      successMessage={`${user.displayName} has been removed.`}
+      successMessage={`${user.displayName} has been removed`}
       isDestructive
       onClose={onClose}
     />

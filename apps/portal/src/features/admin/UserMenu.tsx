@@ -1,7 +1,8 @@
 import { resendInvitationEndpoint } from '@daily-routine/domain/admin/endpoints';
 import type { ManagedHousehold, ManagedUser } from '@daily-routine/domain/admin/schemas';
-import { useState, type ComponentProps, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { ActionMenu } from '../../components/ActionMenu';
+import type { MenuAction } from '../../components/menu-actions';
 import { showErrorToast, showSuccessToast } from '../../components/toasts';
 import { useAdminAction } from './admin-requests';
 import { EditUserDialog } from './EditUserDialog';
@@ -13,7 +14,6 @@ import {
 } from './UserConfirmDialogs';
 
 type DialogName = 'edit' | 'revoke' | 'disable' | 'enable' | 'remove';
-type MenuAction = ComponentProps<typeof ActionMenu>['actions'][number];
 
 export interface UserMenuProps {
   user: ManagedUser;
@@ -86,7 +86,7 @@ export function UserMenu({ user, peers, household }: UserMenuProps): ReactElemen
 
 function useResendInvitation({ id, email }: ManagedUser): () => Promise<void> {
   const { submitRequest } = useAdminAction(resendInvitationEndpoint, () =>
-    showSuccessToast(`Invitation sent to ${email}.`),
+    showSuccessToast(`Invitation sent to ${email}`),
   );
   return async () => {
     const outcome = await submitRequest({ params: { userId: id } });

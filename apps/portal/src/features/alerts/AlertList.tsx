@@ -15,6 +15,7 @@ function RowAction({ summary }: { summary: AlertSummary }): ReactElement {
         component={Link}
         to={`/alerts/${alert.id}`}
         color="urgent"
+        size="sm"
         aria-label={`Reply: ${label}`}
       >
         Reply
@@ -23,6 +24,7 @@ function RowAction({ summary }: { summary: AlertSummary }): ReactElement {
   }
   return (
     <AcknowledgeButton
+      size="sm"
       alertIds={[alert.id]}
       aria-label={`${alertMessages.acknowledge}: ${label}`}
     />

@@ -1,8 +1,7 @@
 import { alertMessages } from '@daily-routine/client/alerts/messages';
 import { useAlert } from '@daily-routine/client/alerts/use-alert';
-import { useClient } from '@daily-routine/client/client-context';
-import { type ReactElement, useEffect } from 'react';
-import { useParams, useSearchParams } from 'react-router';
+import type { ReactElement } from 'react';
+import { useParams } from 'react-router';
 import { EmptyState } from '../../components/EmptyState';
 import { ErrorState } from '../../components/ErrorState';
 import { LoadingSkeleton } from '../../components/LoadingSkeleton';
@@ -10,18 +9,8 @@ import { PageHeader } from '../../components/PageHeader';
 import { SectionCard } from '../../components/SectionCard';
 import { AlertView } from './AlertView';
 
-/** Selects the household that a link names, then drops the parameter so that switching child works. */
-function HouseholdRedirect({ householdId }: { householdId: string }): null {
-  const { selectHousehold } = useClient().households;
-  const [, setSearchParams] = useSearchParams();
-  useEffect(() => {
-    setSearchParams({}, { replace: true });
-    selectHousehold(householdId);
-  }, [householdId, selectHousehold, setSearchParams]);
-  return null;
-}
-
-function AlertLoader({ alertId }: { alertId: string }): ReactElement {
+export function AlertPage(): ReactElement {
+  const { alertId = '' } = useParams();
   const result = useAlert(alertId);
   if (result.status === 'success') {
     return <AlertView key={alertId} alert={result.alert} />;
@@ -41,16 +30,5 @@ function AlertLoader({ alertId }: { alertId: string }): ReactElement {
         )}
       </SectionCard>
     </>
-  );
-}
-
-export function AlertPage(): ReactElement {
-  const { alertId = '' } = useParams();
-  const [searchParams] = useSearchParams();
-  const householdId = searchParams.get('household');
-  return householdId === null ? (
-    <AlertLoader alertId={alertId} />
-  ) : (
-    <HouseholdRedirect householdId={householdId} />
   );
 }

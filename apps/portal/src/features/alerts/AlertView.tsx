@@ -16,12 +16,20 @@ import classes from './alerts.module.css';
 import { LocationCard } from './LocationCard';
 import { ReplyCard } from './ReplyCard';
 
+const callButtonClassNames = { root: classes.callButton, label: classes.callButtonLabel };
+
 function CallChildButton(): ReactElement {
   const { childPhone, countryCode } = useHouseholdState().household;
   const childName = useChildName();
   if (childPhone === null) {
     return (
-      <Button component={Link} to="/settings" variant="default" leftSection={<Icon name="phone" />}>
+      <Button
+        component={Link}
+        to="/settings"
+        classNames={callButtonClassNames}
+        variant="default"
+        leftSection={<Icon name="phone" />}
+      >
         {alertMessages.getAddPhoneLabel(childName)}
       </Button>
     );
@@ -30,10 +38,11 @@ function CallChildButton(): ReactElement {
   return (
     <Button
       component="a"
+      classNames={callButtonClassNames}
       href={`tel:${childPhone}`}
       leftSection={<Icon name="phone" weight="fill" />}
     >
-      Call {childName} on {formatPhoneNumber(childPhone, countryCode)}
+      Call {childName} on {formatPhoneNumber(childPhone, countryCode).replaceAll(' ', '\u00a0')}
     </Button>
   );
 }
@@ -41,7 +50,13 @@ function CallChildButton(): ReactElement {
 function EventsCard({ events }: Pick<AlertDetails, 'events'>): ReactElement {
   return (
     <SectionCard title="What has happened">
-      <Timeline active={events.length} bulletSize={12} lineWidth={2} role="log">
+      <Timeline
+        active={events.length}
+        bulletSize={12}
+        lineWidth={2}
+        role="log"
+        classNames={{ itemBullet: classes.eventBullet }}
+      >
         {events.map(({ timeText, text }, index) => (
           <Timeline.Item key={index} mt={index === 0 ? 'xs' : 'lg'}>
             <Text size="sm" c="dimmed" lh={1}>
@@ -89,7 +104,7 @@ export function AlertView({ alert }: { alert: Alert }): ReactElement {
         </Banner>
       )}
       <div className={classes.columns}>
-        <LocationCard alert={alert} mapHeight={{ base: 220, sm: 400 }} />
+        <LocationCard alert={alert} mapHeight={{ base: 220, sm: 500 }} />
         <div className={classes.column}>
           {canReplyTo(alert) && <ReplyCard alert={alert} />}
           <EventsCard events={events} />

@@ -60,6 +60,7 @@ function InboxFooter({ inbox }: { inbox: AlertInbox }): ReactElement | null {
 }
 
 export function AlertsPage(): ReactElement {
+  const childName = useChildName();
   const inbox = useAlertInbox();
   const { sections, unseenRoutineAlertIds } = inbox;
   const locatedSummaries = sections
@@ -74,7 +75,7 @@ export function AlertsPage(): ReactElement {
     <>
       <PageHeader
         title="Alerts"
-        subtitle={alertMessages.retention}
+        subtitle={`From ${childName}’s phone. ${alertMessages.retention}`}
         actions={
           unseenRoutineAlertIds.length > 1 && (
             <AcknowledgeButton

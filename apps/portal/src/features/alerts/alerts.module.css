@@ -3,18 +3,23 @@
   top: var(--mantine-spacing-md);
   z-index: 50;
 
-  & > * {
+  main & > * {
     box-shadow: var(--mantine-shadow-md);
   }
 
-  /* A narrow screen has no room for it beside the top bar. */
-  @media (width < 62em) {
+  /* In a short window, it would cover most of the page. */
+  @media (height < 32em) {
     position: static;
   }
 
   @media print {
     display: none;
   }
+}
+
+/* Keeps a focused control clear of the banner. */
+:root:has(.urgentBanners) {
+  scroll-padding-top: 11rem;
 }
 
 .columns {
@@ -32,4 +37,23 @@
   display: grid;
   grid-template-columns: minmax(0, 1fr);
   gap: var(--page-gap);
+}
+
+/* The label holds the child's name, so it must be able to wrap. */
+.callButton {
+  max-width: min(24rem, 100%);
+  height: auto;
+  min-height: var(--button-height);
+}
+
+.callButtonLabel {
+  padding-block: var(--mantine-spacing-sm);
+  line-height: 1.25;
+  text-align: start;
+  white-space: normal;
+  overflow-wrap: anywhere;
+}
+
+.eventBullet {
+  background: var(--color-primary);
 }

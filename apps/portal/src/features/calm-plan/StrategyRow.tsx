@@ -1,37 +1,32 @@
 import { calmPlanMessages } from '@daily-routine/client/calm-plan/messages';
-import { useMutationAction } from '@daily-routine/client/forms/use-mutation-action';
 import type { CalmStrategy } from '@daily-routine/domain/calm-plan/schemas';
 import { useState, type ReactElement } from 'react';
 import { ActionMenu } from '../../components/ActionMenu';
-import { ConfirmDialog } from '../../components/ConfirmDialog';
+import { DeleteDialog } from '../../components/DeleteDialog';
 import { ListRow } from '../../components/ListRow';
+import {
+  createDeleteAction,
+  createEditAction,
+  createMoveActions,
+  type MoveOptions,
+} from '../../components/menu-actions';
 import { PictureTile } from '../../components/PictureTile';
 import { StrategyDialog } from './StrategyDialog';
 
-interface StrategyRowProps {
+interface StrategyRowProps extends MoveOptions {
   strategy: CalmStrategy;
-  isFirst: boolean;
-  isLast: boolean;
-  onMove: (offset: -1 | 1) => void;
 }
 
-export function StrategyRow({ strategy, isFirst, isLast, onMove }: StrategyRowProps): ReactElement {
+export function StrategyRow({ strategy, ...moveOptions }: StrategyRowProps): ReactElement {
   const [openDialog, setOpenDialog] = useState<'edit' | 'delete' | null>(null);
-  const { submitMutation, isPending, errorMessage } = useMutationAction();
   const closeDialog = (): void => setOpenDialog(null);
   const menu = (
     <ActionMenu
       label={`Options for ${strategy.title}`}
       actions={[
-        { label: 'Edit', icon: 'pencil-simple', onClick: () => setOpenDialog('edit') },
-        { label: 'Move up', icon: 'arrow-up', isDisabled: isFirst, onClick: () => onMove(-1) },
-        { label: 'Move down', icon: 'arrow-down', isDisabled: isLast, onClick: () => onMove(1) },
-        {
-          label: 'Delete',
-          icon: 'trash',
-          isDestructive: true,
-          onClick: () => setOpenDialog('delete'),
-        },
+        createEditAction(() => setOpenDialog('edit')),
+        ...createMoveActions(moveOptions),
+        createDeleteAction(() => setOpenDialog('delete')),
       ]}
     />
   );
@@ -46,17 +41,16 @@ export function StrategyRow({ strategy, isFirst, isLast, onMove }: StrategyRowPr
       />
       {openDialog === 'edit' && <StrategyDialog strategy={strategy} onClose={closeDialog} />}
       {openDialog === 'delete' && (
-        <ConfirmDialog
-          isDestructive
+        <DeleteDialog
+          mutationName="deleteCalmStrategy"
+          input={{ strategyId: strategy.id }}
           title={calmPlanMessages.getDeleteTitle(strategy.title)}
           confirmLabel="Delete idea"
-          isSaving={isPending}
-          errorMessage={errorMessage}
-          onConfirm={() => submitMutation('deleteCalmStrategy', { strategyId: strategy.id })}
+          successMessage="Idea deleted"
           onClose={closeDialog}
         >
           {calmPlanMessages.deleteHint}
-        </ConfirmDialog>
+        </DeleteDialog>
       )}
     </>
   );

@@ -1,12 +1,18 @@
 import { contactMessages } from '@daily-routine/client/contacts/messages';
 import type { ContactItem } from '@daily-routine/client/contacts/use-contacts';
 import { useSubmitMutation } from '@daily-routine/client/household/hooks';
-import { ActionIcon, Text } from '@mantine/core';
+import { reportOutcome } from '@daily-routine/client/tasks/feedback';
+import { Text } from '@mantine/core';
 import type { ReactElement } from 'react';
 import { ActionMenu } from '../../components/ActionMenu';
-import { Icon } from '../../components/Icon';
+import { IconButton } from '../../components/IconButton';
 import { ListRow } from '../../components/ListRow';
-import { showErrorToast, showSuccessToast } from '../../components/toasts';
+import {
+  createDeleteAction,
+  createEditAction,
+  createMoveActions,
+} from '../../components/menu-actions';
+import { toastFeedback } from '../../components/toasts';
 import { ContactAvatar } from './ContactAvatar';
 
 interface ContactRowProps {
@@ -21,27 +27,14 @@ export function ContactRow({ item, onEdit, onDelete }: ContactRowProps): ReactEl
 
   async function moveContact(priority: number): Promise<void> {
     const outcome = await submitMutation('moveContact', { contactId: contact.id, priority });
-    if (outcome.status === 'applied') {
-      showSuccessToast(contactMessages.getMoved(contact, priority));
-    } else {
-      showErrorToast(outcome.message);
-    }
+    reportOutcome(outcome, contactMessages.getMoved(contact, priority), toastFeedback);
   }
 
-  const moveActions = [
-    {
-      label: 'Move up',
-      icon: 'arrow-up',
-      isDisabled: isFirst,
-      onClick: (): void => void moveContact(contact.priority - 1),
-    },
-    {
-      label: 'Move down',
-      icon: 'arrow-down',
-      isDisabled: isLast,
-      onClick: (): void => void moveContact(contact.priority + 1),
-    },
-  ] as const;
+  const moveActions = createMoveActions({
+    isFirst,
+    isLast,
+    onMove: (offset) => void moveContact(contact.priority + offset),
+  });
 
   return (
     <ListRow
@@ -58,26 +51,17 @@ export function ContactRow({ item, onEdit, onDelete }: ContactRowProps): ReactEl
       onClick={onEdit}
       trailing={
         <>
-          {moveActions.map(({ label, icon, isDisabled, onClick }) => (
-            // `disabled` would drop the keyboard focus when a contact reaches either end.
-            <ActionIcon
+          {moveActions.map(({ label, ...action }) => (
+            <IconButton
               key={label}
+              {...action}
+              label={`${label}: ${contact.name}`}
               visibleFrom="xs"
-              aria-label={`${label}: ${contact.name}`}
-              aria-disabled={isDisabled}
-              opacity={isDisabled ? 0.3 : 1}
-              onClick={isDisabled ? undefined : onClick}
-            >
-              <Icon name={icon} />
-            </ActionIcon>
+            />
           ))}
           <ActionMenu
             label={`Options for ${contact.name}`}
-            actions={[
-              { label: 'Edit', icon: 'pencil-simple', onClick: onEdit },
-              ...moveActions,
-              { label: 'Delete', icon: 'trash', isDestructive: true, onClick: onDelete },
-            ]}
+            actions={[createEditAction(onEdit), ...moveActions, createDeleteAction(onDelete)]}
           />
         </>
       }

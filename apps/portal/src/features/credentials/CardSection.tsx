@@ -1,40 +1,28 @@
 import { credentialMessages, describeCard } from '@daily-routine/client/credentials/messages';
-import { useMutationAction } from '@daily-routine/client/forms/use-mutation-action';
 import { useChildName, useHouseholdState } from '@daily-routine/client/household/hooks';
 import { useNow } from '@daily-routine/client/time/hooks';
 import { Button } from '@mantine/core';
 import { useDisclosure } from '@mantine/hooks';
 import type { ReactElement } from 'react';
-import { ConfirmDialog } from '../../components/ConfirmDialog';
+import { DeleteDialog } from '../../components/DeleteDialog';
 import { IconTile } from '../../components/IconTile';
 import { ListRow, RowList } from '../../components/ListRow';
 import { SectionCard } from '../../components/SectionCard';
-import { showSuccessToast } from '../../components/toasts';
 import { GuideList } from './GuideList';
 
 function RemoveCardDialog({ onClose }: { onClose: () => void }): ReactElement {
-  const { submitMutation, isPending, errorMessage } = useMutationAction();
-
-  async function removeCard(): Promise<void> {
-    const outcome = await submitMutation('removeCard', {});
-    if (outcome.status === 'applied') {
-      showSuccessToast(credentialMessages.cardRemoval.success);
-      onClose();
-    }
-  }
-
+  const { title, description, success } = credentialMessages.cardRemoval;
   return (
-    <ConfirmDialog
-      title={credentialMessages.cardRemoval.title}
+    <DeleteDialog
+      mutationName="removeCard"
+      input={{}}
+      title={title}
       confirmLabel="Remove card"
-      isDestructive
-      isSaving={isPending}
-      errorMessage={errorMessage}
-      onConfirm={removeCard}
+      successMessage={success}
       onClose={onClose}
     >
-      {credentialMessages.cardRemoval.description}
-    </ConfirmDialog>
+      {description}
+    </DeleteDialog>
   );
 }
 
@@ -64,7 +52,7 @@ export function CardSection(): ReactElement {
         items={[
           {
             icon: 'device-mobile',
-            text: `Open the app on your own phone. Or, on ${childName}'s phone, open Help, then Settings, then Parent mode.`,
+            text: `Open the app on your own phone. Or, on ${childName}’s phone, open Help, then Settings, then Parent mode.`,
           },
           { icon: 'key', text: 'Choose More, then PIN and card, then Register card.' },
           {

@@ -10,6 +10,11 @@
 .column {
   grid-template-rows: auto;
   grid-auto-rows: 1fr;
+
+  & > :last-child {
+    display: flex;
+    flex-direction: column;
+  }
 }
 
 .tiles {

@@ -1,10 +1,10 @@
 import { useDayTasks } from '@daily-routine/client/dashboard/use-day-tasks';
-import { ActionIcon, Button, Group } from '@mantine/core';
+import { Button } from '@mantine/core';
 import type { ReactElement } from 'react';
 import { Link } from 'react-router';
 import { EmptyState } from '../../components/EmptyState';
-import { Icon } from '../../components/Icon';
 import { RowList } from '../../components/ListRow';
+import { PeriodButtons } from '../../components/PeriodButtons';
 import { SectionCard } from '../../components/SectionCard';
 import classes from './DashboardPage.module.css';
 import { DayTaskRow } from './DayTaskRow';
@@ -18,24 +18,13 @@ export function DayTasksCard(): ReactElement {
       title={day.dateLabel}
       description={isDayOff && `Day off: ${day.dayOffLabels.join(', ')}`}
       action={
-        <Group gap={0} m={-10}>
-          <ActionIcon
-            color="primary"
-            aria-label="Previous day"
-            disabled={!day.hasPreviousDay}
-            onClick={day.showPreviousDay}
-          >
-            <Icon name="caret-left" />
-          </ActionIcon>
-          <ActionIcon
-            color="primary"
-            aria-label="Next day"
-            disabled={day.isToday}
-            onClick={day.showNextDay}
-          >
-            <Icon name="caret-right" />
-          </ActionIcon>
-        </Group>
+        <PeriodButtons
+          unit="day"
+          hasPrevious={day.hasPreviousDay}
+          hasNext={!day.isToday}
+          onPrevious={day.showPreviousDay}
+          onNext={day.showNextDay}
+        />
       }
     >
       {day.instances.length === 0 ? (

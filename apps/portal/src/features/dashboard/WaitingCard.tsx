@@ -4,6 +4,7 @@ import {
 } from '@daily-routine/client/dashboard/messages';
 import { useDashboard } from '@daily-routine/client/dashboard/use-dashboard';
 import { useTaskReview } from '@daily-routine/client/dashboard/use-task-review';
+import { useSyncStatus } from '@daily-routine/client/sync/hooks';
 import { Button } from '@mantine/core';
 import type { ReactElement } from 'react';
 import { IconTile } from '../../components/IconTile';
@@ -16,6 +17,7 @@ import { AwaitingTaskRow } from './AwaitingTaskRow';
 export function WaitingCard(): ReactElement {
   const { awaitingInstances, isNothingWaiting } = useDashboard();
   const { approveInstances, isPending } = useTaskReview(toastFeedback);
+  const { isOffline } = useSyncStatus();
 
   return (
     <SectionCard
@@ -25,6 +27,7 @@ export function WaitingCard(): ReactElement {
           <Button
             variant="subtle"
             size="sm"
+            disabled={isOffline}
             loading={isPending}
             onClick={() => approveInstances(awaitingInstances)}
           >

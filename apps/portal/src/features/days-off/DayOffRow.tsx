@@ -6,6 +6,7 @@ import { useState, type ReactElement } from 'react';
 import { ActionMenu } from '../../components/ActionMenu';
 import { ConfirmDialog } from '../../components/ConfirmDialog';
 import { ListRow } from '../../components/ListRow';
+import { createDeleteAction, createEditAction } from '../../components/menu-actions';
 import { PictureTile } from '../../components/PictureTile';
 import { createSuccessHandler } from '../../components/toasts';
 import { DayOffDialog } from './DayOffDialog';
@@ -50,13 +51,8 @@ export function DayOffRow({ dayOff, description, isActive }: DayOffItem): ReactE
             <ActionMenu
               label={`Options for ${dayOff.label}`}
               actions={[
-                { label: 'Edit', icon: 'pencil-simple', onClick: () => setOpenDialog('edit') },
-                {
-                  label: 'Delete',
-                  icon: 'trash',
-                  isDestructive: true,
-                  onClick: () => setOpenDialog('delete'),
-                },
+                createEditAction(() => setOpenDialog('edit')),
+                createDeleteAction(() => setOpenDialog('delete')),
               ]}
             />
           </>

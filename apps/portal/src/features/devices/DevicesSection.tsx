@@ -50,7 +50,7 @@ function DeviceRow({ item, onSignOut }: { item: DeviceItem; onSignOut: () => voi
       title={title}
       subtitle={description}
       trailing={
-        isCurrent ? <Badge variant="light">{deviceMessages.currentDevice}</Badge> : signOutButton
+        isCurrent ? <Badge color="gray">{deviceMessages.currentDevice}</Badge> : signOutButton
       }
     />
   );

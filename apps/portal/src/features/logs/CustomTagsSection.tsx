@@ -1,6 +1,5 @@
 import { tagCategoryLabels } from '@daily-routine/client/feelings/messages';
 import { customTagMessages } from '@daily-routine/client/feelings/parent-messages';
-import { useMutationAction } from '@daily-routine/client/forms/use-mutation-action';
 import { useChildName, useHouseholdState } from '@daily-routine/client/household/hooks';
 import {
   MAX_CUSTOM_TAG_COUNT,
@@ -12,7 +11,7 @@ import { builtInTags, listCustomTags } from '@daily-routine/domain/feelings/tags
 import { Badge, Button, Group, SimpleGrid, Text, Title } from '@mantine/core';
 import { useDisclosure } from '@mantine/hooks';
 import { useState, type ReactElement } from 'react';
-import { ConfirmDialog } from '../../components/ConfirmDialog';
+import { DeleteDialog } from '../../components/DeleteDialog';
 import { Icon } from '../../components/Icon';
 import { SectionCard } from '../../components/SectionCard';
 import { CustomTagDialog } from './CustomTagDialog';
@@ -55,27 +54,17 @@ function CategoryTags({ category, onDelete }: CategoryTagsProps): ReactElement {
 }
 
 function DeleteTagDialog({ tag, onClose }: { tag: CustomTag; onClose: () => void }): ReactElement {
-  const { submitMutation, isPending, errorMessage } = useMutationAction();
-
-  async function deleteTag(): Promise<void> {
-    const outcome = await submitMutation('deleteCustomTag', { tagId: tag.id });
-    if (outcome.status === 'applied') {
-      onClose();
-    }
-  }
-
   return (
-    <ConfirmDialog
-      isDestructive
+    <DeleteDialog
+      mutationName="deleteCustomTag"
+      input={{ tagId: tag.id }}
       title={customTagMessages.getDeleteTitle(tag.label)}
       confirmLabel="Delete tag"
-      isSaving={isPending}
-      errorMessage={errorMessage}
-      onConfirm={deleteTag}
+      successMessage="Tag deleted"
       onClose={onClose}
     >
       {customTagMessages.deleteHint}
-    </ConfirmDialog>
+    </DeleteDialog>
   );
 }
 

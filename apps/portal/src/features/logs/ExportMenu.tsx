@@ -1,58 +1,44 @@
 import { formatQueryString } from '@daily-routine/client/api/api-client';
-import { getErrorMessage } from '@daily-routine/client/api/error-message';
-import { useClient } from '@daily-routine/client/client-context';
 import { useHouseholdClient, useToday } from '@daily-routine/client/household/hooks';
 import { MINUTE_MS } from '@daily-routine/domain/common/dates';
 import { serializeLogFilters, type LogFilters } from '@daily-routine/domain/feelings/log-filters';
 import { getCsvExportPath, type CsvExportName } from '@daily-routine/domain/insights/endpoints';
 import { Button, Menu } from '@mantine/core';
-import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { Icon } from '../../components/Icon';
-import { showErrorToast, showSuccessToast } from '../../components/toasts';
-import { saveFile } from './save-file';
+import { useDownload } from '../../components/use-download';
 
 /** Downloads the history that matches `filters` as CSV. */
 export function ExportMenu({ filters }: { filters: LogFilters }): ReactElement {
-  const { api } = useClient();
+  const { downloadFile, isDownloading } = useDownload(MINUTE_MS);
   const { householdId } = useHouseholdClient();
   const today = useToday();
   const queryString = formatQueryString(serializeLogFilters(filters));
   const hasDates = filters.startDate !== undefined || filters.endDate !== undefined;
 
-  const download = useMutation({
-    async mutationFn(name: CsvExportName) {
-      const file = await api.sendRequest({
-        method: 'GET',
-        path: getCsvExportPath(householdId, name) + queryString,
-        timeoutMs: MINUTE_MS,
-        readBody: (response) => response.blob(),
-      });
-      saveFile(file, `${name}-${today}.csv`);
-    },
-    onSuccess: () => showSuccessToast('The file is in your downloads.'),
-    onError: (error) => showErrorToast(getErrorMessage(error)),
-  });
+  function downloadCsv(name: CsvExportName): void {
+    downloadFile({
+      path: getCsvExportPath(householdId, name) + queryString,
+      fileName: `${name}-${today}.csv`,
+    });
+  }
 
   return (
-    <Menu withInitialFocusPlaceholder={false}>
+    <Menu>
       <Menu.Target>
         <Button
           variant="default"
-          aria-busy={download.isPending}
+          aria-busy={isDownloading}
           leftSection={<Icon name="download-simple" />}
         >
-          {download.isPending ? 'Exporting…' : 'Export'}
+          {isDownloading ? 'Exporting…' : 'Export'}
         </Button>
       </Menu.Target>
       <Menu.Dropdown>
-        <Menu.Item
-          leftSection={<Icon name="file-csv" />}
-          onClick={() => download.mutate('feelings')}
-        >
+        <Menu.Item leftSection={<Icon name="file-csv" />} onClick={() => downloadCsv('feelings')}>
           {queryString === '' ? 'All feelings' : 'These feelings'} (CSV)
         </Menu.Item>
-        <Menu.Item leftSection={<Icon name="file-csv" />} onClick={() => download.mutate('tasks')}>
+        <Menu.Item leftSection={<Icon name="file-csv" />} onClick={() => downloadCsv('tasks')}>
           {hasDates ? 'Task history for these dates' : 'All task history'} (CSV)
         </Menu.Item>
       </Menu.Dropdown>

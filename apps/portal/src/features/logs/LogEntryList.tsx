@@ -1,7 +1,7 @@
 import { emotionLabels, formatTimeAndTags } from '@daily-routine/client/feelings/messages';
 import { useFormatters } from '@daily-routine/client/format/use-formatters';
 import type { LogEntry } from '@daily-routine/domain/feelings/schemas';
-import { Center, Text } from '@mantine/core';
+import { Center, Group, Text } from '@mantine/core';
 import type { ReactElement } from 'react';
 import { EmotionFace } from '../../components/EmotionFace';
 import { ListRow, RowList } from '../../components/ListRow';
@@ -24,7 +24,12 @@ export function LogEntryList({ entries, maxNoteLines }: LogEntryListProps): Reac
               <EmotionFace emotion={entry.emotion} />
             </Center>
           }
-          title={emotionLabels[entry.emotion]}
+          title={
+            <Group justify="space-between">
+              {emotionLabels[entry.emotion]}
+              <IntensityBars intensity={entry.intensity} />
+            </Group>
+          }
           subtitle={
             <>
               {formatTimeAndTags(entry, formatters)}
@@ -42,7 +47,6 @@ export function LogEntryList({ entries, maxNoteLines }: LogEntryListProps): Reac
               )}
             </>
           }
-          trailing={<IntensityBars intensity={entry.intensity} />}
         />
       ))}
     </RowList>

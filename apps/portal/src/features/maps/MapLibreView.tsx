@@ -98,6 +98,7 @@ export function MapLibreView({
         locale={{ 'Map.Title': accessibilityLabel }}
         cursor={onPress && 'crosshair'}
         onClick={({ lngLat }) => pressAt(lngLat)}
+        onResize={() => map?.fitBounds(bounds, { ...fitBoundsOptions, animate: false })}
         onError={() => onError?.()}
       >
         <Source

@@ -1,14 +1,12 @@
-import { useMutationAction } from '@daily-routine/client/forms/use-mutation-action';
 import { useHouseholdState } from '@daily-routine/client/household/hooks';
 import { placeMessages } from '@daily-routine/client/places/messages';
 import type { Place } from '@daily-routine/domain/places/schemas';
 import { canDeletePlace } from '@daily-routine/domain/places/selectors';
 import { Button, Text } from '@mantine/core';
 import type { ReactElement } from 'react';
-import { ConfirmDialog } from '../../components/ConfirmDialog';
+import { DeleteDialog } from '../../components/DeleteDialog';
 import { Dialog } from '../../components/Dialog';
 import { DialogFooter } from '../../components/DialogFooter';
-import { showSuccessToast } from '../../components/toasts';
 
 const { deletion } = placeMessages;
 
@@ -19,15 +17,6 @@ interface DeletePlaceDialogProps {
 
 export function DeletePlaceDialog({ place, onClose }: DeletePlaceDialogProps): ReactElement {
   const state = useHouseholdState();
-  const { submitMutation, isPending, errorMessage } = useMutationAction();
-
-  async function deletePlace(): Promise<void> {
-    const outcome = await submitMutation('deletePlace', { placeId: place.id });
-    if (outcome.status === 'applied') {
-      showSuccessToast(placeMessages.deleted);
-      onClose();
-    }
-  }
 
   if (!canDeletePlace(state, place)) {
     return (
@@ -42,16 +31,15 @@ export function DeletePlaceDialog({ place, onClose }: DeletePlaceDialogProps): R
     );
   }
   return (
-    <ConfirmDialog
+    <DeleteDialog
+      mutationName="deletePlace"
+      input={{ placeId: place.id }}
       title={deletion.getTitle(place)}
       confirmLabel={deletion.confirm}
-      isDestructive
-      isSaving={isPending}
-      errorMessage={errorMessage}
-      onConfirm={deletePlace}
+      successMessage={placeMessages.deleted}
       onClose={onClose}
     >
       {deletion.getDescription(place)}
-    </ConfirmDialog>
+    </DeleteDialog>
   );
 }

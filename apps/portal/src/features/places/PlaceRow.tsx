@@ -4,6 +4,7 @@ import { Text } from '@mantine/core';
 import type { ReactElement } from 'react';
 import { ActionMenu } from '../../components/ActionMenu';
 import { ListRow } from '../../components/ListRow';
+import { createDeleteAction, createEditAction } from '../../components/menu-actions';
 import { PictureTile } from '../../components/PictureTile';
 
 interface PlaceRowProps extends PlaceItem {
@@ -31,10 +32,7 @@ export function PlaceRow({ place, summary, onEdit, onDelete }: PlaceRowProps): R
       trailing={
         <ActionMenu
           label={`Options for ${place.name}`}
-          actions={[
-            { label: 'Edit', icon: 'pencil-simple', onClick: onEdit },
-            { label: 'Delete', icon: 'trash', isDestructive: true, onClick: onDelete },
-          ]}
+          actions={[createEditAction(onEdit), createDeleteAction(onDelete)]}
         />
       }
     />

@@ -2,6 +2,7 @@ import type { RewardItem } from '@daily-routine/client/rewards/use-rewards';
 import type { ReactElement } from 'react';
 import { ActionMenu } from '../../components/ActionMenu';
 import { ListRow } from '../../components/ListRow';
+import { createDeleteAction, createEditAction } from '../../components/menu-actions';
 import { PictureTile } from '../../components/PictureTile';
 import { StarBadge } from '../../components/StarBadge';
 
@@ -27,10 +28,7 @@ export function RewardRow({
           <StarBadge count={reward.cost} />
           <ActionMenu
             label={`Options for ${reward.title}`}
-            actions={[
-              { label: 'Edit', icon: 'pencil-simple', onClick: onEdit },
-              { label: 'Delete', icon: 'trash', isDestructive: true, onClick: onDelete },
-            ]}
+            actions={[createEditAction(onEdit), createDeleteAction(onDelete)]}
           />
         </>
       }

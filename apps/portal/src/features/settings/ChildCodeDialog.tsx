@@ -66,7 +66,9 @@ export function ChildCodeDialog({ onClose }: { onClose: () => void }): ReactElem
             {messages.renew}
           </Button>
         )}
-        <Button onClick={onClose}>Done</Button>
+        <Button onClick={onClose} data-autofocus>
+          Done
+        </Button>
       </DialogFooter>
     </Dialog>
   );

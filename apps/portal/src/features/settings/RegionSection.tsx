@@ -7,6 +7,7 @@ import { Button } from '@mantine/core';
 import { useDisclosure } from '@mantine/hooks';
 import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
+import { getCountryName } from '../../components/country-names';
 import { CountrySelect } from '../../components/CountrySelect';
 import { FormDialog } from '../../components/FormDialog';
 import { IconTile } from '../../components/IconTile';
@@ -16,7 +17,6 @@ import { TimeZoneSelect } from '../../components/TimeZoneSelect';
 import { createSuccessHandler } from '../../components/toasts';
 
 const messages = settingsMessages.region;
-const countryNames = new Intl.DisplayNames('en-GB', { type: 'region' });
 
 function RegionDialog({ onClose }: { onClose: () => void }): ReactElement {
   const { form, submitForm, ...status } = useRegionForm(createSuccessHandler(onClose));
@@ -50,7 +50,7 @@ export function RegionSection(): ReactElement {
       <RowList>
         <ListRow
           leading={<IconTile name="globe" tint="blue" />}
-          title={countryNames.of(countryCode)}
+          title={getCountryName(countryCode)}
           subtitle={`${formatTimeZone(timeZone)}, where it is ${localTime}`}
           trailing={
             <Button

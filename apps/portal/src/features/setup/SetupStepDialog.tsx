@@ -29,7 +29,9 @@ function PracticeDialog({ onClose }: { onClose: () => void }): ReactElement {
         items={setupMessages.listPracticeInstructions(childName)}
       />
       <DialogFooter>
-        <Button onClick={onClose}>OK</Button>
+        <Button onClick={onClose} data-autofocus>
+          OK
+        </Button>
       </DialogFooter>
     </Dialog>
   );

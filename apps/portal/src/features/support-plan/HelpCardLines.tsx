@@ -5,6 +5,7 @@ import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import { ActionMenu } from '../../components/ActionMenu';
 import { Icon } from '../../components/Icon';
+import { createDeleteAction, createMoveActions } from '../../components/menu-actions';
 import { PicturePicker } from '../../components/PicturePicker';
 import classes from './HelpCard.module.css';
 
@@ -37,19 +38,12 @@ function LineRow({ cardForm, index }: HelpCardLinesProps & { index: number }): R
       <ActionMenu
         label={`Options for ${label}`}
         actions={[
-          {
-            label: 'Move up',
-            icon: 'arrow-up',
-            isDisabled: index === 0,
-            onClick: () => moveLine(index, index - 1),
-          },
-          {
-            label: 'Move down',
-            icon: 'arrow-down',
-            isDisabled: index === lineKeys.length - 1,
-            onClick: () => moveLine(index, index + 1),
-          },
-          { label: 'Remove', icon: 'trash', isDestructive: true, onClick: () => removeLine(index) },
+          ...createMoveActions({
+            isFirst: index === 0,
+            isLast: index === lineKeys.length - 1,
+            onMove: (offset) => moveLine(index, index + offset),
+          }),
+          createDeleteAction(() => removeLine(index), 'Remove'),
         ]}
       />
     </Group>

@@ -1,3 +1,4 @@
+import { useChildName } from '@daily-routine/client/household/hooks';
 import type { ReactElement } from 'react';
 import { PageHeader } from '../../components/PageHeader';
 import { CalmPlanSection } from '../calm-plan/CalmPlanSection';
@@ -5,9 +6,14 @@ import { CustomTagsSection } from '../logs/CustomTagsSection';
 import { HelpCardSection } from './HelpCardSection';
 
 export function SupportPlanPage(): ReactElement {
+  const childName = useChildName();
+
   return (
     <>
-      <PageHeader title="Support plan" subtitle="What helps when things are difficult" />
+      <PageHeader
+        title="Support plan"
+        subtitle={`What helps ${childName} when things are difficult`}
+      />
       <HelpCardSection />
       <CalmPlanSection />
       <CustomTagsSection />

@@ -1,7 +1,6 @@
 import type { Option } from '@daily-routine/client/tasks/task-options';
 import { NativeSelect, type NativeSelectProps } from '@mantine/core';
 import type { ReactElement } from 'react';
-import { Icon } from '../../components/Icon';
 
 interface DurationSelectProps extends Omit<NativeSelectProps, 'value' | 'onChange'> {
   options: Option<number | null>[];
@@ -20,8 +19,7 @@ export function DurationSelect({
       {...props}
       data={options.map((option) => ({ value: String(option.value), label: option.label }))}
       value={String(value)}
-      rightSectionWidth={30}
-      rightSection={<Icon name="caret-down" size={16} />}
+
       onChange={(event) => onChange(options[event.currentTarget.selectedIndex]?.value ?? null)}
     />
   );

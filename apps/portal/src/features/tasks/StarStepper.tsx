@@ -1,7 +1,7 @@
 import { MAX_TASK_STARS } from '@daily-routine/domain/tasks/schemas';
-import { ActionIcon, Input } from '@mantine/core';
+import { Input } from '@mantine/core';
 import type { ReactElement } from 'react';
-import { Icon } from '../../components/Icon';
+import { IconButton } from '../../components/IconButton';
 import { StarBadge } from '../../components/StarBadge';
 import classes from './TaskDialog.module.css';
 
@@ -14,23 +14,21 @@ export function StarStepper({ value, onChange }: StarStepperProps): ReactElement
   return (
     <Input.Wrapper label="Stars" labelElement="div">
       <div role="group" aria-label="Stars" className={classes.stepper}>
-        <ActionIcon
-          aria-label="Fewer stars"
-          disabled={value <= 1}
+        <IconButton
+          label="Fewer stars"
+          icon="minus"
+          isDisabled={value <= 1}
           onClick={() => onChange(value - 1)}
-        >
-          <Icon name="minus" />
-        </ActionIcon>
+        />
         <output className={classes.stepperValue}>
           <StarBadge count={value} />
         </output>
-        <ActionIcon
-          aria-label="More stars"
-          disabled={value >= MAX_TASK_STARS}
+        <IconButton
+          label="More stars"
+          icon="plus"
+          isDisabled={value >= MAX_TASK_STARS}
           onClick={() => onChange(value + 1)}
-        >
-          <Icon name="plus" />
-        </ActionIcon>
+        />
       </div>
     </Input.Wrapper>
   );

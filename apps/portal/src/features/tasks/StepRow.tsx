@@ -5,6 +5,7 @@ import { TextInput } from '@mantine/core';
 import type { ReactElement } from 'react';
 import { useController, type Control } from 'react-hook-form';
 import { ActionMenu } from '../../components/ActionMenu';
+import { createDeleteAction, createMoveActions } from '../../components/menu-actions';
 import { PicturePicker } from '../../components/PicturePicker';
 import { DurationSelect } from './DurationSelect';
 import classes from './StepsEditor.module.css';
@@ -50,19 +51,12 @@ export function StepRow({ control, index, stepList, onChangeTitle }: StepRowProp
       <ActionMenu
         label={`Options for step ${stepNumber}`}
         actions={[
-          {
-            label: 'Move up',
-            icon: 'arrow-up',
-            isDisabled: index === 0,
-            onClick: () => moveStep(index, index - 1),
-          },
-          {
-            label: 'Move down',
-            icon: 'arrow-down',
-            isDisabled: stepNumber === keys.length,
-            onClick: () => moveStep(index, index + 1),
-          },
-          { label: 'Remove', icon: 'trash', isDestructive: true, onClick: () => removeStep(index) },
+          ...createMoveActions({
+            isFirst: index === 0,
+            isLast: stepNumber === keys.length,
+            onMove: (offset) => moveStep(index, index + offset),
+          }),
+          createDeleteAction(() => removeStep(index), 'Remove'),
         ]}
       />
     </li>

@@ -9,6 +9,7 @@ import type { ReactElement } from 'react';
 import { ActionMenu } from '../../components/ActionMenu';
 import { ConfirmDialog } from '../../components/ConfirmDialog';
 import { ListRow } from '../../components/ListRow';
+import { createDeleteAction, createEditAction } from '../../components/menu-actions';
 import { PictureTile } from '../../components/PictureTile';
 import { StarBadge } from '../../components/StarBadge';
 import { createSuccessHandler, toastFeedback } from '../../components/toasts';
@@ -56,7 +57,7 @@ export function TaskRow({ task, onOpenTask }: TaskRowProps): ReactElement {
             <ActionMenu
               label={`Options for ${task.title}`}
               actions={[
-                { label: 'Edit', icon: 'pencil-simple', onClick: editTask },
+                createEditAction(editTask),
                 {
                   label: 'Duplicate',
                   icon: 'copy',
@@ -65,7 +66,7 @@ export function TaskRow({ task, onOpenTask }: TaskRowProps): ReactElement {
                 task.paused
                   ? { label: 'Resume', icon: 'play', onClick: () => void togglePaused() }
                   : { label: 'Pause', icon: 'pause', onClick: () => void togglePaused() },
-                { label: 'Delete', icon: 'trash', isDestructive: true, onClick: deleteDialog.open },
+                createDeleteAction(deleteDialog.open),
               ]}
             />
           </>

@@ -33,10 +33,10 @@ export function TasksPage(): ReactElement {
     <>
       <PageHeader
         title="Tasks"
-        subtitle={`${childName}'s routine`}
+        subtitle={`${childName}’s routine`}
         actions={
           <>
-            <Button variant="white" onClick={openTemplates}>
+            <Button variant="default" onClick={openTemplates}>
               Templates
             </Button>
             <Button leftSection={<Icon name="plus" />} onClick={() => setSource({ kind: 'new' })}>

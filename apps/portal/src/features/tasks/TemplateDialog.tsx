@@ -9,6 +9,7 @@ import type { ReactElement } from 'react';
 import { Dialog } from '../../components/Dialog';
 import { DialogFooter } from '../../components/DialogFooter';
 import { PictureTile } from '../../components/PictureTile';
+import { SubmitButton } from '../../components/SubmitButton';
 import { createSuccessHandler } from '../../components/toasts';
 import { TaskDialog } from './TaskDialog';
 import classes from './TemplateDialog.module.css';
@@ -58,18 +59,22 @@ export function TemplateDialog({ onClose }: { onClose: () => void }): ReactEleme
         ))}
       </Stack>
       <DialogFooter errorMessage={selection.errorMessage}>
-        {singleTemplate && (
+        {singleTemplate ? (
           <Button variant="default" onClick={editor.open}>
             {taskMessages.editTemplate}
           </Button>
+        ) : (
+          <Button variant="default" onClick={onClose}>
+            Cancel
+          </Button>
         )}
-        <Button
+        <SubmitButton
           disabled={selection.selectedCount === 0}
-          loading={selection.isPending}
+          isSaving={selection.isPending}
           onClick={selection.addSelected}
         >
           {selection.submitLabel}
-        </Button>
+        </SubmitButton>
       </DialogFooter>
     </Dialog>
   );

@@ -1,8 +1,8 @@
 import type { TaskSource } from '@daily-routine/client/tasks/task-source';
 import { useTaskWeek } from '@daily-routine/client/tasks/use-task-week';
-import { ActionIcon, Button, Group } from '@mantine/core';
+import { Button, Group } from '@mantine/core';
 import type { ReactElement } from 'react';
-import { Icon } from '../../components/Icon';
+import { PeriodButtons } from '../../components/PeriodButtons';
 import { SectionCard } from '../../components/SectionCard';
 import { InstanceState } from './InstanceState';
 import { WeekDayColumn } from './WeekDayColumn';
@@ -19,24 +19,18 @@ export function WeekView({
     <SectionCard
       title={week.label}
       action={
-        <Group gap={0} my={-6} mr={-10} wrap="nowrap">
+        <PeriodButtons
+          unit="week"
+          hasPrevious={week.hasPreviousWeek}
+          onPrevious={week.showPreviousWeek}
+          onNext={week.showNextWeek}
+        >
           {!week.isCurrentWeek && (
             <Button variant="subtle" size="sm" onClick={week.showCurrentWeek}>
               This week
             </Button>
           )}
-          <ActionIcon
-            color="primary"
-            aria-label="Previous week"
-            disabled={!week.hasPreviousWeek}
-            onClick={week.showPreviousWeek}
-          >
-            <Icon name="caret-left" />
-          </ActionIcon>
-          <ActionIcon color="primary" aria-label="Next week" onClick={week.showNextWeek}>
-            <Icon name="caret-right" />
-          </ActionIcon>
-        </Group>
+        </PeriodButtons>
       }
     >
       <div className={classes.week}>

@@ -1,5 +1,9 @@
+/* Grows to fill a card that is a flex column. */
 .chart {
   container: chart / inline-size;
+  display: grid;
+  flex: 1;
+  grid-template: 1fr / minmax(0, 1fr);
   color: var(--color-text-muted);
   font-size: var(--mantine-font-size-sm);
   line-height: 1.25rem;
@@ -14,9 +18,9 @@
 }
 
 .column {
-  display: flex;
-  flex-direction: column;
-  align-items: center;
+  display: grid;
+  grid-template: 1fr / minmax(0, 1fr);
+  justify-items: center;
   white-space: nowrap;
 }
 
@@ -26,7 +30,7 @@
   flex-direction: column;
   justify-content: flex-end;
   width: min(100%, max(3.625rem, 56%));
-  height: var(--plot-height, 13.75rem);
+  min-height: var(--plot-height, 13.75rem);
   margin: 1.375rem 0 0.375rem;
 }
 
@@ -102,7 +106,11 @@
 
 .emptyMessage {
   position: absolute;
-  inset: 40% 0 auto;
+  inset: 0 0 2.5rem;
+  display: grid;
+  place-content: center;
+  justify-items: center;
+  gap: var(--mantine-spacing-md);
   margin: 0;
   font-size: var(--mantine-font-size-md);
   text-align: center;

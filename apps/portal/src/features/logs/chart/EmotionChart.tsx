@@ -7,6 +7,7 @@ import {
 } from '@daily-routine/client/insights/chart-columns';
 import type { ReactElement } from 'react';
 import { EmotionFace } from '../../../components/EmotionFace';
+import { PictureTile } from '../../../components/PictureTile';
 import classes from './EmotionChart.module.css';
 
 function StackedColumn({ column }: { column: ChartColumn }): ReactElement {
@@ -49,7 +50,10 @@ export function EmotionChart({ data, hasLegend = true }: EmotionChartProps): Rea
           <StackedColumn key={column.range.startDate} column={column} />
         ))}
         {columns.every((column) => column.totalCount === 0) && (
-          <p className={classes.emptyMessage}>No feelings saved on these days</p>
+          <p className={classes.emptyMessage}>
+            <PictureTile picture="bar-chart" shape="circle" size={72} />
+            No feelings saved on these days
+          </p>
         )}
       </div>
       {hasLegend && (

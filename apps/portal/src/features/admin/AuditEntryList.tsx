@@ -1,10 +1,11 @@
 import type { IconName } from '@daily-routine/design/icons';
 import type { TintName } from '@daily-routine/design/tokens';
 import type { AuditAction, AuditEntry } from '@daily-routine/domain/admin/schemas';
-import { Text } from '@mantine/core';
+import { groupByKey } from '@daily-routine/domain/common/arrays';
+import { Stack, Text, Title } from '@mantine/core';
 import type { ReactElement } from 'react';
 import { IconTile } from '../../components/IconTile';
-import { ListRow } from '../../components/ListRow';
+import { ListRow, RowList } from '../../components/ListRow';
 import { useLocalFormatters } from './use-local-formatters';
 
 const tilesByAction: Record<AuditAction, { name: IconName; tint: TintName }> = {
@@ -44,13 +45,10 @@ function describeAction({ action, targetName, householdName }: AuditEntry): stri
 
 interface AuditEntryRowProps {
   entry: AuditEntry;
-  linksToHousehold?: boolean;
+  linksToHousehold: boolean;
 }
 
-export function AuditEntryRow({
-  entry,
-  linksToHousehold = false,
-}: AuditEntryRowProps): ReactElement {
+function AuditEntryRow({ entry, linksToHousehold }: AuditEntryRowProps): ReactElement {
   const { action, actorName, actorEmail, householdId, createdAt } = entry;
   const { formatTimeOf } = useLocalFormatters();
   const actor = actorName === null ? 'Run on the server' : `${actorName} (${actorEmail})`;
@@ -66,5 +64,35 @@ export function AuditEntryRow({
       subtitle={`${formatTimeOf(createdAt)} · ${actor}`}
       to={linksToHousehold && householdId !== null ? `/admin/households/${householdId}` : undefined}
     />
+  );
+}
+
+interface AuditEntryListProps {
+  entries: AuditEntry[];
+  linksToHousehold?: boolean;
+}
+
+export function AuditEntryList({
+  entries,
+  linksToHousehold = false,
+}: AuditEntryListProps): ReactElement {
+  const { formatDayOf } = useLocalFormatters();
+  const entriesByDay = groupByKey(entries, (entry) => formatDayOf(entry.createdAt));
+
+  return (
+    <Stack gap="lg">
+      {[...entriesByDay].map(([day, dayEntries]) => (
+        <div key={day}>
+          <Title order={3} fz="sm" fw={500} c="dimmed">
+            {day}
+          </Title>
+          <RowList>
+            {dayEntries.map((entry) => (
+              <AuditEntryRow key={entry.id} entry={entry} linksToHousehold={linksToHousehold} />
+            ))}
+          </RowList>
+        </div>
+      ))}
+    </Stack>
   );
 }
