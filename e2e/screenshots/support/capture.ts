@@ -11,6 +11,8 @@ export interface Variant {
 
 interface CaptureOptions {
   variants: Variant[];
+  /** Includes what is below the viewport. */
+  isFullPage?: boolean;
   /** Runs after the page has switched to `variant` and before its screenshot. */
   prepare?: (variant: Variant) => Promise<void>;
 }
@@ -26,6 +28,11 @@ export function createVariants(...viewports: ViewportSize[]): Variant[] {
   );
 }
 
+/** `SCREENSHOT_VARIANTS=1440-light,360-dark` limits a run to those variants. */
+function isSelected({ name }: Variant): boolean {
+  return process.env.SCREENSHOT_VARIANTS?.split(',').includes(name) ?? true;
+}
+
 /**
  * Captures the current state of `page` in every variant, then restores its viewport and the light
  * theme. `<area>/<feature>.screenshots.ts` writes `<area>/<feature>/<stateName>.<variant>.png`.
@@ -33,23 +40,24 @@ export function createVariants(...viewports: ViewportSize[]): Variant[] {
 export async function captureVariants(
   page: Page,
   stateName: string,
-  { variants, prepare }: CaptureOptions,
+  { variants, isFullPage = false, prepare }: CaptureOptions,
 ): Promise<void> {
-  const { file } = test.info();
+  const [testFilePath = ''] = test.info().titlePath;
   const outputDirectory = join(
     SCREENSHOTS_DIRECTORY,
-    basename(dirname(file)),
-    basename(file, '.screenshots.ts'),
+    basename(dirname(testFilePath)),
+    basename(testFilePath, '.screenshots.ts'),
   );
   const originalViewport = page.viewportSize();
 
-  for (const variant of variants) {
+  for (const variant of variants.filter(isSelected)) {
     await page.setViewportSize(variant.viewport);
     await page.emulateMedia({ colorScheme: variant.colorScheme });
     await waitForPaint(page);
     await prepare?.(variant);
     await page.screenshot({
       path: join(outputDirectory, `${stateName}.${variant.name}.png`),
+      fullPage: isFullPage,
       animations: 'disabled',
     });
   }

@@ -1,0 +1,4 @@
+import { parentPages } from '../../support/portal-pages';
+import { describePortalPages } from '../support/describe-portal-pages';
+
+describePortalPages(parentPages.supportPlan);
