@@ -29,7 +29,7 @@ export const MAX_CONTENT_WIDTH = 600;
 const MIN_ROW_WIDTH = 290;
 
 /** Limits on the system scale times the app's. Large styles grow less, so that words stay whole. */
-const maxTextScales = { display: 1.25, title: 1.5, heading: 1.75, body: 1.8, caption: 2 };
+const maxTextScales = { display: 1.25, title: 1.6, heading: 1.9, body: 2, caption: 2 };
 
 interface ScaledFont {
   style: { fontFamily: string; fontSize: number; lineHeight: number };
