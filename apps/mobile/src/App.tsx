@@ -4,6 +4,7 @@ import { useFonts } from 'expo-font';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, useState, useSyncExternalStore, type ReactElement } from 'react';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
+import { DoubleTapGuard } from './components/DoubleTapGuard';
 import { ErrorBoundary } from './components/ErrorBoundary';
 import { ErrorState } from './components/ErrorState';
 import { Screen } from './components/Screen';
@@ -59,6 +60,7 @@ function AppContent(): ReactElement | null {
     <ErrorBoundary renderFallback={renderAppFailure}>
       <StatusBar style={dark ? 'light' : 'dark'} />
       <RootNavigator />
+      <DoubleTapGuard />
     </ErrorBoundary>
   );
 }

@@ -1,3 +1,4 @@
+import { MINUTE_MS } from '@daily-routine/domain/common/dates';
 import { landmarks } from '../../../dev/fakes/services/tomtom/landmarks';
 import { defineFlow } from './support/define-flow';
 
@@ -20,7 +21,7 @@ defineFlow('calls, card and messages', async ({ startPhone, demo }) => {
   await phone.captureState('open-message-on-today', 'You said');
 });
 
-defineFlow('Get me home', async ({ startPhone, demo }) => {
+defineFlow('Get me home', async ({ startPhone, demo, clock }) => {
   const phone = await startPhone(demo.child);
   await phone.openTab('Help');
   await phone.waitForText('Location alerts are on');
@@ -29,6 +30,7 @@ defineFlow('Get me home', async ({ startPhone, demo }) => {
   await phone.pressButtons('Get me home');
   await phone.captureState('get-me-home-offline', 'straight line');
   await phone.device.setNetworkMode('online');
+  await clock.advanceBy(MINUTE_MS);
   await phone.captureState('get-me-home', 'minute walk');
   await phone.pressButtons(/minute walk/);
   await phone.captureState('route-steps', 'Steps to Home');

@@ -3,7 +3,7 @@ import { defineFlow } from './support/define-flow';
 defineFlow('a parent of two', async ({ startPhone, demo }) => {
   const phone = await startPhone(demo.parent);
   await phone.captureState('dashboard', 'Waiting for you');
-  await phone.pressButtons('Switch child');
+  await phone.pressButtons('Sam, switch child');
   await phone.captureState('switch-child', 'Taylor family (Ella)');
 
   await phone.pressButtons('Close');

@@ -3,9 +3,11 @@ import { minTouchTarget, radius, spacing } from '@daily-routine/design/tokens';
 import type { ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 import { useAppTheme, type ColorName } from '../theme/theme';
-import { Icon } from './Icon';
+import { Icon, LARGE_TEXT_ICON_SIZE } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+
+const iconSizes = { large: 22, small: 20 };
 
 interface ButtonColors {
   background: ColorName;
@@ -60,7 +62,7 @@ export function Button({
   accessibilityLabel = label,
   style,
 }: ButtonProps): ReactElement {
-  const { colors } = useAppTheme();
+  const { colors, isLargeText } = useAppTheme();
   const { background, foreground } = getButtonColors(variant, isDisabled);
   return (
     <Touchable
@@ -68,14 +70,20 @@ export function Button({
       aria-busy={isLoading}
       isDisabled={isDisabled || isLoading}
       onPress={onPress}
-      style={[styles.button, styles[size], { backgroundColor: colors[background] }, style]}
+      style={[
+        styles.button,
+        styles[size],
+        isLargeText && styles.largeText,
+        { backgroundColor: colors[background] },
+        style,
+      ]}
     >
       {isLoading && <ActivityIndicator aria-hidden color={colors[foreground]} />}
       {!isLoading && icon && (
         <Icon
           name={icon}
           weight={iconWeight}
-          size={size === 'large' ? 22 : 20}
+          size={isLargeText ? LARGE_TEXT_ICON_SIZE : iconSizes[size]}
           color={foreground}
         />
       )}
@@ -101,6 +109,7 @@ const styles = StyleSheet.create({
     borderRadius: radius.hero,
     paddingVertical: spacing.sm,
   },
-  large: { minWidth: 108, minHeight: 56, paddingHorizontal: spacing.md },
+  large: { minWidth: 108, minHeight: 56, paddingHorizontal: spacing.sm },
   small: { gap: 6, minHeight: minTouchTarget, paddingHorizontal: spacing.lg },
+  largeText: { paddingHorizontal: spacing.md },
 });

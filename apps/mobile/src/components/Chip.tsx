@@ -3,7 +3,7 @@ import { minTouchTarget, radius, spacing } from '@daily-routine/design/tokens';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { useAppTheme } from '../theme/theme';
-import { Icon } from './Icon';
+import { Icon, LARGE_TEXT_ICON_SIZE } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -28,7 +28,10 @@ export function Chip({
   isDisabled = false,
   accessibilityLabel = label,
 }: ChipProps): ReactElement {
-  const { colors } = useAppTheme();
+  const { colors, isLargeText } = useAppTheme();
+  const iconSize = isLargeText ? LARGE_TEXT_ICON_SIZE : ICON_SIZE;
+  // Equals the width with the tick, so that selecting a chip never moves its neighbours.
+  const paddingWithoutIcon = horizontalPadding + (iconSize + spacing.xs) / 2;
   const color = isSelected ? 'primary' : 'text';
   const shownIcon = isSelected ? 'check' : icon;
   const colorStyle = isSelected
@@ -44,11 +47,11 @@ export function Chip({
       style={[
         styles.chip,
         colorStyle,
-        !shownIcon && styles.withoutIcon,
+        !shownIcon && { paddingHorizontal: paddingWithoutIcon },
         isDisabled && styles.disabled,
       ]}
     >
-      {shownIcon && <Icon name={shownIcon} size={ICON_SIZE} color={color} />}
+      {shownIcon && <Icon name={shownIcon} size={iconSize} color={color} />}
       <Text variant="caption" color={color}>
         {label}
       </Text>
@@ -70,7 +73,5 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderRadius: radius.hero,
   },
-  // Equals the width with the tick, so that selecting a chip never moves its neighbours.
-  withoutIcon: { paddingHorizontal: horizontalPadding + (ICON_SIZE + spacing.xs) / 2 },
   disabled: { opacity: 0.5 },
 });

@@ -1,3 +1,4 @@
+import type { IconName } from '@daily-routine/design/icons';
 import { spacing } from '@daily-routine/design/tokens';
 import type { ReactElement, ReactNode } from 'react';
 import { Button } from './Button';
@@ -11,6 +12,8 @@ interface ConfirmSheetProps {
   /** Says what will happen: "Delete task", not "OK". */
   confirmLabel: string;
   cancelLabel?: string;
+  /** For the child's sheets, whose buttons must be usable without reading. Cancel gets a cross. */
+  confirmIcon?: IconName;
   isDestructive?: boolean;
   isLoading?: boolean;
   onConfirm: () => void;
@@ -25,6 +28,7 @@ export function ConfirmSheet({
   message,
   confirmLabel,
   cancelLabel = 'Cancel',
+  confirmIcon,
   isDestructive = false,
   isLoading,
   onConfirm,
@@ -35,11 +39,12 @@ export function ConfirmSheet({
     <>
       <Button
         variant={isDestructive ? 'destructive' : 'primary'}
+        icon={confirmIcon}
         label={confirmLabel}
         isLoading={isLoading}
         onPress={onConfirm}
       />
-      <Button variant="surface" label={cancelLabel} onPress={onCancel} />
+      <Button variant="surface" icon={confirmIcon && 'x'} label={cancelLabel} onPress={onCancel} />
     </>
   );
   return (

@@ -12,7 +12,7 @@ interface ErrorStateProps {
 
 export function ErrorState({
   title = 'This did not load.',
-  message = 'Check that the phone is online. Then try again.',
+  message = 'Check that the phone is online.\nThen try again.',
   size,
   onRetry,
 }: ErrorStateProps): ReactElement {

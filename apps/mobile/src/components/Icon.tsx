@@ -5,6 +5,9 @@ import { View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { useAppTheme, type ColorName } from '../theme/theme';
 
+/** The size of an icon beside a label when `isLargeText` is true. */
+export const LARGE_TEXT_ICON_SIZE = 28;
+
 interface IconProps {
   name: IconName;
   weight?: IconWeight;

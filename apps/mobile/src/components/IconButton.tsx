@@ -15,6 +15,8 @@ interface IconButtonProps {
   color?: ColorName;
   background?: ColorName;
   isDisabled?: boolean;
+  /** Accepts presses in quick succession. */
+  isRepeatable?: boolean;
 }
 
 export function IconButton({
@@ -25,12 +27,14 @@ export function IconButton({
   color = 'text',
   background = 'surface',
   isDisabled = false,
+  isRepeatable,
 }: IconButtonProps): ReactElement {
   const { colors } = useAppTheme();
   return (
     <Touchable
       aria-label={label}
       isDisabled={isDisabled}
+      isRepeatable={isRepeatable}
       onPress={onPress}
       style={[
         styles.button,

@@ -1,9 +1,9 @@
 import type { IconName } from '@daily-routine/design/icons';
-import { spacing } from '@daily-routine/design/tokens';
+import { minTouchTarget, spacing } from '@daily-routine/design/tokens';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View, type AccessibilityProps } from 'react-native';
 import { useAppTheme, type ColorName } from '../theme/theme';
-import { Icon } from './Icon';
+import { Icon, LARGE_TEXT_ICON_SIZE } from './Icon';
 import { Column, Row, Spacer } from './Layout';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -27,7 +27,7 @@ interface ListRowProps extends RowContentProps, Pick<AccessibilityProps, 'role' 
   onPress?: () => void;
   isDisabled?: boolean;
   accessibilityLabel?: string;
-  /** A second control, such as an IconButton, outside the row's own touch target. */
+  /** A second control, such as an IconButton, outside the row's touch target. Needs `leading` or `icon`. */
   action?: ReactNode;
 }
 
@@ -39,9 +39,15 @@ function RowContent({
   icon,
   trailing,
   hasChevron,
-}: RowContentProps): ReactElement {
+  hasAction,
+}: RowContentProps & { hasAction: boolean }): ReactElement {
   const { isLargeText } = useAppTheme();
-  const start = icon ? <Icon name={icon} color={titleColor ?? 'primary'} /> : leading;
+  const iconSize = isLargeText ? LARGE_TEXT_ICON_SIZE : undefined;
+  const start = icon ? (
+    <Icon name={icon} size={iconSize} color={titleColor ?? 'primary'} />
+  ) : (
+    leading
+  );
   const chevron = hasChevron && <Icon name="caret-right" size={20} />;
   const text = (
     <>
@@ -59,10 +65,11 @@ function RowContent({
   );
 
   // Large text gets the row's full width, under the picture.
-  if (isLargeText && start) {
+  const isMenuItem = icon && !subtitle && !trailing && !hasChevron && !hasAction;
+  if (isLargeText && start && !isMenuItem) {
     return (
       <Column gap="xs">
-        <Row wrap>
+        <Row wrap style={hasAction && styles.besideAction}>
           {start}
           <Spacer />
           {trailing}
@@ -91,6 +98,8 @@ export function ListRow({
   action,
   ...contentProps
 }: ListRowProps): ReactElement {
+  const { isLargeText } = useAppTheme();
+  const content = <RowContent {...contentProps} hasAction={Boolean(action)} />;
   const style = [
     styles.content,
     !contentProps.leading && styles.inset,
@@ -107,7 +116,7 @@ export function ListRow({
           onPress={onPress}
           style={style}
         >
-          <RowContent {...contentProps} />
+          {content}
         </Touchable>
       ) : (
         <View
@@ -115,10 +124,10 @@ export function ListRow({
           aria-label={accessibilityLabel}
           style={style}
         >
-          <RowContent {...contentProps} />
+          {content}
         </View>
       )}
-      {action && <View style={styles.action}>{action}</View>}
+      {action && <View style={isLargeText ? styles.cornerAction : styles.action}>{action}</View>}
     </Row>
   );
 }
@@ -134,4 +143,6 @@ const styles = StyleSheet.create({
   inset: { paddingHorizontal: spacing.lg },
   disabled: { opacity: 0.6 },
   action: { paddingRight: spacing.xs },
+  cornerAction: { position: 'absolute', top: 10, right: spacing.xs },
+  besideAction: { minHeight: minTouchTarget, paddingRight: minTouchTarget },
 });

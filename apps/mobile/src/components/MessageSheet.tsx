@@ -1,6 +1,8 @@
 import type { ReactElement } from 'react';
 import { Button } from './Button';
 import { Card } from './Card';
+import { Row } from './Layout';
+import { ReadAloudButton } from './ReadAloudButton';
 import { Sheet } from './Sheet';
 import { Text } from './Text';
 
@@ -15,7 +17,10 @@ export function MessageSheet({ title, message, onClose }: MessageSheetProps): Re
   return (
     <Sheet isOpen title={title} footer={<Button label="OK" onPress={onClose} />} onClose={onClose}>
       <Card>
-        <Text>{message}</Text>
+        <Row justify="space-between">
+          <Text>{message}</Text>
+          <ReadAloudButton text={`${title}. ${message}`} background="background" />
+        </Row>
       </Card>
     </Sheet>
   );

@@ -66,6 +66,7 @@ export function PinPad({
       <Touchable
         key={digit}
         aria-label={digit}
+        isRepeatable
         isDisabled={isDisabled}
         style={[keyStyle, { backgroundColor: colors.surface }]}
         onPress={() => {
@@ -93,6 +94,7 @@ export function PinPad({
         {renderDigitKey('0')}
         <Touchable
           aria-label="Delete last number"
+          isRepeatable
           isDisabled={isDisabled || enteredCount === 0}
           style={keyStyle}
           onPress={onDelete}

@@ -5,6 +5,7 @@ import { Animated, Pressable, ScrollView, StyleSheet, View } from 'react-native'
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { MAX_CONTENT_WIDTH, useAppTheme } from '../theme/theme';
+import { DoubleTapGuard } from './DoubleTapGuard';
 import { IconButton } from './IconButton';
 import { Column, Row } from './Layout';
 import { ModalLayer } from './ModalLayer';
@@ -18,7 +19,7 @@ interface SheetProps {
   title: string;
   /** Called by the Close button, a tap outside the sheet, Android's Back and a change of screen. */
   onClose: () => void;
-  /** Buttons that stay visible under the content. With large text they scroll with it. */
+  /** Buttons that stay visible under the content. */
   footer?: ReactNode;
   /** `fixed` makes the sheet full height and leaves scrolling to a child, such as a FlatList. */
   layout?: 'scroll' | 'fixed';
@@ -59,9 +60,8 @@ function SheetContent({ title, onClose, footer, layout, children }: SheetProps):
       >
         {isLargeText && header}
         {children}
-        {isLargeText && buttons}
       </ScrollView>
-      {!isLargeText && buttons}
+      {buttons}
     </>
   );
 }
@@ -105,6 +105,7 @@ function OpenSheet(props: SheetProps): ReactElement {
             <SheetContent {...props} />
           </Animated.View>
         </KeyboardAvoidingView>
+        <DoubleTapGuard />
       </View>
     </ModalLayer>
   );

@@ -35,6 +35,7 @@ export function Stepper({
     <Field {...fieldProps}>
       <View style={[boxStyle, { justifyContent: 'space-between' }]}>
         <IconButton
+          isRepeatable
           icon="minus"
           label={`Decrease ${fieldProps.label}`}
           isDisabled={value <= min}
@@ -42,6 +43,7 @@ export function Stepper({
         />
         {children ?? <Text variant="heading">{value}</Text>}
         <IconButton
+          isRepeatable
           icon="plus"
           label={`Increase ${fieldProps.label}`}
           isDisabled={value >= max}

@@ -15,10 +15,11 @@ interface TabHeaderProps {
 
 export function TabHeader({ title, subtitle, action }: TabHeaderProps): ReactElement {
   const { isLargeText } = useAppTheme();
+  const canTitleWrap = title.includes(' ');
   const subtitleText = subtitle !== undefined && <Text color="textMuted">{subtitle}</Text>;
   return (
     <Column justify="center" style={styles.header}>
-      <Row wrap={isLargeText} justify="space-between">
+      <Row wrap={isLargeText && !canTitleWrap} justify="space-between">
         <Column style={styles.titles}>
           <Text role="heading" variant="display">
             {title}

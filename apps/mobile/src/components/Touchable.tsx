@@ -1,11 +1,14 @@
 import { useContext, type ReactElement, type ReactNode } from 'react';
-import type { AccessibilityProps, StyleProp, ViewStyle } from 'react-native';
+import type { AccessibilityProps, GestureResponderEvent, StyleProp, ViewStyle } from 'react-native';
 import { TouchableRipple } from 'react-native-paper';
+import { blockDoubleTap } from './DoubleTapGuard';
 import { UserActivityContext } from './user-activity';
 
 interface TouchableProps extends AccessibilityProps {
   onPress: () => void;
   isDisabled?: boolean;
+  /** Accepts presses in quick succession, as a PIN key must. */
+  isRepeatable?: boolean;
   style?: StyleProp<ViewStyle>;
   testID?: string;
   children: ReactNode;
@@ -15,6 +18,7 @@ interface TouchableProps extends AccessibilityProps {
 export function Touchable({
   onPress,
   isDisabled = false,
+  isRepeatable = false,
   children,
   ...touchableProps
 }: TouchableProps): ReactElement {
@@ -24,7 +28,10 @@ export function Touchable({
       borderless
       role="button"
       disabled={isDisabled}
-      onPress={() => {
+      onPress={(event?: GestureResponderEvent) => {
+        if (event && !isRepeatable) {
+          blockDoubleTap(event);
+        }
         reportActivity();
         onPress();
       }}

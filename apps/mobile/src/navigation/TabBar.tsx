@@ -31,7 +31,7 @@ interface TabButtonProps {
 
 /** The label has little room to grow, so iOS's large content viewer shows it on a long press. */
 function TabButton({ label, options, isSelected, onPress }: TabButtonProps): ReactElement {
-  const { colors, isLargeText } = useAppTheme();
+  const { colors } = useAppTheme();
   const { tabBarIcon, tabBarBadge } = options;
   return (
     <Touchable
@@ -60,7 +60,7 @@ function TabButton({ label, options, isSelected, onPress }: TabButtonProps): Rea
         allowFontScaling={false}
         weight={isSelected ? 600 : 400}
         color={isSelected ? 'primary' : 'textMuted'}
-        style={{ fontSize: isLargeText ? 14 : 13, lineHeight: 18 }}
+        style={{ fontSize: 13, lineHeight: 18 }}
       >
         {label}
       </Text>

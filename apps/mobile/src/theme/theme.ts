@@ -64,7 +64,8 @@ function scaleFont(variant: TextVariant, appTextScale: number): ScaledFont {
     style: {
       fontFamily: fontFamilies[fontWeight],
       fontSize: Math.round(fontSize * scale),
-      lineHeight: Math.round(lineHeight * scale),
+      // Large text needs proportionally less space between its lines.
+      lineHeight: Math.round(fontSize * scale + (lineHeight - fontSize) * Math.sqrt(scale)),
     },
     maxFontSizeMultiplier: maxTextScales[variant] / scale,
   };

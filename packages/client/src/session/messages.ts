@@ -1,7 +1,7 @@
 export const sessionMessages = {
   noHousehold: "Your account isn't set up yet; ask your support contact.",
   unreachable: "Can't sign in right now.",
-  sessionEnded: 'You have been signed out. Sign in again to carry on.',
+  sessionEnded: 'You have been signed out. Please sign in again.',
 };
 
 export const signInErrorMessages: Record<string, string> = {

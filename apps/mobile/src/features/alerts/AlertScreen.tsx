@@ -35,7 +35,7 @@ function CallChildButton(): ReactElement {
         variant="surface"
         icon="phone"
         label={alertMessages.getAddPhoneLabel(childName)}
-        onPress={() => navigation.navigate('Settings')}
+        onPress={() => navigation.navigate('ChildPhoneEditor')}
       />
     );
   }

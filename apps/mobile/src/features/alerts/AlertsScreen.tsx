@@ -15,6 +15,7 @@ import { LoadingState } from '../../components/LoadingState';
 import { Screen } from '../../components/Screen';
 import { SectionHeader } from '../../components/SectionHeader';
 import { TabHeader } from '../../components/TabScreen';
+import { ParentTabAction } from '../parent-mode/ParentTabAction';
 import { AcknowledgeButton } from './AcknowledgeButton';
 import { AlertRow } from './AlertRow';
 import { UrgentAlertBanner } from './UrgentAlertBanner';
@@ -51,20 +52,15 @@ export function AlertsScreen(): ReactElement {
 
   const header = (
     <Column gap="md">
-      <TabHeader
-        title="Alerts"
-        action={
-          canAcknowledgeAll && (
-            <AcknowledgeButton
-              alertIds={unseenRoutineAlertIds}
-              variant="surface"
-              size="small"
-              label={alertMessages.acknowledgeAll}
-            />
-          )
-        }
-      />
+      <TabHeader title="Alerts" action={<ParentTabAction />} />
       <UrgentAlertBanner excludedHouseholdId={householdId} />
+      {canAcknowledgeAll && (
+        <AcknowledgeButton
+          alertIds={unseenRoutineAlertIds}
+          size="small"
+          label={alertMessages.acknowledgeAll}
+        />
+      )}
     </Column>
   );
 

@@ -8,9 +8,8 @@ import { UrgentAlertBanner } from '../alerts/UrgentAlertBanner';
 import { DeviceWarnings } from '../devices/DeviceWarnings';
 import { PhoneStatusTile } from '../devices/PhoneStatusTile';
 import { FeelingsTodaySection } from '../logs/FeelingsTodaySection';
-import { LockButton } from '../parent-mode/LockButton';
+import { ParentTabAction } from '../parent-mode/ParentTabAction';
 import { SetupChecklist } from '../setup/SetupChecklist';
-import { ChildSwitcher } from './ChildSwitcher';
 import { DayTasksSection } from './DayTasksSection';
 import { SummaryTiles } from './SummaryTiles';
 import { WaitingSection } from './WaitingSection';
@@ -25,7 +24,7 @@ export function DashboardScreen(): ReactElement {
     <TabScreen
       title={childName}
       subtitle={isOwnPhone ? phoneStatus.sentence : formatLongDate(today)}
-      action={isOwnPhone ? <ChildSwitcher /> : <LockButton />}
+      action={<ParentTabAction isNameHidden />}
     >
       <UrgentAlertBanner />
       <DeviceWarnings />

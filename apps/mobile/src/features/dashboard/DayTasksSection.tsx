@@ -66,12 +66,14 @@ export function DayTasksSection(): ReactElement {
         trailing={
           <>
             <IconButton
+              isRepeatable
               icon="caret-left"
               label="Previous day"
               isDisabled={!day.hasPreviousDay}
               onPress={day.showPreviousDay}
             />
             <IconButton
+              isRepeatable
               icon="caret-right"
               label="Next day"
               isDisabled={day.isToday}

@@ -49,7 +49,11 @@ export function GetMeHomeButton(): ReactElement {
         </Column>
         {!isLargeText && <Icon name="caret-right" color="onPrimary" />}
       </Row>
-      {isLargeText && <Text color="onPrimary">{description}</Text>}
+      {isLargeText && (
+        <Text variant="caption" color="onPrimary">
+          {description}
+        </Text>
+      )}
     </Card>
   );
 }

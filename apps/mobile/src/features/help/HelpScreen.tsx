@@ -1,8 +1,10 @@
 import { useHouseholdState } from '@daily-routine/client/household/hooks';
+import { useIsFocused } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { Icon } from '../../components/Icon';
+import { IconButton } from '../../components/IconButton';
 import { Column, EqualColumns, Row } from '../../components/Layout';
 import { TabScreen } from '../../components/TabScreen';
 import { Text } from '../../components/Text';
@@ -13,6 +15,7 @@ import { EmergencyCallButton } from './calls/EmergencyCallButton';
 import { GetMeHomeButton } from './GetMeHomeButton';
 import { LocationStatusNote } from './location/LocationStatusNote';
 import { OpenAlertBanner } from './OpenAlertBanner';
+import { useScrollToTopOnChange } from './use-scroll-to-top-on-change';
 
 const tiles = [
   { route: 'SendMessage', label: 'Send a message', icon: 'chat-circle-text', background: 'blue' },
@@ -28,20 +31,24 @@ const tiles = [
 export function HelpScreen(): ReactElement {
   const navigation = useAppNavigation();
   const state = useHouseholdState();
-  const TileLayout = useAppTheme().isLargeText ? Row : Column;
+  const { isLargeText } = useAppTheme();
+  const TileLayout = isLargeText ? Row : Column;
 
-  const settingsButton = (
-    <Button
-      variant="surface"
-      size="small"
-      icon="gear"
-      label="Settings"
-      onPress={() => navigation.navigate('ChildSettings')}
-    />
+  // Get me home is at the top, and must be in view each time that this tab opens.
+  const scrollRef = useScrollToTopOnChange(useIsFocused());
+  const settingsProps = {
+    icon: 'gear',
+    label: 'Settings',
+    onPress: () => navigation.navigate('ChildSettings'),
+  } as const;
+  const settingsButton = isLargeText ? (
+    <IconButton {...settingsProps} />
+  ) : (
+    <Button variant="surface" size="small" {...settingsProps} />
   );
 
   return (
-    <TabScreen title="Help" action={settingsButton}>
+    <TabScreen title="Help" action={settingsButton} scrollRef={scrollRef}>
       <GetMeHomeButton />
       <OpenAlertBanner />
       <ContactList state={state} />

@@ -50,7 +50,11 @@ export function OnboardingFlow({ onComplete, onOpenHelp }: OnboardingFlowProps):
   const footer = permissionRequest ? (
     <>
       {!isLargeText && skipButton}
-      <Button label={permissionRequest.label} onPress={permissionRequest.runStep} />
+      <Button
+        icon="arrow-right"
+        label={permissionRequest.label}
+        onPress={permissionRequest.runStep}
+      />
     </>
   ) : (
     <Button

@@ -9,7 +9,7 @@ import { TabScreen } from '../../components/TabScreen';
 import { Text } from '../../components/Text';
 import { useAppNavigation } from '../../navigation/use-app-navigation';
 import { UrgentAlertBanner } from '../alerts/UrgentAlertBanner';
-import { LockButton } from './LockButton';
+import { ParentTabAction } from './ParentTabAction';
 import { SignOutRow } from './SignOutRow';
 
 const sections = [
@@ -55,7 +55,7 @@ export function MoreScreen(): ReactElement {
   const { role } = useHouseholdClient();
 
   return (
-    <TabScreen title="More" action={<LockButton />}>
+    <TabScreen title="More" action={<ParentTabAction />}>
       <UrgentAlertBanner />
       {sections.map(({ title, links }) => (
         <Column key={title} gap="md">

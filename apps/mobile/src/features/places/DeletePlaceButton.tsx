@@ -35,7 +35,12 @@ export function DeletePlaceButton({ place, onDeleted }: DeletePlaceButtonProps):
 
   return (
     <>
-      <IconButton icon="trash" label={`Delete ${place.name}`} onPress={() => setIsOpen(true)} />
+      <IconButton
+        icon="trash"
+        color="urgent"
+        label={`Delete ${place.name}`}
+        onPress={() => setIsOpen(true)}
+      />
       <ConfirmSheet
         isOpen={isOpen && canDelete}
         isDestructive

@@ -2,14 +2,13 @@ import { useHouseholdState } from '@daily-routine/client/household/hooks';
 import { placeMessages } from '@daily-routine/client/places/messages';
 import { usePlaceForm } from '@daily-routine/client/places/use-place-form';
 import type { ReactElement } from 'react';
-import { Banner } from '../../components/Banner';
-import { Button } from '../../components/Button';
 import { IconLabel } from '../../components/IconLabel';
 import { StackScreen } from '../../components/StackScreen';
 import { useDiscardPrompt } from '../../components/use-discard-prompt';
 import type { ScreenProps } from '../../navigation/types';
 import { usePlatform } from '../../platform/platform-context';
 import { HouseholdMap } from '../maps/HouseholdMap';
+import { SaveFooter } from '../parent-mode/SaveFooter';
 import { AddressSearchField } from './AddressSearchField';
 import { CurrentPositionButton } from './CurrentPositionButton';
 import { DeletePlaceButton } from './DeletePlaceButton';
@@ -23,22 +22,13 @@ export function PlaceEditorScreen({ route }: ScreenProps<'PlaceEditor'>): ReactE
     leaveScreen();
   });
   const { discardPrompt, leaveScreen } = useDiscardPrompt(placeForm.isDirty);
-  const { centerText, errorMessage } = placeForm;
+  const { centerText } = placeForm;
 
   return (
     <StackScreen
       title={placeForm.title}
       action={place && <DeletePlaceButton place={place} onDeleted={leaveScreen} />}
-      footer={
-        <>
-          {errorMessage !== null && <Banner tone="urgent" title={errorMessage} />}
-          <Button
-            label="Save place"
-            isLoading={placeForm.isSaving}
-            onPress={placeForm.submitForm}
-          />
-        </>
-      }
+      footer={<SaveFooter label="Save place" form={placeForm} />}
     >
       <AddressSearchField placeForm={placeForm} />
       <CurrentPositionButton onFound={placeForm.selectPosition} />

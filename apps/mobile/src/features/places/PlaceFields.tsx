@@ -8,10 +8,9 @@ import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import { Field } from '../../components/Field';
 import { FormTextField } from '../../components/FormTextField';
-import { Column, Row } from '../../components/Layout';
 import { ListGroup } from '../../components/ListGroup';
 import { ListRow } from '../../components/ListRow';
-import { PictureField } from '../../components/PictureField';
+import { PictureFieldRow } from '../../components/PictureFieldRow';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { SwitchRow } from '../../components/SwitchRow';
 import { useAppTheme } from '../../theme/theme';
@@ -47,19 +46,16 @@ export function PlaceFields({ placeForm }: { placeForm: PlaceForm }): ReactEleme
           onSlidingComplete={placeForm.fitCamera}
         />
       </Field>
-      <Row gap="md" align="flex-start">
-        <PictureField value={icon.value} onChange={icon.onChange} />
-        <Column flex={1}>
-          <FormTextField
-            control={control}
-            name="name"
-            label="Name"
-            placeholder="Such as School"
-            autoCapitalize="words"
-            returnKeyType="done"
-          />
-        </Column>
-      </Row>
+      <PictureFieldRow value={icon.value} onChange={icon.onChange}>
+        <FormTextField
+          control={control}
+          name="name"
+          label="Name"
+          placeholder="Such as School"
+          autoCapitalize="words"
+          returnKeyType="done"
+        />
+      </PictureFieldRow>
       <Field label={alertOnLabel}>
         <SegmentedControl
           label={alertOnLabel}

@@ -3,8 +3,7 @@ import { useRewardForm } from '@daily-routine/client/rewards/use-reward-form';
 import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import { FormTextField } from '../../components/FormTextField';
-import { Column, Row } from '../../components/Layout';
-import { PictureField } from '../../components/PictureField';
+import { PictureFieldRow } from '../../components/PictureFieldRow';
 import { StackScreen } from '../../components/StackScreen';
 import { useDiscardPrompt } from '../../components/use-discard-prompt';
 import type { ScreenProps } from '../../navigation/types';
@@ -33,20 +32,17 @@ export function RewardEditorScreen({ route }: ScreenProps<'RewardEditor'>): Reac
       }
       footer={<SaveFooter label={rewardMessages.form.save} form={editor} />}
     >
-      <Row gap="md" align="flex-start">
-        <PictureField value={icon.value} onChange={icon.onChange} />
-        <Column flex={1}>
-          <FormTextField
-            control={control}
-            name="title"
-            label="Title"
-            returnKeyType="next"
-            submitBehavior="submit"
-            onChangeText={editor.changeTitle}
-            onSubmitEditing={() => setFocus('cost')}
-          />
-        </Column>
-      </Row>
+      <PictureFieldRow value={icon.value} onChange={icon.onChange}>
+        <FormTextField
+          control={control}
+          name="title"
+          label="Title"
+          returnKeyType="next"
+          submitBehavior="submit"
+          onChangeText={editor.changeTitle}
+          onSubmitEditing={() => setFocus('cost')}
+        />
+      </PictureFieldRow>
       <FormTextField
         control={control}
         name="cost"

@@ -13,6 +13,18 @@ interface CodeStepProps {
   form: SignInForm;
 }
 
+function getInstruction(method: SignInMethod, email: string): { title: string; message: string } {
+  if (method === 'parent_code') {
+    return { title: 'Type the code', message: "It is the 6 numbers on your parent's screen." };
+  }
+  // The zero-width space lets a long address wrap before its @.
+  const address = email.replace('@', '\u200B@');
+  return {
+    title: 'Check your email',
+    message: `If ${address} has an account, we sent it a code with 6 numbers.`,
+  };
+}
+
 function ResendButton({ form }: { form: SignInForm }): ReactElement {
   const isWaiting = form.secondsUntilResend > 0;
   return (
@@ -37,24 +49,13 @@ export function CodeStep({ method, form }: CodeStepProps): ReactElement {
       onBack={form.returnToEmail}
       footer={<Button label="Sign in" isLoading={form.isBusy} onPress={form.submitCode} />}
     >
-      {method === 'email_code' ? (
-        <SignInHeading
-          picture="key"
-          title="Check your email"
-          message={`If ${form.email} has an account, we sent it a code with 6 numbers.`}
+      <SignInHeading picture="key" {...getInstruction(method, form.email)}>
+        <CodeField
+          value={form.code}
+          error={form.errorMessage ?? undefined}
+          onChange={form.changeCode}
         />
-      ) : (
-        <SignInHeading
-          picture="key"
-          title="Type the code"
-          message="It is the 6 numbers on your parent's screen."
-        />
-      )}
-      <CodeField
-        value={form.code}
-        error={form.errorMessage ?? undefined}
-        onChange={form.changeCode}
-      />
+      </SignInHeading>
       {method === 'email_code' && <ResendButton form={form} />}
       {form.isCodeResent && <Banner tone="info" icon="check-circle" title="We sent a new code." />}
     </StackScreen>

@@ -21,8 +21,9 @@ export function ParentCodeScreen(): ReactElement {
         picture="waving-hand"
         title="Who gave you the code?"
         message="Type their email address. They can type it for you."
-      />
-      <EmailField label="Your parent's email" form={form} />
+      >
+        <EmailField label="Your parent's email" form={form} />
+      </SignInHeading>
     </StackScreen>
   );
 }

@@ -56,7 +56,9 @@ export function SignInScreen(): ReactElement {
   );
   return (
     <Screen footer={footer}>
-      <SessionEndedNotice />
+      <Column style={{ paddingTop: spacing.sm }}>
+        <SessionEndedNotice />
+      </Column>
       <Column
         align="center"
         justify="center"

@@ -55,6 +55,7 @@ export function RewardCard({ reward, starBalance, onSwap }: RewardCardProps): Re
       <Button
         variant="tonal"
         size="small"
+        icon={isAffordable ? 'arrows-left-right' : undefined}
         label={label}
         accessibilityLabel={`${label} for ${title}`}
         isDisabled={!isAffordable}

@@ -58,6 +58,7 @@ export function SwapSheet({ reward, onClose }: SwapSheetProps): ReactElement {
       isOpen
       title="Swap your stars?"
       confirmLabel={`Swap ${costText}`}
+      confirmIcon="check"
       cancelLabel="Keep my stars"
       isLoading={isPending}
       onConfirm={redeemReward}

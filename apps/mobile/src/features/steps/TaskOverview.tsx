@@ -29,13 +29,14 @@ function MainAction({ instance }: { instance: TaskInstance }): ReactElement {
   const today = useToday();
   const { taskId, date, state } = instance;
   if (date > today || state === 'done') {
-    return <Button variant="tonal" label="Go to Today" onPress={returnToToday} />;
+    return <Button variant="tonal" icon="sun" label="Go to Today" onPress={returnToToday} />;
   }
   if (state === 'todo') {
     return <CompleteButton instance={instance} navigationMethod="replace" />;
   }
   return (
     <Button
+      icon="check"
       label="Ask a parent to check"
       onPress={() => navigation.replace('Validate', { taskId, date })}
     />

@@ -15,7 +15,7 @@ export function UnplannedTask(): ReactElement {
     <StackScreen
       title="Task"
       action={<ReadAloudButton text={`${title} ${message}`} />}
-      footer={<Button label="Go to Today" onPress={returnToToday} />}
+      footer={<Button icon="sun" label="Go to Today" onPress={returnToToday} />}
     >
       <EmptyState picture="spiral-calendar" title={title} message={message} />
     </StackScreen>

@@ -2,14 +2,13 @@ import { helpCardMessages } from '@daily-routine/client/help-card/messages';
 import { useHelpCardForm } from '@daily-routine/client/help-card/use-help-card-form';
 import { useChildName } from '@daily-routine/client/household/hooks';
 import type { ReactElement } from 'react';
-import { Banner } from '../../components/Banner';
-import { Button } from '../../components/Button';
 import { FormTextField } from '../../components/FormTextField';
 import { SectionHeader } from '../../components/SectionHeader';
 import { StackScreen } from '../../components/StackScreen';
 import { Text } from '../../components/Text';
 import { useDiscardPrompt } from '../../components/use-discard-prompt';
 import { usePlatform } from '../../platform/platform-context';
+import { SaveFooter } from '../parent-mode/SaveFooter';
 import { AddLineButtons } from './AddLineButtons';
 import { HelpCardLineEditor } from './HelpCardLineEditor';
 import { HelpCardView } from './HelpCardView';
@@ -22,15 +21,12 @@ export function HelpCardEditorScreen(): ReactElement {
     leaveScreen();
   });
   const { discardPrompt, leaveScreen } = useDiscardPrompt(cardForm.isDirty);
-  const footer = (
-    <>
-      {cardForm.errorMessage !== null && <Banner tone="urgent" title={cardForm.errorMessage} />}
-      <Button label="Save card" isLoading={cardForm.isSaving} onPress={cardForm.submitForm} />
-    </>
-  );
 
   return (
-    <StackScreen title={helpCardMessages.title} footer={footer}>
+    <StackScreen
+      title={helpCardMessages.title}
+      footer={<SaveFooter label="Save card" form={cardForm} />}
+    >
       <FormTextField
         multiline
         control={cardForm.form.control}

@@ -3,8 +3,10 @@ import { useSyncStatus } from '@daily-routine/client/sync/hooks';
 import type { ReactElement } from 'react';
 import { Button } from '../../components/Button';
 import { ErrorState } from '../../components/ErrorState';
+import { Column, Spacer } from '../../components/Layout';
 import { LoadingState } from '../../components/LoadingState';
 import { Screen } from '../../components/Screen';
+import { WelcomeArtwork } from '../sign-in/WelcomeArtwork';
 
 /** Shown between sign-in and the household's first snapshot. */
 export function FirstSyncScreen(): ReactElement {
@@ -13,7 +15,12 @@ export function FirstSyncScreen(): ReactElement {
   if (!isOffline) {
     return (
       <Screen>
-        <LoadingState label="Getting the app ready" />
+        <Spacer />
+        <Column align="center">
+          <WelcomeArtwork />
+          <LoadingState label="Getting the app ready" />
+        </Column>
+        <Spacer />
       </Screen>
     );
   }

@@ -65,6 +65,7 @@ export function TaskWeekView(): ReactElement {
     <>
       <Row justify="space-between">
         <IconButton
+          isRepeatable
           icon="caret-left"
           label="Previous week"
           isDisabled={!week.hasPreviousWeek}
@@ -73,7 +74,7 @@ export function TaskWeekView(): ReactElement {
         <Text role="heading" variant="heading" align="center">
           {week.label}
         </Text>
-        <IconButton icon="caret-right" label="Next week" onPress={week.showNextWeek} />
+        <IconButton isRepeatable icon="caret-right" label="Next week" onPress={week.showNextWeek} />
       </Row>
       <DayButtonRow role="radiogroup" label="Day">
         {week.days.map(({ date, entries }) => (

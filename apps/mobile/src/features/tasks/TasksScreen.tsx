@@ -9,7 +9,7 @@ import { useAppNavigation } from '../../navigation/use-app-navigation';
 import { useAppTheme } from '../../theme/theme';
 import { UrgentAlertBanner } from '../alerts/UrgentAlertBanner';
 import { DaysOffList } from '../days-off/DaysOffList';
-import { LockButton } from '../parent-mode/LockButton';
+import { ParentTabAction } from '../parent-mode/ParentTabAction';
 import { TaskList } from './TaskList';
 import { TaskWeekView } from './TaskWeekView';
 
@@ -76,7 +76,7 @@ export function TasksScreen(): ReactElement {
   return (
     <TabScreen
       title="Tasks"
-      action={<LockButton />}
+      action={<ParentTabAction />}
       footer={<TasksFooter view={view} />}
       layout={view === 'list' ? 'fixed' : 'scroll'}
     >

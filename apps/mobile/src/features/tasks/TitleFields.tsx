@@ -1,10 +1,8 @@
 import type { TaskForm } from '@daily-routine/client/tasks/use-task-form';
 import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
-import { Column, Row } from '../../components/Layout';
-import { PictureField } from '../../components/PictureField';
+import { PictureFieldRow } from '../../components/PictureFieldRow';
 import { TextField } from '../../components/TextField';
-import { useAppTheme } from '../../theme/theme';
 
 interface TitleFieldsProps {
   taskForm: TaskForm;
@@ -14,7 +12,6 @@ interface TitleFieldsProps {
 
 /** The picture and title of a task or of one of its steps. */
 export function TitleFields({ taskForm, stepIndex }: TitleFieldsProps): ReactElement {
-  const { isLargeText } = useAppTheme();
   const { control } = taskForm.form;
   const isStep = stepIndex !== undefined;
   const prefix = isStep ? (`steps.${stepIndex}.` as const) : '';
@@ -22,20 +19,17 @@ export function TitleFields({ taskForm, stepIndex }: TitleFieldsProps): ReactEle
   const title = useController({ control, name: `${prefix}title` });
 
   return (
-    <Row gap="md" align="flex-start" wrap={isLargeText}>
-      <PictureField value={icon.value} onChange={icon.onChange} />
-      <Column style={isLargeText ? { width: '100%' } : { flex: 1 }}>
-        <TextField
-          ref={title.field.ref}
-          label={isStep ? 'What to do' : 'Title'}
-          placeholder={isStep ? undefined : 'Such as Get up'}
-          autoFocus={isStep && title.field.value === ''}
-          enterKeyHint="done"
-          value={title.field.value}
-          error={title.fieldState.error?.message}
-          onChangeText={(text) => taskForm.changeTitle(text, stepIndex)}
-        />
-      </Column>
-    </Row>
+    <PictureFieldRow value={icon.value} onChange={icon.onChange}>
+      <TextField
+        ref={title.field.ref}
+        label={isStep ? 'What to do' : 'Title'}
+        placeholder={isStep ? undefined : 'Such as Get up'}
+        autoFocus={isStep && title.field.value === ''}
+        enterKeyHint="done"
+        value={title.field.value}
+        error={title.fieldState.error?.message}
+        onChangeText={(text) => taskForm.changeTitle(text, stepIndex)}
+      />
+    </PictureFieldRow>
   );
 }

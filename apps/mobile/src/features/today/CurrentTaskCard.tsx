@@ -5,7 +5,7 @@ import { Badge } from '../../components/Badge';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
-import { Column, EqualColumns } from '../../components/Layout';
+import { Column, EqualColumns, Row } from '../../components/Layout';
 import { PictureTile } from '../../components/PictureTile';
 import { ReadAloudButton } from '../../components/ReadAloudButton';
 import { Text } from '../../components/Text';
@@ -36,6 +36,14 @@ export function CurrentTaskCard({
     <Text variant="caption" weight={600} color="primary">
       {taskStatuses[timing].label} · {dueTimeText}
     </Text>
+  );
+  const stepsButton = steps.length > 0 && (
+    <Button
+      variant="surface"
+      icon="list-numbers"
+      label="Show steps"
+      onPress={() => navigation.navigate('Steps', { taskId, date })}
+    />
   );
   const details = (
     <>
@@ -74,18 +82,28 @@ export function CurrentTaskCard({
       <View style={styles.readAloud}>
         <ReadAloudButton text={spokenText} />
       </View>
-      <EqualColumns gap="sm">
-        {steps.length > 0 && (
-          <Button
-            variant="surface"
-            label="Show steps"
-            onPress={() => navigation.navigate('Steps', { taskId, date })}
-          />
-        )}
-        <CompleteButton instance={instance} navigationMethod="navigate" />
-      </EqualColumns>
+      {isLargeText ? (
+        stepsButton
+      ) : (
+        <EqualColumns gap="sm">
+          {stepsButton}
+          <CompleteButton instance={instance} navigationMethod="navigate" />
+        </EqualColumns>
+      )}
       {parentAnswer && <Banner icon="chat-circle-text" {...parentAnswer} />}
     </Card>
+  );
+}
+
+/** Large text would push "I did it" out of view, so it moves from the card to the screen's footer. */
+export function CurrentTaskFooter({ instance }: Pick<CurrentTask, 'instance'>): ReactElement {
+  return (
+    <Row>
+      <PictureTile picture={instance.icon} size={56} />
+      <Column flex={1}>
+        <CompleteButton instance={instance} navigationMethod="navigate" />
+      </Column>
+    </Row>
   );
 }
 
@@ -94,7 +112,7 @@ const styles = StyleSheet.create({
   sideBySide: { flexDirection: 'row' },
   description: { alignItems: 'flex-start', gap: 2 },
   // The padding starts the title below the read-aloud button, where it has the full width.
-  besidePicture: { flex: 1, paddingTop: spacing.lg },
+  besidePicture: { flex: 1, paddingTop: spacing.xl },
   besideButton: { paddingRight: minTouchTarget - spacing.xs },
   fullWidth: { alignSelf: 'stretch' },
   readAloud: { position: 'absolute', top: spacing.sm, right: spacing.sm },

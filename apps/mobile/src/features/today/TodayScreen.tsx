@@ -11,10 +11,11 @@ import { SectionHeader } from '../../components/SectionHeader';
 import { StarBadge } from '../../components/StarBadge';
 import { TabScreen } from '../../components/TabScreen';
 import { useDisplaySettings } from '../../theme/display-settings';
+import { useAppTheme } from '../../theme/theme';
 import { OpenAlertBanner } from '../help/OpenAlertBanner';
 import { ReminderBanner } from '../reminders/ReminderBanner';
 import { AllFinishedCard } from './AllFinishedCard';
-import { CurrentTaskCard } from './CurrentTaskCard';
+import { CurrentTaskCard, CurrentTaskFooter } from './CurrentTaskCard';
 import { findCurrentTask } from './current-task';
 import { DayList } from './DayList';
 import { DayOffBanners } from './DayOffBanners';
@@ -22,10 +23,10 @@ import { EmptyDay } from './EmptyDay';
 import { TaskRow } from './TaskRow';
 import { TomorrowRow } from './TomorrowRow';
 
-function formatSubtitle(today: string, instances: TaskInstance[]): string {
+function listSubtitleParts(today: string, instances: TaskInstance[]): string[] {
   const doneCount = instances.filter((instance) => instance.state === 'done').length;
-  const progress = instances.length === 0 ? '' : ` · ${doneCount} of ${instances.length} done`;
-  return formatDayAndMonth(today) + progress;
+  const progress = instances.length === 0 ? [] : [`${doneCount} of ${instances.length} done`];
+  return [formatDayAndMonth(today), ...progress];
 }
 
 function EarlierAwaitingTasks({ today }: { today: string }): ReactElement | null {
@@ -48,6 +49,7 @@ function EarlierAwaitingTasks({ today }: { today: string }): ReactElement | null
 export function TodayScreen(): ReactElement {
   const state = useHouseholdState();
   const today = useToday();
+  const { isLargeText } = useAppTheme();
   const { showsOneTask, hidesStars } = useDisplaySettings().settings;
   // Holds a date, so that each new day starts with one task again.
   const [expandedDate, setExpandedDate] = useState<string | null>(null);
@@ -63,7 +65,7 @@ export function TodayScreen(): ReactElement {
     <TabScreen
       key={today}
       title={formatWeekday(today)}
-      subtitle={formatSubtitle(today, instances)}
+      subtitle={listSubtitleParts(today, instances).join(isLargeText ? '\n' : ' · ')}
       action={
         !hidesStars && (
           <StarBadge
@@ -72,11 +74,12 @@ export function TodayScreen(): ReactElement {
           />
         )
       }
+      footer={isLargeText && currentTask && <CurrentTaskFooter instance={currentTask.instance} />}
     >
       <OpenAlertBanner />
+      {currentTask && <CurrentTaskCard {...currentTask} hasLargePicture={showsOneTask} />}
       <ReminderBanner />
       <DayOffBanners date={today} />
-      {currentTask && <CurrentTaskCard {...currentTask} hasLargePicture={showsOneTask} />}
       {!currentTask && instances.length > 0 && <AllFinishedCard instances={instances} />}
       {instances.length === 0 && <EmptyDay date={today} title="Nothing planned today." />}
       {isCollapsible && (

@@ -6,6 +6,7 @@ import type { HouseholdState } from '@daily-routine/domain/household/state';
 import type { TaskInstance, TaskStep } from '@daily-routine/domain/tasks/schemas';
 import { getTaskChange, type TaskChange } from '@daily-routine/domain/tasks/task-change';
 import { useDisplaySettings } from '../../theme/display-settings';
+import { useAppTheme } from '../../theme/theme';
 import { joinSentences } from './join-sentences';
 
 interface TaskDetails {
@@ -42,6 +43,7 @@ function describeParentAnswer(
 export function useTaskDetails(instance: TaskInstance): TaskDetails {
   const state = useHouseholdState();
   const { formatTime } = useFormatters();
+  const { isLargeText } = useAppTheme();
   const { hidesStars } = useDisplaySettings().settings;
 
   const steps = findRow(state, 'tasks', instance.taskId)?.steps ?? [];
@@ -61,7 +63,7 @@ export function useTaskDetails(instance: TaskInstance): TaskDetails {
     dueTimeText,
     changeLabel,
     parentAnswer,
-    summary: facts.join(' · '),
+    summary: facts.join(isLargeText ? '\n' : ' · '),
     spokenText: joinSentences([
       `${instance.title} at ${dueTimeText}`,
       changeLabel,

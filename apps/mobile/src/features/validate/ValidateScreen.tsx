@@ -21,6 +21,7 @@ import { Text } from '../../components/Text';
 import { useHaptics } from '../../components/use-haptics';
 import type { ScreenProps } from '../../navigation/types';
 import { usePlatform } from '../../platform/platform-context';
+import { useDisplaySettings } from '../../theme/display-settings';
 import { UnplannedTask } from '../steps/UnplannedTask';
 import { useReturnToToday } from '../today/use-return-to-today';
 import { useTaskInstance } from '../today/use-task-instance';
@@ -30,18 +31,19 @@ import { useNfcStatus } from './use-nfc-status';
 /** Returns to Today once the task is checked or reopened, whether on this phone or a parent's. */
 function useReturnWhenResolved({ state, stars }: TaskInstance): void {
   const { toast } = usePlatform();
+  const { hidesStars } = useDisplaySettings().settings;
   const playHaptic = useHaptics();
   const returnToToday = useReturnToToday();
   useFocusEffect(
     useCallback(() => {
       if (state === 'done') {
         playHaptic('success');
-        toast.show(`You earned ${formatCount(stars, 'star')}`);
+        toast.show(hidesStars ? 'The task is done' : `You earned ${formatCount(stars, 'star')}`);
       }
       if (state === 'done' || state === 'todo') {
         returnToToday();
       }
-    }, [state, stars, toast, playHaptic, returnToToday]),
+    }, [state, stars, hidesStars, toast, playHaptic, returnToToday]),
   );
 }
 

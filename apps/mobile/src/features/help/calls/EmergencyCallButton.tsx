@@ -3,6 +3,7 @@ import { type ReactElement, useState } from 'react';
 import { Button } from '../../../components/Button';
 import { ConfirmSheet } from '../../../components/ConfirmSheet';
 import { usePlatform } from '../../../platform/platform-context';
+import { SpokenMessage } from '../SpokenMessage';
 import { DialFailureSheet } from './DialFailureSheet';
 
 export function EmergencyCallButton({ countryCode }: { countryCode: string }): ReactElement {
@@ -30,12 +31,17 @@ export function EmergencyCallButton({ countryCode }: { countryCode: string }): R
         isOpen={openSheet === 'confirmation'}
         isDestructive
         title={`Call ${emergencyNumber}?`}
-        message={`Call ${emergencyNumber} if you or someone else is hurt or in danger.`}
+        confirmIcon="phone"
         confirmLabel={`Call ${emergencyNumber}`}
         cancelLabel="Do not call"
         onConfirm={callEmergencyNumber}
         onCancel={() => setOpenSheet(null)}
-      />
+      >
+        <SpokenMessage
+          picture="hospital"
+          text={`Call ${emergencyNumber} if you or someone else is hurt or in danger.`}
+        />
+      </ConfirmSheet>
       <DialFailureSheet
         isOpen={openSheet === 'failure'}
         phoneText={emergencyNumber}

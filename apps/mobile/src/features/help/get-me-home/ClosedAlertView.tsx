@@ -35,7 +35,7 @@ export function ClosedAlertView({ alert }: { alert: OwnAlert }): ReactElement {
     <StackScreen
       title="Get me home"
       action={<ReadAloudButton text={`${getSpokenHeadline(headline, alert)} ${title}`} />}
-      footer={<Button label="Done" onPress={navigation.goBack} />}
+      footer={<Button icon="check" label="Done" onPress={navigation.goBack} />}
     >
       <StatusCard alert={alert} headline={headline} />
       <EmptyState picture="thumbs-up" title={title} message="You can ask again at any time." />

@@ -1,6 +1,7 @@
 import { type ReactElement, useState } from 'react';
 import { Button } from '../../../components/Button';
 import { ConfirmSheet } from '../../../components/ConfirmSheet';
+import { SpokenMessage } from '../SpokenMessage';
 import { useHelpActions } from '../use-help-actions';
 import { useParentsText } from '../use-parents-text';
 
@@ -11,16 +12,26 @@ export function SafeNowButton(): ReactElement {
   const [isConfirming, setIsConfirming] = useState(false);
   return (
     <>
-      <Button variant="surface" label="I'm safe now" onPress={() => setIsConfirming(true)} />
+      <Button
+        variant="surface"
+        icon="check"
+        label="I'm safe now"
+        onPress={() => setIsConfirming(true)}
+      />
       <ConfirmSheet
         isOpen={isConfirming}
         title="Are you safe now?"
-        message={`The app will tell ${parentsText} that you do not need help.`}
+        confirmIcon="check"
         confirmLabel="Yes, I am safe"
         cancelLabel="No, I still need help"
         onConfirm={markSafe}
         onCancel={() => setIsConfirming(false)}
-      />
+      >
+        <SpokenMessage
+          picture="thumbs-up"
+          text={`The app will tell ${parentsText} that you do not need help.`}
+        />
+      </ConfirmSheet>
     </>
   );
 }

@@ -1,27 +1,48 @@
 import { useClient } from '@daily-routine/client/client-context';
-import { useHouseholdClient } from '@daily-routine/client/household/hooks';
+import { useChildName, useHouseholdClient } from '@daily-routine/client/household/hooks';
 import { useAccount } from '@daily-routine/client/session/hooks';
 import { useState, type ReactElement } from 'react';
 import { Avatar } from '../../components/Avatar';
+import { Button } from '../../components/Button';
 import { IconButton } from '../../components/IconButton';
 import { ListGroup } from '../../components/ListGroup';
 import { ListRow } from '../../components/ListRow';
 import { Sheet } from '../../components/Sheet';
-import { SelectionMark } from '../parent-mode/SelectionMark';
+import { SelectionMark } from './SelectionMark';
+
+export interface ChildSwitcherProps {
+  /** For a screen whose title is already the child's name. */
+  isNameHidden?: boolean;
+}
 
 /** Renders nothing for a parent of one child. */
-export function ChildSwitcher(): ReactElement | null {
+export function ChildSwitcher({ isNameHidden = false }: ChildSwitcherProps): ReactElement | null {
   const { selectHousehold } = useClient().households;
   const { householdId } = useHouseholdClient();
   const { households } = useAccount();
+  const selectedChildName = useChildName();
   const [isOpen, setIsOpen] = useState(false);
 
   if (households.length < 2) {
     return null;
   }
+  const label = `${selectedChildName}, switch child`;
+  const buttonProps = { icon: 'arrows-left-right', onPress: () => setIsOpen(true) } as const;
+
   return (
     <>
-      <IconButton icon="arrows-left-right" label="Switch child" onPress={() => setIsOpen(true)} />
+      {isNameHidden ? (
+        <IconButton {...buttonProps} label={label} />
+      ) : (
+        <Button
+          {...buttonProps}
+          variant="surface"
+          size="small"
+          label={selectedChildName}
+          accessibilityLabel={label}
+          style={{ flexShrink: 1 }}
+        />
+      )}
       <Sheet isOpen={isOpen} title="Switch child" onClose={() => setIsOpen(false)}>
         <ListGroup>
           {households.map(({ id, name, childName }) => (

@@ -1,12 +1,13 @@
 import { useHouseholdClient } from '@daily-routine/client/household/hooks';
 import type { ReactElement } from 'react';
 import { Button } from '../../components/Button';
+import { ChildSwitcher, type ChildSwitcherProps } from './ChildSwitcher';
 
-/** Renders nothing on a parent's own phone. */
-export function LockButton(): ReactElement | null {
+/** The button beside the title of each parent tab: Lock on the child's phone, else the switcher. */
+export function ParentTabAction(switcherProps: ChildSwitcherProps): ReactElement {
   const { role, parentAccess } = useHouseholdClient();
-  if (role !== 'child') {
-    return null;
+  if (role === 'parent') {
+    return <ChildSwitcher {...switcherProps} />;
   }
   return (
     <Button
