@@ -3,6 +3,7 @@ import { sql } from 'kysely';
 import { describe, expect, onTestFinished, vi } from 'vitest';
 import { registerPushToken } from '../../devices/testing/phones';
 import { insertSession } from '../../testing/accounts';
+import { retryQueuedJobs } from '../../testing/jobs';
 import { test } from '../testing/fixtures';
 import { leaseDelivery } from './queries';
 
@@ -223,6 +224,25 @@ describe('email', () => {
     expect(JSON.stringify([emailSender.sentEmails, pushSender.sentMessages])).not.toMatch(
       /51\.5|-0\.12|Millbrook/,
     );
+  });
+
+  test('is still retried after 30 failed attempts', async ({
+    alerts,
+    lostRequest,
+    emailSender,
+    server,
+  }) => {
+    server.log.level = 'silent';
+    emailSender.setMode('failing');
+    await alerts.sendRequest(lostRequest);
+    for (let attemptIndex = 0; attemptIndex < 30; attemptIndex += 1) {
+      await retryQueuedJobs(server);
+    }
+
+    emailSender.setMode('working');
+    await retryQueuedJobs(server);
+
+    expect(emailSender.sentEmails).toMatchObject([{ subject: LOST_TITLE }]);
   });
 
   test('marks a practice', async ({ alerts, lostRequest, emailSender }) => {

@@ -1,13 +1,9 @@
 import type { Alert } from '@daily-routine/domain/alerts/schemas';
 import type { Database } from '../../database/database';
-import { type EmailContent, renderEmail } from '../../email/render-email';
-import { sendEmailJob } from '../../email/send-email-job';
-import { enqueueJob } from '../../jobs/job';
+import type { EmailContent } from '../../email/render-email';
+import { enqueueEmail } from '../../email/send-email-job';
 import type { AlertKey } from '../queries';
 import type { AlertNotice } from './notice';
-
-/** Runs before queued invitations and sign-in codes. */
-const ALERT_EMAIL_PRIORITY = -10;
 
 export function getAlertUrl(publicUrl: string, { householdId, alertId }: AlertKey): string {
   return `${publicUrl}/alerts/${alertId}?household=${householdId}`;
@@ -48,8 +44,6 @@ export async function enqueueEmailToParents(
     .$narrowType<{ email: string }>()
     .execute();
   for (const { email } of parents) {
-    await enqueueJob(transaction, sendEmailJob, renderEmail(email, content), {
-      priority: ALERT_EMAIL_PRIORITY,
-    });
+    await enqueueEmail(transaction, email, content);
   }
 }
