@@ -12,6 +12,23 @@ function getTimeAfter(minuteCount: number): string {
   return addMilliseconds(START_TIME, minuteCount * MINUTE_MS);
 }
 
+describe('createHelpAlert', () => {
+  test('keeps the time of a tap that renewed the request while it was unsent', () => {
+    const requestedAt = getTimeAfter(120);
+
+    expect(createHelpAlert({ ...request, requestedAt }, requestedAt)).toMatchObject({
+      createdAt: START_TIME,
+      requestedAt,
+    });
+  });
+
+  test('treats a second tap within 5 minutes as the same request', () => {
+    const requestedAt = getTimeAfter(4);
+
+    expect(createHelpAlert({ ...request, requestedAt }, requestedAt).requestedAt).toBe(START_TIME);
+  });
+});
+
 describe('applyRepeatedRequest', () => {
   test('ignores an older position', () => {
     const position = buildPosition(900, { recordedAt: getTimeAfter(-1) });

@@ -62,7 +62,11 @@ export function createHelpAlert(request: HelpRequest, now: string): Alert {
   const message = request.kind === 'message' ? request.message : null;
   const safeAt = request.safeAt === null ? null : capTimestamp(request.safeAt, now);
   const alert = createAlert({ id, kind, isPractice, createdAt, message, safeAt }, now);
-  return applyPosition(alert, request.position, now);
+
+  // The child can renew a request while it is still unsent, and it must not then look hours old.
+  const requestedAt = capTimestamp(request.requestedAt, now);
+  const wasRenewed = getMillisecondsBetween(alert.createdAt, requestedAt) >= RENEWAL_INTERVAL_MS;
+  return applyPosition(wasRenewed ? { ...alert, requestedAt } : alert, request.position, now);
 }
 
 /** True if a tap at `requestedAt` needs a new answer from the parents. */
