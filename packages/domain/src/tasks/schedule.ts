@@ -22,11 +22,13 @@ export function isTaskScheduledOn(task: TaskSchedule, date: string): boolean {
   }
 }
 
-/** Lists the tasks that are scheduled on `date` and not suspended by a day off. */
+/** True if `task` is scheduled on `date` and not suspended by a day off. */
+export function isTaskDueOn(state: HouseholdState, task: Task, date: string): boolean {
+  return isTaskScheduledOn(task, date) && !isTaskOffOn(state, task.id, date);
+}
+
 export function listTasksDueOn(state: HouseholdState, date: string): Task[] {
-  return state.tasks.filter(
-    (task) => isTaskScheduledOn(task, date) && !isTaskOffOn(state, task.id, date),
-  );
+  return state.tasks.filter((task) => isTaskDueOn(state, task, date));
 }
 
 /** Lists the tasks that are not deleted, paused ones included, by due time. */

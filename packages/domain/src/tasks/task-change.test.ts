@@ -1,11 +1,15 @@
-import { expect, test } from 'vitest';
+import { assert, expect, test } from 'vitest';
+import type { DayOff } from '../days-off/schemas';
 import { buildState, buildTask, START_TIME } from '../testing/household-fixture';
 import { listInstancesOn } from './instances';
+import type { Task } from './schemas';
 import { getTaskChange } from './task-change';
 
-function getChangeOn(date, overrides) {
-  const state = buildState({ tasks: [buildTask(overrides)] });
-  return getTaskChange(state, listInstancesOn(state, date)[0]);
+function getChangeOn(date: string, overrides: Partial<Task>, daysOff: DayOff[] = []) {
+  const state = buildState({ tasks: [buildTask(overrides)], daysOff });
+  const [instance] = listInstancesOn(state, date);
+  assert(instance !== undefined);
+  return getTaskChange(state, instance);
 }
 
 test('a daily task is new on the day after it was created', () => {
@@ -17,7 +21,7 @@ test('a daily task is no longer new two days after it was created', () => {
 });
 
 test('a changed time is announced at the next weekly occurrence', () => {
-  const task = {
+  const task: Partial<Task> = {
     repeat: 'weekly',
     weekdays: [6],
     previousDueTime: '09:00',
@@ -28,4 +32,18 @@ test('a changed time is announced at the next weekly occurrence', () => {
     kind: 'time_changed',
     previousDueTime: '09:00',
   });
+});
+
+test('a time that changed during days off is announced on the first day after them', () => {
+  const task = { previousDueTime: '09:00', timeChangedAt: START_TIME };
+  const holiday = {
+    id: crypto.randomUUID(),
+    label: 'School holiday',
+    startDate: '2027-01-11',
+    endDate: '2027-01-24',
+    taskIds: null,
+    updatedAt: START_TIME,
+  };
+
+  expect(getChangeOn('2027-01-25', task, [holiday])).toMatchObject({ kind: 'time_changed' });
 });

@@ -1,7 +1,7 @@
-import { addDays, listDates } from '../common/dates';
+import { addDays } from '../common/dates';
 import { findRow, getHouseholdDate } from '../household/selectors';
 import type { HouseholdState } from '../household/state';
-import { isTaskScheduledOn } from './schedule';
+import { isTaskDueOn } from './schedule';
 import type { Task, TaskInstance } from './schemas';
 
 export type TaskChange = { kind: 'new' } | { kind: 'time_changed'; previousDueTime: string };
@@ -15,23 +15,32 @@ export function getTaskChange(state: HouseholdState, instance: TaskInstance): Ta
   if (task === undefined || instance.state !== 'todo') {
     return null;
   }
-  if (!hasOccurrenceBetween(task, getHouseholdDate(state, task.createdAt), instance.date)) {
+  if (!hasOccurredSince(state, task, task.createdAt, instance.date)) {
     return { kind: 'new' };
   }
   const { previousDueTime, timeChangedAt } = task;
   if (
     previousDueTime !== null &&
     timeChangedAt !== null &&
-    !hasOccurrenceBetween(task, getHouseholdDate(state, timeChangedAt), instance.date)
+    !hasOccurredSince(state, task, timeChangedAt, instance.date)
   ) {
     return { kind: 'time_changed', previousDueTime };
   }
   return null;
 }
 
-/** Both bounds are exclusive. No repeat is longer than a week, so one week is enough to check. */
-function hasOccurrenceBetween(task: Task, startDate: string, endDate: string): boolean {
-  return listDates(addDays(endDate, -7), addDays(endDate, -1)).some(
-    (date) => date > startDate && isTaskScheduledOn(task, date),
-  );
+/** True if `task` was due after the date of `changedAt` and before `instanceDate`. */
+function hasOccurredSince(
+  state: HouseholdState,
+  task: Task,
+  changedAt: string,
+  instanceDate: string,
+): boolean {
+  const changeDate = getHouseholdDate(state, changedAt);
+  for (let date = addDays(instanceDate, -1); date > changeDate; date = addDays(date, -1)) {
+    if (isTaskDueOn(state, task, date)) {
+      return true;
+    }
+  }
+  return false;
 }
