@@ -86,3 +86,16 @@ test('a number corrected offline survives a later reordering', () => {
 
   expect(listContacts(household.state)[0]).toMatchObject({ name: 'Dad', phone: '+442079460999' });
 });
+
+test('a number corrected offline survives a later save that changed nothing', () => {
+  const household = createHouseholdFixture({ contacts });
+
+  household.runAsParent('updateContact', { contactId: mum.id, fields: {} });
+  household.runAsParent(
+    'updateContact',
+    { contactId: mum.id, fields: { phone: '+442079460999' } },
+    { createdAt: '2027-01-10T12:00:00.000Z' },
+  );
+
+  expect(listContacts(household.state)[0]).toMatchObject({ phone: '+442079460999' });
+});

@@ -49,3 +49,11 @@ test('a card with seven lines is refused', () => {
     field: 'fields.lines',
   });
 });
+
+test('a save that changed nothing keeps the default card', () => {
+  const household = createHouseholdFixture();
+
+  household.runAsParent('updateHelpCard', { fields: {} });
+
+  expect(household.state.household.helpCard).toBeNull();
+});

@@ -9,6 +9,9 @@ const updateHelpCard = defineMutator({
   requiredRole: 'parent',
   input: v.object({ fields: v.partial(helpCardFieldsSchema) }),
   apply(state, { fields }, { createdAt }) {
+    if (Object.keys(fields).length === 0) {
+      return acceptMutation();
+    }
     const savedCard = state.household.helpCard;
     if (savedCard !== null && savedCard.updatedAt > createdAt) {
       return rejectMutation('superseded', 'Someone saved a newer help card, so that one was kept.');

@@ -9,6 +9,10 @@ export function editRow<Name extends CollectionName>(
   fields: Partial<Row<Name>>,
   editedAt: string,
 ): MutatorResult {
+  // A form that is saved unchanged must not supersede another device's offline edit.
+  if (Object.keys(fields).length === 0) {
+    return acceptMutation();
+  }
   if (row.updatedAt > editedAt) {
     return rejectMutation('superseded', 'Someone made a newer change, so that one was kept.');
   }
