@@ -10,6 +10,7 @@ import { StackScreen } from '../../components/StackScreen';
 import { Text } from '../../components/Text';
 import { useAnnouncement } from '../../components/use-announcement';
 import { useHaptics } from '../../components/use-haptics';
+import { useKeepAwake } from '../../components/use-keep-awake';
 import { useAppTheme } from '../../theme/theme';
 import { BreathingCircle } from './BreathingCircle';
 
@@ -58,6 +59,7 @@ export function BreathingScreen(): ReactElement {
   const { title, detail } = getInstruction(step, isFinished);
   const phase = step?.phase;
 
+  useKeepAwake(step !== null);
   useAnnouncement(title);
   useEffect(() => {
     if (phase !== undefined) {

@@ -85,6 +85,23 @@ test('breathing sets the pace in words when motion is reduced', async () => {
   expect(await screen.findByText('Breathe out')).toBeVisible();
 });
 
+test('the screen stays on during the breathing exercise', async () => {
+  const { platform } = await renderScreen('Breathing');
+
+  await pressButton('Start');
+
+  expect(platform.display.store.getState().keepAwakeCount).toBe(1);
+});
+
+test('the screen can turn off after the breathing exercise', async () => {
+  const { platform } = await renderScreen('Breathing');
+  await pressButton('Start');
+
+  await pressButton('Stop');
+
+  expect(platform.display.store.getState().keepAwakeCount).toBe(0);
+});
+
 describe("a parent's editor", () => {
   async function renderEditor() {
     const state = buildState({ calmStrategies });

@@ -50,6 +50,8 @@ function Stop({ intensity, value, onChange }: StopProps): ReactElement {
       onLayout={(event) => (stopWidth.current = event.nativeEvent.layout.width)}
       onStartShouldSetResponderCapture={recordTouchStart}
       onMoveShouldSetResponderCapture={(event) => Math.abs(getDragDistance(event)) > DRAG_THRESHOLD}
+      // Returning true keeps Android's scroll view from taking the drag.
+      onResponderGrant={() => true}
       onResponderMove={handleDrag}
       onResponderTerminationRequest={() => false}
     >
