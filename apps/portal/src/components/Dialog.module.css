@@ -14,6 +14,8 @@
 }
 
 .banner {
+  display: grid;
+  gap: var(--mantine-spacing-sm);
   grid-column: 1 / -1;
   margin-left: -0.75rem;
 

@@ -1,6 +1,6 @@
 import { ActionIcon } from '@mantine/core';
 import { useDidUpdate, useDisclosure, useMediaQuery } from '@mantine/hooks';
-import { lazy, Suspense, useRef, type ReactElement, type ReactNode } from 'react';
+import { lazy, Suspense, useEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import { useLocation, useNavigation } from 'react-router';
 import { Icon } from '../components/Icon';
 import { Logo } from '../components/Logo';
@@ -26,7 +26,12 @@ export function AppFrame({ sidebar, children }: AppFrameProps): ReactElement {
   const isNavigating = useNavigation().state === 'loading';
 
   useDidUpdate(drawer.close, [location.key]);
-  useDidUpdate(() => mainRef.current?.focus({ preventScroll: true }), [location.pathname]);
+  useEffect(() => {
+    // Signing in or switching child mounts the frame anew. A page load starts at the skip link.
+    if (navigator.userActivation.hasBeenActive) {
+      mainRef.current?.focus({ preventScroll: true });
+    }
+  }, [location.pathname]);
 
   return (
     <div className={classes.frame}>

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { Outlet } from 'react-router';
 import { DialogBannerContext } from '../components/dialog-banner-context';
 import { AlertsNavBadge } from '../features/alerts/AlertsNavBadge';
-import { UrgentAlertBanner } from '../features/alerts/UrgentAlertBanner';
+import { UrgentAlertBanner, UrgentAlertList } from '../features/alerts/UrgentAlertBanner';
 import { AppFrame } from './AppFrame';
 import { ChildSwitcher } from './ChildSwitcher';
 import { Navigation, type NavigationItem } from './Navigation';
@@ -35,7 +35,7 @@ export function ParentShell(): ReactElement {
     >
       <UrgentAlertBanner />
       <OfflineBanner />
-      <DialogBannerContext value={<UrgentAlertBanner />}>
+      <DialogBannerContext value={<UrgentAlertList />}>
         <Outlet />
       </DialogBannerContext>
     </AppFrame>

@@ -3,7 +3,7 @@
   top: var(--mantine-spacing-md);
   z-index: 50;
 
-  main & > * {
+  & > * {
     box-shadow: var(--mantine-shadow-md);
   }
 
