@@ -1,5 +1,5 @@
+import { reportOutcome } from '@daily-routine/client/forms/feedback';
 import { useMutationAction } from '@daily-routine/client/forms/use-mutation-action';
-import { reportOutcome } from '@daily-routine/client/tasks/feedback';
 import type { MutationInput, MutationName } from '@daily-routine/domain/sync/mutators';
 import type { ReactElement, ReactNode } from 'react';
 import { ConfirmDialog } from './ConfirmDialog';

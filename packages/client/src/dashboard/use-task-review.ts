@@ -1,10 +1,10 @@
 import type { TaskInstance } from '@daily-routine/domain/tasks/schemas';
 import { formatCount } from '../format/text';
-import { useMutationAction, type MutationAction } from '../forms/use-mutation-action';
+import { reportOutcome, type Feedback } from '../forms/feedback';
+import { useMutationAction, type MutationStatus } from '../forms/use-mutation-action';
 import { useChildName } from '../household/hooks';
-import { reportOutcome, type Feedback } from '../tasks/feedback';
 
-interface TaskReview extends Omit<MutationAction, 'submitMutation'> {
+interface TaskReview extends MutationStatus {
   /** Pays the stars that each instance shows. Stops at the first rejection. */
   approveInstances(instances: TaskInstance[]): Promise<void>;
   /** Answers "Not yet". `reason` can be empty. */

@@ -1,9 +1,9 @@
 import type { DayOff } from '@daily-routine/domain/days-off/schemas';
 import { listUpcomingDaysOff } from '@daily-routine/domain/days-off/selectors';
 import { listTasks } from '@daily-routine/domain/tasks/schedule';
-import { useMutationAction, type MutationAction } from '../forms/use-mutation-action';
+import { reportOutcome, type Feedback } from '../forms/feedback';
+import { useMutationAction, type MutationStatus } from '../forms/use-mutation-action';
 import { useHouseholdState, useToday } from '../household/hooks';
-import { reportOutcome, type Feedback } from '../tasks/feedback';
 import { describeDayOff } from './messages';
 
 export interface DayOffItem {
@@ -26,7 +26,7 @@ export function useDaysOff(): DayOffItem[] {
   }));
 }
 
-interface DayOffActions extends Omit<MutationAction, 'submitMutation'> {
+interface DayOffActions extends MutationStatus {
   deleteDayOff(): Promise<void>;
 }
 

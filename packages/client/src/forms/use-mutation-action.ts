@@ -2,11 +2,14 @@ import { useState } from 'react';
 import { useSubmitMutation } from '../household/hooks';
 import type { SubmitMutation } from '../household/household-client';
 
-export interface MutationAction {
-  submitMutation: SubmitMutation;
+export interface MutationStatus {
   isPending: boolean;
   /** Why the most recent mutation was rejected. */
   errorMessage: string | null;
+}
+
+interface MutationAction extends MutationStatus {
+  submitMutation: SubmitMutation;
 }
 
 /** `submitMutation` with the pending and error state that a button needs. */

@@ -1,9 +1,9 @@
 import type { Redemption } from '@daily-routine/domain/rewards/schemas';
-import { useMutationAction, type MutationAction } from '../forms/use-mutation-action';
-import { reportOutcome, type Feedback } from '../tasks/feedback';
+import { reportOutcome, type Feedback } from '../forms/feedback';
+import { useMutationAction, type MutationStatus } from '../forms/use-mutation-action';
 import { redemptionMessages } from './messages';
 
-interface RedemptionReview extends Omit<MutationAction, 'submitMutation'> {
+interface RedemptionReview extends MutationStatus {
   approveRedemption(): Promise<void>;
   /** `reason` can be empty. */
   declineRedemption(reason: string): Promise<void>;

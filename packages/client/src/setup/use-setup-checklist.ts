@@ -1,12 +1,12 @@
 import { useEffect, useRef } from 'react';
 import { useDeviceSummary } from '../devices/use-device-summary';
+import { reportOutcome, type Feedback } from '../forms/feedback';
 import {
   useChildName,
   useHouseholdClient,
   useHouseholdState,
   useSubmitMutation,
 } from '../household/hooks';
-import { reportOutcome, type Feedback } from '../tasks/feedback';
 import { listSetupSteps, type SetupStep } from './setup-steps';
 
 interface SetupChecklist {

@@ -1,8 +1,8 @@
 import type { Task } from '@daily-routine/domain/tasks/schemas';
-import { useMutationAction, type MutationAction } from '../forms/use-mutation-action';
-import { reportOutcome, type Feedback } from './feedback';
+import { reportOutcome, type Feedback } from '../forms/feedback';
+import { useMutationAction, type MutationStatus } from '../forms/use-mutation-action';
 
-interface TaskActions extends Omit<MutationAction, 'submitMutation'> {
+interface TaskActions extends MutationStatus {
   togglePaused(): Promise<void>;
   deleteTask(): Promise<void>;
 }

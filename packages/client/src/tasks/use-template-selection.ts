@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { useClient } from '../client-context';
 import { formatCount } from '../format/text';
 import { useFormatters } from '../format/use-formatters';
-import { useMutationAction, type MutationAction } from '../forms/use-mutation-action';
+import { useMutationAction, type MutationStatus } from '../forms/use-mutation-action';
 import { useHouseholdState, useToday } from '../household/hooks';
 import { getInitialFields } from './task-source';
 import { taskTemplateGroups, type TaskTemplate } from './task-templates';
@@ -15,7 +15,7 @@ export interface TemplateItem {
   toggleSelected(): void;
 }
 
-interface TemplateSelection extends Omit<MutationAction, 'submitMutation'> {
+interface TemplateSelection extends MutationStatus {
   groups: { label: string; items: TemplateItem[] }[];
   selectedCount: number;
   /** Set while exactly one template is selected, which can then be edited before it is added. */

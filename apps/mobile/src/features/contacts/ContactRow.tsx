@@ -1,7 +1,7 @@
 import { contactMessages } from '@daily-routine/client/contacts/messages';
+import { useContactActions } from '@daily-routine/client/contacts/use-contact-actions';
 import type { ContactItem } from '@daily-routine/client/contacts/use-contacts';
-import { useChildName, useSubmitMutation } from '@daily-routine/client/household/hooks';
-import type { Outcome } from '@daily-routine/domain/sync/schemas';
+import { useChildName } from '@daily-routine/client/household/hooks';
 import { useState, type ReactElement } from 'react';
 import { ActionSheet } from '../../components/ActionSheet';
 import { Avatar } from '../../components/Avatar';
@@ -10,7 +10,7 @@ import { IconButton } from '../../components/IconButton';
 import { Row } from '../../components/Layout';
 import { ListRow } from '../../components/ListRow';
 import { Text } from '../../components/Text';
-import { usePlatform } from '../../platform/platform-context';
+import { useToastFeedback } from '../parent-mode/use-toast-feedback';
 
 const { deletion } = contactMessages;
 
@@ -21,28 +21,13 @@ interface ContactRowProps {
 
 export function ContactRow({ item, onEdit }: ContactRowProps): ReactElement {
   const { contact, phoneText, isFirst, isLast } = item;
-  const { toast } = usePlatform();
   const childName = useChildName();
-  const submitMutation = useSubmitMutation();
+  const { moveContact, deleteContact } = useContactActions(contact, useToastFeedback());
   const [openSheet, setOpenSheet] = useState<'actions' | 'deletion' | null>(null);
 
-  function reportOutcome(outcome: Outcome, successMessage: string): void {
-    if (outcome.status === 'applied') {
-      toast.show(successMessage);
-    } else {
-      toast.show(outcome.message, 'error');
-    }
-  }
-
-  async function moveContact(priority: number): Promise<void> {
-    const outcome = await submitMutation('moveContact', { contactId: contact.id, priority });
-    reportOutcome(outcome, contactMessages.getMoved(contact, priority));
-  }
-
-  async function deleteContact(): Promise<void> {
+  async function confirmDeletion(): Promise<void> {
     setOpenSheet(null);
-    const outcome = await submitMutation('deleteContact', { contactId: contact.id });
-    reportOutcome(outcome, contactMessages.deleted);
+    await deleteContact();
   }
 
   return (
@@ -100,7 +85,7 @@ export function ContactRow({ item, onEdit }: ContactRowProps): ReactElement {
         title={deletion.getTitle(contact)}
         message={deletion.getDescription(contact, childName)}
         confirmLabel={deletion.confirm}
-        onConfirm={deleteContact}
+        onConfirm={confirmDeletion}
         onCancel={() => setOpenSheet(null)}
       />
     </>

@@ -1,8 +1,8 @@
 import { credentialMessages, describeCard } from '@daily-routine/client/credentials/messages';
+import { reportOutcome } from '@daily-routine/client/forms/feedback';
 import { useMutationAction } from '@daily-routine/client/forms/use-mutation-action';
 import { useHouseholdState } from '@daily-routine/client/household/hooks';
 import { useSyncStatus } from '@daily-routine/client/sync/hooks';
-import { reportOutcome } from '@daily-routine/client/tasks/feedback';
 import { useNow } from '@daily-routine/client/time/hooks';
 import { useState, type ReactElement } from 'react';
 import { Button } from '../../components/Button';

@@ -1,4 +1,4 @@
-import type { Feedback } from '@daily-routine/client/tasks/feedback';
+import type { Feedback } from '@daily-routine/client/forms/feedback';
 import { usePlatform } from '../../platform/platform-context';
 
 /** Reports the result of a parent's action in a toast. */

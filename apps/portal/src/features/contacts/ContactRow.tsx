@@ -1,7 +1,7 @@
 import { contactMessages } from '@daily-routine/client/contacts/messages';
 import type { ContactItem } from '@daily-routine/client/contacts/use-contacts';
+import { reportOutcome } from '@daily-routine/client/forms/feedback';
 import { useSubmitMutation } from '@daily-routine/client/household/hooks';
-import { reportOutcome } from '@daily-routine/client/tasks/feedback';
 import { Text } from '@mantine/core';
 import type { ReactElement } from 'react';
 import { ActionMenu } from '../../components/ActionMenu';
