@@ -4,6 +4,7 @@ import { uuidSchema } from '@daily-routine/domain/common/schemas';
 import { type Insertable, sql } from 'kysely';
 import * as v from 'valibot';
 import type { Database } from '../database/database';
+import { splitPage } from '../database/paging';
 import type { DB } from '../database/tables.generated';
 import { NotFoundError } from '../http/errors';
 import { markHouseholdChanged } from '../sync/household-version';
@@ -70,7 +71,6 @@ export async function listAlertPage(
     .orderBy('id', 'desc')
     .limit(ALERT_PAGE_SIZE + 1)
     .execute();
-  const alerts = rows.slice(0, ALERT_PAGE_SIZE).map((row) => row.alert);
-  const hasNextPage = rows.length > ALERT_PAGE_SIZE;
-  return { alerts, nextCursor: hasNextPage ? (alerts.at(-1)?.id ?? null) : null };
+  const [pageRows, nextCursor] = splitPage(rows, ALERT_PAGE_SIZE, (row) => row.alert.id);
+  return { alerts: pageRows.map((row) => row.alert), nextCursor };
 }

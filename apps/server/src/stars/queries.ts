@@ -6,6 +6,7 @@ import {
 import { getLedgerSortKey } from '@daily-routine/domain/stars/selectors';
 import { sql } from 'kysely';
 import type { Database } from '../database/database';
+import { splitPage } from '../database/paging';
 
 type LedgerEndpoint = typeof listLedgerEntriesEndpoint;
 
@@ -27,10 +28,7 @@ export async function loadLedgerPage(
   if (cursor !== undefined) {
     query = query.where(sql<boolean>`(date, created_at, id) < (${sql.join(cursor)})`);
   }
-  // One extra row shows whether another page follows.
   const rows = await query.limit(LEDGER_PAGE_SIZE + 1).execute();
-  const entries = rows.slice(0, LEDGER_PAGE_SIZE);
-  const lastEntry = entries.at(-1);
-  const hasNextPage = lastEntry !== undefined && rows.length > entries.length;
-  return { entries, nextCursor: hasNextPage ? getLedgerSortKey(lastEntry) : null };
+  const [entries, nextCursor] = splitPage(rows, LEDGER_PAGE_SIZE, getLedgerSortKey);
+  return { entries, nextCursor };
 }

@@ -6,6 +6,7 @@ import { needsAttention, sortAlerts } from '@daily-routine/domain/alerts/selecto
 import { groupByKey, sortByKey } from '@daily-routine/domain/common/arrays';
 import { getHouseholdDate } from '@daily-routine/domain/household/selectors';
 import { useInfiniteQuery } from '@tanstack/react-query';
+import { getPagingStatus, loadMorePages, type PagingStatus } from '../api/paging';
 import { getHistoryQueryKey } from '../api/query-client';
 import { useClient } from '../client-context';
 import { useFormatters } from '../format/use-formatters';
@@ -18,7 +19,7 @@ export interface AlertInbox {
   /** What "Mark all as seen" acknowledges. An urgent alert must be answered by itself. */
   unseenRoutineAlertIds: string[];
   /** The state of the history. The snapshot's alerts are in `sections` whatever it is. */
-  historyStatus: 'loading' | 'error' | 'has_more' | 'complete';
+  historyStatus: PagingStatus;
   /** Loads the next page, or repeats the request that failed. */
   loadHistory(): void;
 }
@@ -59,23 +60,13 @@ export function useAlertInbox(): AlertInbox {
     ),
   }));
 
-  function getHistoryStatus(): AlertInbox['historyStatus'] {
-    if (query.isPending || query.isFetchingNextPage) {
-      return 'loading';
-    }
-    if (query.isError) {
-      return 'error';
-    }
-    return query.hasNextPage ? 'has_more' : 'complete';
-  }
-
   return {
     sections: [urgentSection, ...daySections].filter(({ summaries }) => summaries.length > 0),
     unseenRoutineAlertIds: routineAlerts
       .filter((alert) => alert.acknowledgedAt === null)
       .slice(0, MAX_ACKNOWLEDGED_ALERT_COUNT)
       .map((alert) => alert.id),
-    historyStatus: getHistoryStatus(),
-    loadHistory: () => void (query.hasNextPage ? query.fetchNextPage() : query.refetch()),
+    historyStatus: getPagingStatus(query),
+    loadHistory: () => loadMorePages(query),
   };
 }

@@ -6,6 +6,7 @@ import { mergeLedgerEntries } from '@daily-routine/domain/stars/selectors';
 import { useInfiniteQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import { useStore } from 'zustand';
+import { getPagingStatus, loadMorePages, type PagingStatus } from '../api/paging';
 import { getHistoryQueryKey } from '../api/query-client';
 import { useClient } from '../client-context';
 import { useFormatters } from '../format/use-formatters';
@@ -22,7 +23,7 @@ export interface StarHistory {
   /** The newest first. */
   days: LedgerDay[];
   /** What follows `days`. */
-  status: 'loading' | 'failed' | 'has_more' | 'complete';
+  status: PagingStatus;
   /** Loads the next page, or repeats the request that failed. */
   loadMore(): void;
   /** Returns text such as "7:45 · Task done". */
@@ -60,20 +61,10 @@ export function useStarHistory(isEnabled = true): StarHistory {
     return [...entriesByDate].map(([date, entries]) => ({ date, entries }));
   }, [query.data, state.ledgerEntries]);
 
-  function getStatus(): StarHistory['status'] {
-    if (query.isPending || query.isFetchingNextPage) {
-      return 'loading';
-    }
-    if (query.isError) {
-      return 'failed';
-    }
-    return query.hasNextPage ? 'has_more' : 'complete';
-  }
-
   return {
     days,
-    status: getStatus(),
-    loadMore: () => void (query.hasNextPage ? query.fetchNextPage() : query.refetch()),
+    status: getPagingStatus(query),
+    loadMore: () => loadMorePages(query),
     describeEntry(entry) {
       const description = describeLedgerEntry(entry, findRow(state, 'redemptions', entry.refId));
       return `${formatTimeOf(entry.createdAt)} · ${description}`;

@@ -32,7 +32,7 @@ function InboxFooter({ sections, historyStatus, loadHistory }: AlertInbox): Reac
         />
       )}
       {historyStatus === 'loading' && <LoadingState label="Loading alerts" />}
-      {historyStatus === 'error' && (
+      {historyStatus === 'failed' && (
         <ErrorState size="section" title={alertMessages.olderAlertsFailed} onRetry={loadHistory} />
       )}
       {historyStatus === 'has_more' && (

@@ -20,7 +20,7 @@ function InboxFooter({ inbox }: { inbox: AlertInbox }): ReactElement | null {
   const childName = useChildName();
   const { historyStatus, loadHistory } = inbox;
   const isEmpty = inbox.sections.length === 0;
-  if (historyStatus === 'error') {
+  if (historyStatus === 'failed') {
     return (
       <SectionCard>
         <ErrorState isCompact title={alertMessages.olderAlertsFailed} onRetry={loadHistory} />
