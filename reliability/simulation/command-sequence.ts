@@ -23,7 +23,6 @@ const permittedActors: Record<RequiredRole, Actor[]> = {
   member: [child, ...parents],
   validator: [pinHolder, cardHolder, ...parents],
   parent: [pinHolder, ...parents],
-  parent_account: parents,
 };
 
 /** The default is 1. These mutations move stars, or change the rules for queued work. */

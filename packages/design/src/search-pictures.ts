@@ -1,8 +1,8 @@
 import { pictures, type Picture } from './pictures';
 
 const stopWords = new Set(['a', 'an', 'and', 'for', 'in', 'my', 'of', 'on', 'the', 'to', 'your']);
-const minStemLength = 4;
-const minFuzzyMatchLength = 5;
+const MIN_STEM_LENGTH = 4;
+const MIN_FUZZY_MATCH_LENGTH = 5;
 
 function splitWords(text: string): string[] {
   return text.toLowerCase().match(/[a-z0-9]+/g) ?? [];
@@ -14,7 +14,7 @@ function listSingleDeletions(word: string): string[] {
 
 /** True if the words are equal after deleting at most one character from each. */
 function isFuzzyMatch(queryWord: string, term: string): boolean {
-  if (queryWord.length < minFuzzyMatchLength || queryWord[0] !== term[0]) {
+  if (queryWord.length < MIN_FUZZY_MATCH_LENGTH || queryWord[0] !== term[0]) {
     return false;
   }
   const termVariants = listSingleDeletions(term);
@@ -28,7 +28,7 @@ function scoreTerm(queryWord: string, term: string): number {
   if (term.startsWith(queryWord)) {
     return 3;
   }
-  const isInflection = term.length >= minStemLength && queryWord.startsWith(term);
+  const isInflection = term.length >= MIN_STEM_LENGTH && queryWord.startsWith(term);
   return isInflection || isFuzzyMatch(queryWord, term) ? 1 : 0;
 }
 

@@ -17,6 +17,7 @@ import { formatDistance } from '../maps/format-distance';
 import type { MapMarker } from '../maps/map-view-props';
 import { useNow } from '../time/hooks';
 import { getDirectionsUrl } from './map-links';
+import { alertMessages } from './messages';
 import { getAlertPicture } from './use-alert-summaries';
 
 const NOTABLE_DELAY_MS = 2 * MINUTE_MS;
@@ -90,7 +91,7 @@ function getTone(alert: Alert): AlertDetails['tone'] {
 
 function getNoLocationReason(alert: Alert, childName: string, now: string): string {
   if (getMillisecondsBetween(alert.receivedAt, now) >= POSITION_RETENTION_DAYS * DAY_MS) {
-    return `Locations are erased after ${POSITION_RETENTION_DAYS} days.`;
+    return alertMessages.retention;
   }
   return alert.kind === 'lost' && alert.safeAt === null
     ? `${childName}’s phone has not found where it is. A map appears here if it does.`

@@ -1,3 +1,4 @@
+import { listPendingRedemptions } from '@daily-routine/domain/rewards/selectors';
 import { listAwaitingInstances, listInstancesOn } from '@daily-routine/domain/tasks/instances';
 import type { TaskInstance } from '@daily-routine/domain/tasks/schemas';
 import { useHouseholdState, useToday } from '../household/hooks';
@@ -17,9 +18,7 @@ export function useDashboard(): Dashboard {
   const state = useHouseholdState();
   const todayInstances = listInstancesOn(state, useToday());
   const awaitingInstances = listAwaitingInstances(state);
-  const hasPendingRedemption = state.redemptions.some(
-    (redemption) => redemption.state === 'pending',
-  );
+  const hasPendingRedemption = listPendingRedemptions(state).length > 0;
 
   return {
     starBalance: state.household.starBalance,

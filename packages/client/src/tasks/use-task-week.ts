@@ -1,6 +1,7 @@
-import { addDays, getWeekday, listDates } from '@daily-routine/domain/common/dates';
+import { addDays, listDates } from '@daily-routine/domain/common/dates';
 import { listDaysOffOn } from '@daily-routine/domain/days-off/selectors';
 import { HISTORY_DAY_COUNT } from '@daily-routine/domain/household/state';
+import { getWeekRange } from '@daily-routine/domain/insights/date-range';
 import { listInstancesOn } from '@daily-routine/domain/tasks/instances';
 import { listTasks } from '@daily-routine/domain/tasks/schedule';
 import type { Task, TaskInstance } from '@daily-routine/domain/tasks/schemas';
@@ -38,8 +39,7 @@ export function useTaskWeek(): TaskWeek {
   const state = useHouseholdState();
   const today = useToday();
   const [weekOffset, setWeekOffset] = useState(0);
-  const startDate = addDays(today, 1 - getWeekday(today) + 7 * weekOffset);
-  const endDate = addDays(startDate, 6);
+  const { startDate, endDate } = getWeekRange(addDays(today, 7 * weekOffset));
   const tasksById = new Map(listTasks(state).map((task) => [task.id, task]));
 
   return {

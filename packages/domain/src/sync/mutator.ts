@@ -11,7 +11,7 @@ import type { Rejection } from './schemas';
 export type Authority = 'child' | CredentialKind | 'account';
 
 /** `parent` accepts the PIN and a parent's session; `validator` also accepts the card. */
-export type RequiredRole = 'child' | 'member' | 'validator' | 'parent' | 'parent_account';
+export type RequiredRole = 'child' | 'member' | 'validator' | 'parent';
 
 export interface MutationContext {
   /** When the user acted, capped at `now`. */

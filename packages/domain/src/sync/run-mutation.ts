@@ -13,7 +13,6 @@ const authoritiesByRole: Record<RequiredRole, Authority[]> = {
   member: ['child', 'pin', 'account'],
   validator: ['nfc', 'pin', 'account'],
   parent: ['pin', 'account'],
-  parent_account: ['account'],
 };
 
 const forbiddenMessages: Record<RequiredRole, string> = {
@@ -21,7 +20,6 @@ const forbiddenMessages: Record<RequiredRole, string> = {
   member: 'The card can only check tasks.',
   validator: 'A parent needs to check this.',
   parent: 'A parent needs to do this.',
-  parent_account: 'A parent needs to do this from their own account.',
 };
 
 /** A mutator threw. Mutators are pure, so a retry would throw again. */
