@@ -1,18 +1,18 @@
 import { MINUTE_MS } from '@daily-routine/domain/common/dates';
 import { buildState, buildTask } from '@daily-routine/domain/testing/household-fixture';
-import { beforeEach, expect, test } from 'vitest';
-import { createDeviceFixture } from '../testing/device-fixture';
+import { assert, beforeEach, expect, test } from 'vitest';
+import { createDeviceFixture, type DeviceFixture } from '../testing/device-fixture';
 import { savePin } from './save-pin';
 
 const PIN = '0042';
 const task = buildTask();
-let device;
+let device: DeviceFixture;
 
-function checkPin(digits) {
+function checkPin(digits: string) {
   return device.getHousehold().parentAccess.checkPin(digits);
 }
 
-async function enterWrongPins(attemptCount) {
+async function enterWrongPins(attemptCount: number) {
   for (let index = 0; index < attemptCount; index += 1) {
     await checkPin('1111');
   }
@@ -62,14 +62,16 @@ test('a correct PIN resets the failure count', async () => {
 });
 
 test('an edit outside parent mode is forbidden', async () => {
-  const outcome = await device.getHousehold().submitMutation('deleteTask', { taskId: task.id });
+  const outcome = await device.submitMutation('deleteTask', { taskId: task.id });
 
   expect(outcome).toMatchObject({ code: 'forbidden' });
 });
 
 test('parent mode keeps signing edits after it changes the PIN', async () => {
   const household = device.getHousehold();
-  household.parentAccess.unlockParentMode((await checkPin(PIN)).parentKey);
+  const result = await checkPin(PIN);
+  assert(result.status === 'correct');
+  household.parentAccess.unlockParentMode(result.parentKey);
   await savePin(household, device.dependencies.cryptography, '135790');
 
   await household.submitMutation('updateTask', { taskId: task.id, fields: { stars: 5 } });

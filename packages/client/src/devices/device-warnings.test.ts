@@ -1,10 +1,23 @@
+import type { Device } from '@daily-routine/domain/devices/schemas';
 import { expect, test } from 'vitest';
 import { listDeviceWarnings } from './device-warnings';
 
 const now = '2027-01-11T10:00:00.000Z';
 
-function listWarningIds({ hasPlaces = true, canParentReceivePush = true, ...phoneOverrides } = {}) {
-  const childPhone = {
+function listWarningIds({
+  hasPlaces = true,
+  canParentReceivePush = true,
+  ...phoneOverrides
+}: Partial<Device> & { hasPlaces?: boolean; canParentReceivePush?: boolean } = {}) {
+  const childPhone: Device = {
+    sessionId: crypto.randomUUID(),
+    userId: crypto.randomUUID(),
+    userName: 'Sam',
+    role: 'child',
+    clientKind: 'phone',
+    deviceName: 'Test phone',
+    hasLatestChanges: true,
+    canReceivePush: true,
     lastContactAt: now,
     notificationStatus: 'granted',
     locationStatus: 'always',
@@ -25,7 +38,7 @@ test('a phone that has not reported its permissions causes no warning', () => {
   expect(listWarningIds({ notificationStatus: null, locationStatus: null })).toEqual([]);
 });
 
-test.each(['switched_off', 'not_asked', 'denied', 'approximate', 'foreground_only'])(
+test.each(['switched_off', 'not_asked', 'denied', 'approximate', 'foreground_only'] as const)(
   'location alerts are off with status %s',
   (locationStatus) => {
     expect(listWarningIds({ locationStatus })).toEqual(['location_off']);

@@ -9,9 +9,7 @@ async function saveEntryOffline() {
   const device = await createDeviceFixture();
   device.server.setFailureMode('drop_requests');
   device.clock.setNow('2027-01-11T21:30:00.000Z');
-  await device
-    .getHousehold()
-    ?.submitMutation('createLogEntry', { entryId, fields: buildLogEntryFields() });
+  await device.submitMutation('createLogEntry', { entryId, fields: buildLogEntryFields() });
 
   async function syncAfterZoneChange() {
     device.server.runAsParent('setTimeZone', { timeZone: 'Asia/Tokyo' });
@@ -32,7 +30,7 @@ describe("when the household's zone changes while the phone is offline", () => {
   test('a same-day edit is applied', async () => {
     const { household, syncAfterZoneChange } = await saveEntryOffline();
 
-    await household?.submitMutation('updateLogEntry', { entryId, date, fields: { intensity: 2 } });
+    await household.submitMutation('updateLogEntry', { entryId, date, fields: { intensity: 2 } });
 
     expect(await syncAfterZoneChange()).toMatchObject([{ intensity: 2 }]);
   });

@@ -4,7 +4,7 @@ import { buildPosition, buildTransition } from '@daily-routine/domain/alerts/tes
 import { addMilliseconds, HOUR_MS, MINUTE_MS, SECOND_MS } from '@daily-routine/domain/common/dates';
 import { reportTransitionEndpoint } from '@daily-routine/domain/geofencing/endpoints';
 import { START_TIME } from '@daily-routine/domain/testing/household-fixture';
-import { afterEach, assert, beforeEach, describe, expect, test, vi } from 'vitest';
+import { afterEach, beforeEach, describe, expect, test, vi } from 'vitest';
 import { serveAlertEndpoints } from '../alerts/testing/alert-endpoints';
 import { ApiError } from '../api/errors';
 import { createDeviceFixture } from '../testing/device-fixture';
@@ -19,14 +19,8 @@ afterEach(() => void vi.useRealTimers());
 
 async function createPhone(positionSource: Partial<PositionSource> = {}) {
   const device = await createDeviceFixture();
-  const { server, clock } = device;
+  const { server, clock, getHousehold } = device;
   serveAlertEndpoints(server, clock);
-
-  function getHousehold() {
-    const household = device.getHousehold();
-    assert(household !== null);
-    return household;
-  }
 
   return {
     device,
@@ -40,7 +34,7 @@ async function createPhone(positionSource: Partial<PositionSource> = {}) {
       }),
     listStatuses() {
       const { entries } = getHousehold().alertOutbox.helpRequests.store.getState();
-      return listOwnAlerts(device.getVisibleState()?.alerts ?? [], entries).map(
+      return listOwnAlerts(device.getVisibleState().alerts, entries).map(
         (alert) => alert.deliveryStatus,
       );
     },

@@ -1,17 +1,27 @@
 import { SOCKET_CLOSE_REAUTHENTICATE } from '@daily-routine/domain/realtime/messages';
-import { afterEach, beforeEach, expect, test, vi } from 'vitest';
+import { afterEach, assert, beforeEach, expect, test, vi } from 'vitest';
+import type { Network, Socket, SocketListeners } from '../dependencies';
 import { openConnection } from './connection';
 
-let sockets;
-let closeConnection;
+let sockets: (Socket & SocketListeners)[];
+let closeConnection: () => void;
+
+function getSocket(index: number) {
+  const socket = sockets[index];
+  assert(socket !== undefined, `No socket was opened: index=${index}`);
+  return socket;
+}
 
 beforeEach(async () => {
   vi.useFakeTimers();
   sockets = [];
-  const network = {
+  const network: Network = {
+    fetch: vi.fn(),
+    subscribeToStatus: vi.fn(),
     openSocket(_url, listeners) {
-      sockets.push({ ...listeners, send: vi.fn(), close: vi.fn() });
-      return sockets.at(-1);
+      const socket = { ...listeners, send: vi.fn(), close: vi.fn() };
+      sockets.push(socket);
+      return socket;
     },
   };
   const session = {
@@ -24,8 +34,8 @@ beforeEach(async () => {
     vi.fn(),
   );
   await vi.advanceTimersByTimeAsync(0);
-  sockets[0].onOpen();
-  sockets[0].onMessage('{"type":"ready"}');
+  getSocket(0).onOpen();
+  getSocket(0).onMessage('{"type":"ready"}');
 });
 
 afterEach(() => {
@@ -33,7 +43,7 @@ afterEach(() => {
 });
 
 test('a closed socket is reopened', async () => {
-  sockets[0].onClose(1006);
+  getSocket(0).onClose(1006);
 
   await vi.advanceTimersByTimeAsync(1000);
 
@@ -47,17 +57,17 @@ test('a socket that does not answer a ping is replaced', async () => {
 });
 
 test('a refused token is refreshed before the next attempt', async () => {
-  sockets[0].onClose(SOCKET_CLOSE_REAUTHENTICATE);
+  getSocket(0).onClose(SOCKET_CLOSE_REAUTHENTICATE);
   await vi.advanceTimersByTimeAsync(1000);
 
-  sockets[1].onOpen();
+  getSocket(1).onOpen();
 
-  expect(sockets[1].send).toHaveBeenCalledWith(expect.stringContaining('second-token'));
+  expect(getSocket(1).send).toHaveBeenCalledWith(expect.stringContaining('second-token'));
 });
 
 test('a connection that was closed on purpose stays closed', async () => {
   closeConnection();
-  sockets[0].onClose(1000);
+  getSocket(0).onClose(1000);
 
   await vi.advanceTimersByTimeAsync(60_000);
 

@@ -1,7 +1,7 @@
 import { refreshSessionEndpoint } from '@daily-routine/domain/accounts/endpoints';
 import { buildState, buildTask, START_TIME } from '@daily-routine/domain/testing/household-fixture';
 import { beforeEach, describe, expect, test, vi } from 'vitest';
-import { createDeviceFixture } from '../testing/device-fixture';
+import { createDeviceFixture, type DeviceFixture } from '../testing/device-fixture';
 import { SIGN_IN_CODE } from '../testing/memory-server';
 
 const task = buildTask();
@@ -13,7 +13,7 @@ const contact = {
   priority: 1,
   updatedAt: START_TIME,
 };
-let device;
+let device: DeviceFixture;
 
 function getSessionState() {
   return device.client.session.store.getState();
@@ -23,7 +23,7 @@ beforeEach(async () => {
   device = await createDeviceFixture({ state: buildState({ tasks: [task], contacts: [contact] }) });
 });
 
-test.each(['drop_requests', 'drop_responses'])(
+test.each(['drop_requests', 'drop_responses'] as const)(
   'a token refresh under %s keeps the user signed in',
   async (mode) => {
     device.server.setFailureMode(mode);
@@ -80,9 +80,7 @@ test('a phone signs out while offline', async () => {
 describe('when the server ends the session', () => {
   beforeEach(async () => {
     device.server.endSession();
-    await device
-      .getHousehold()
-      .submitMutation('completeTask', { taskId: task.id, date: '2027-01-11' });
+    await device.submitMutation('completeTask', { taskId: task.id, date: '2027-01-11' });
     await device.client.flushQueues();
   });
 
@@ -99,7 +97,7 @@ describe('when the server ends the session', () => {
   test('the contacts survive a restart', () => {
     device.restartClient();
 
-    expect(device.client.households.store.getState().signedOutHelpState.contacts).toEqual([
+    expect(device.client.households.store.getState().signedOutHelpState?.contacts).toEqual([
       contact,
     ]);
   });

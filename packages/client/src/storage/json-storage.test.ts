@@ -1,12 +1,13 @@
 import * as v from 'valibot';
 import { beforeEach, describe, expect, test, vi } from 'vitest';
-import { createJsonStorage } from './json-storage';
+import type { KeyValueStorage } from '../dependencies';
+import { createJsonStorage, type JsonStorage } from './json-storage';
 import { createMemoryStorage } from './memory-storage';
 
-let backingStorage;
-let storage;
+let backingStorage: KeyValueStorage;
+let storage: JsonStorage;
 
-function throwReadError() {
+function throwReadError(): never {
   throw new Error('Read failed');
 }
 
@@ -37,7 +38,7 @@ describe('after a read that throws', () => {
   });
 
   test('a write is refused while the value cannot be copied', () => {
-    backingStorage.getItem.mockImplementationOnce(throwReadError);
+    vi.mocked(backingStorage.getItem).mockImplementationOnce(throwReadError);
 
     expect(storage.writeValue('note', 'replacement')).toBe(false);
   });

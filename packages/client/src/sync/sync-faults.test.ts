@@ -4,24 +4,20 @@ import { syncEndpoint } from '@daily-routine/domain/sync/endpoints';
 import { mutators } from '@daily-routine/domain/sync/mutators';
 import { buildState, buildTask } from '@daily-routine/domain/testing/household-fixture';
 import { afterEach, beforeEach, describe, expect, test, vi } from 'vitest';
-import { createDeviceFixture } from '../testing/device-fixture';
+import { createDeviceFixture, type DeviceFixture } from '../testing/device-fixture';
 
 const SERVER_BODY_LIMIT_BYTES = 1024 * 1024;
 
 const task = buildTask();
 const state = buildState({ tasks: [task] });
-let device;
+let device: DeviceFixture;
 
-function submitMutation(name, input) {
-  return device.getHousehold().submitMutation(name, input);
-}
-
-function submitPaddedTitle(paddingLength) {
+function submitPaddedTitle(paddingLength: number) {
   const title = `Floss${' '.repeat(paddingLength)}`;
-  return submitMutation('updateTask', { taskId: task.id, fields: { title } });
+  return device.submitMutation('updateTask', { taskId: task.id, fields: { title } });
 }
 
-function throwInjectedError() {
+function throwInjectedError(): never {
   throw new Error('Injected failure');
 }
 
@@ -47,7 +43,7 @@ describe('after a failed snapshot write', () => {
 
   test('the answered mutations are not replayed over those of the next batch', async () => {
     for (const countryCode of [...Array(100).fill('IE'), 'FR']) {
-      void submitMutation('updateHouseholdSettings', { countryCode });
+      void device.submitMutation('updateHouseholdSettings', { countryCode });
     }
     vi.spyOn(device.dependencies.storage, 'setItem').mockImplementationOnce(throwInjectedError);
 
@@ -59,7 +55,7 @@ describe('after a failed snapshot write', () => {
 
 test('a queued mutation whose mutator throws does not stop the app from starting', async () => {
   device.server.setFailureMode('drop_requests');
-  await submitMutation('deleteTask', { taskId: task.id });
+  await device.submitMutation('deleteTask', { taskId: task.id });
   vi.spyOn(mutators.deleteTask, 'apply').mockImplementation(throwInjectedError);
 
   device.restartClient();
@@ -79,7 +75,7 @@ test("an outbox of large mutations is sent in requests under the server's body l
 
   await device.client.flushQueues();
 
-  const bodySizes = fetchSpy.mock.calls.map(([, { body }]) => Buffer.byteLength(body));
+  const bodySizes = fetchSpy.mock.calls.map(([, { body }]) => Buffer.byteLength(String(body)));
   expect(Math.max(...bodySizes)).toBeLessThan(SERVER_BODY_LIMIT_BYTES);
 });
 
@@ -110,7 +106,7 @@ test('"I did it" counts when the household moved east before the phone synced', 
   device = await createDeviceFixture({ role: 'child', state });
   device.server.setFailureMode('drop_requests');
   device.clock.setNow('2027-01-11T20:00:00.000Z');
-  await submitMutation('completeTask', { taskId: task.id, date: '2027-01-11' });
+  await device.submitMutation('completeTask', { taskId: task.id, date: '2027-01-11' });
   device.server.runAsParent('setTimeZone', { timeZone: 'Asia/Tokyo' });
 
   device.server.setFailureMode('none');

@@ -8,16 +8,12 @@ import {
 } from '@daily-routine/domain/testing/household-fixture';
 import { afterEach, beforeEach, describe, expect, test, vi } from 'vitest';
 import { ApiError } from '../api/errors';
-import { createDeviceFixture } from '../testing/device-fixture';
+import { createDeviceFixture, type DeviceFixture } from '../testing/device-fixture';
 
 const task = buildTask();
 const validation = { taskId: task.id, date: '2027-01-11', stars: 3 };
 const state = buildState({ tasks: [task] });
-let device;
-
-function submitMutation(name, input) {
-  return device.getHousehold().submitMutation(name, input);
-}
+let device: DeviceFixture;
 
 function getReplicaState() {
   return device.getHousehold().store.getState();
@@ -27,7 +23,7 @@ function getVisibleBalance() {
   return device.getVisibleState().household.starBalance;
 }
 
-function failStorageMethod(methodName) {
+function failStorageMethod(methodName: 'setItem' | 'removeItem') {
   return vi.spyOn(device.dependencies.storage, methodName).mockImplementation(() => {
     throw new Error('Disk full');
   });
@@ -53,13 +49,13 @@ describe('offline', () => {
   });
 
   test('a mutation is visible before submitMutation resolves', () => {
-    void submitMutation('validateTask', validation);
+    void device.submitMutation('validateTask', validation);
 
     expect(getVisibleBalance()).toBe(3);
   });
 
   test('a queued mutation is visible after a restart', async () => {
-    await submitMutation('validateTask', validation);
+    await device.submitMutation('validateTask', validation);
 
     device.restartClient();
 
@@ -67,7 +63,7 @@ describe('offline', () => {
   });
 
   test('a queued mutation is retried without user action', async () => {
-    await submitMutation('validateTask', validation);
+    await device.submitMutation('validateTask', validation);
     await vi.advanceTimersByTimeAsync(0);
 
     device.server.setFailureMode('none');
@@ -78,7 +74,7 @@ describe('offline', () => {
 
   test('an outbox larger than one batch is sent completely', async () => {
     for (let index = 0; index < 150; index += 1) {
-      await submitMutation('createTask', {
+      await device.submitMutation('createTask', {
         taskId: crypto.randomUUID(),
         fields: buildTaskFields(),
       });
@@ -91,7 +87,7 @@ describe('offline', () => {
 
   test('queued mutations keep their order across a restart', async () => {
     for (const stars of [1, 2, 4, 5, 6, 7, 8, 9, 10, 2, 7]) {
-      await submitMutation('updateTask', { taskId: task.id, fields: { stars } });
+      await device.submitMutation('updateTask', { taskId: task.id, fields: { stars } });
     }
     const { listKeys } = device.dependencies.storage;
     device.dependencies.storage.listKeys = () => listKeys().reverse();
@@ -112,7 +108,7 @@ describe('offline', () => {
   });
 
   test('a mutation that requires the network is not queued', async () => {
-    await submitMutation('removeCard', {});
+    await device.submitMutation('removeCard', {});
 
     expect(getReplicaState().pendingCount).toBe(0);
   });
@@ -123,8 +119,8 @@ describe('when the server rejects a queued mutation', () => {
 
   beforeEach(async () => {
     device.server.setFailureMode('drop_requests');
-    await submitMutation('updateTask', edit);
-    await submitMutation('validateTask', validation);
+    await device.submitMutation('updateTask', edit);
+    await device.submitMutation('validateTask', validation);
     device.server.runAsParent('deleteTask', { taskId: task.id });
     await reconnectAndFlush();
   });
@@ -148,7 +144,7 @@ describe('when the server rejects a queued mutation', () => {
 
 test('a lost response does not pay twice', async () => {
   device.server.setFailureMode('drop_responses');
-  await submitMutation('validateTask', validation);
+  await device.submitMutation('validateTask', validation);
   await device.client.flushQueues();
 
   await reconnectAndFlush();
@@ -161,7 +157,7 @@ test.each([401, 429, 500, 503])('status %i keeps the mutation queued', async (st
     throw new ApiError(status, { code: 'failure', message: 'Injected failure' });
   });
 
-  await submitMutation('validateTask', validation);
+  await device.submitMutation('validateTask', validation);
   await device.client.flushQueues();
 
   expect(getReplicaState().pendingCount).toBe(1);
@@ -169,7 +165,7 @@ test.each([401, 429, 500, 503])('status %i keeps the mutation queued', async (st
 
 test('an entry that the snapshot contains is not replayed after a stop before its removal', async () => {
   failStorageMethod('removeItem');
-  await submitMutation('updateHouseholdSettings', { countryCode: 'IE' });
+  await device.submitMutation('updateHouseholdSettings', { countryCode: 'IE' });
   await device.client.flushQueues();
   device.server.runAsParent('updateHouseholdSettings', { countryCode: 'FR' });
   await device.client.flushQueues();
@@ -185,13 +181,13 @@ describe('when the storage write fails', () => {
   });
 
   test('the mutation is rejected with the cause', async () => {
-    expect(await submitMutation('validateTask', validation)).toMatchObject({
+    expect(await device.submitMutation('validateTask', validation)).toMatchObject({
       code: 'storage_failed',
     });
   });
 
   test('the mutation is not shown', async () => {
-    await submitMutation('validateTask', validation);
+    await device.submitMutation('validateTask', validation);
 
     expect(getVisibleBalance()).toBe(0);
   });
@@ -231,7 +227,7 @@ describe('in the portal', () => {
   });
 
   test('submitMutation resolves after the server has applied it', async () => {
-    await submitMutation('validateTask', validation);
+    await device.submitMutation('validateTask', validation);
 
     expect(device.server.getState().household.starBalance).toBe(3);
   });
@@ -239,6 +235,8 @@ describe('in the portal', () => {
   test('submitMutation is rejected when offline', async () => {
     device.server.setFailureMode('drop_requests');
 
-    expect(await submitMutation('validateTask', validation)).toMatchObject({ code: 'offline' });
+    expect(await device.submitMutation('validateTask', validation)).toMatchObject({
+      code: 'offline',
+    });
   });
 });

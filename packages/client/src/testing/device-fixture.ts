@@ -3,10 +3,10 @@ import { webCryptography } from '@daily-routine/dev/fakes/phone/cryptography';
 import type { ClientKind } from '@daily-routine/domain/accounts/schemas';
 import type { HouseholdState } from '@daily-routine/domain/household/state';
 import { START_TIME } from '@daily-routine/domain/testing/household-fixture';
-import { onTestFinished } from 'vitest';
+import { assert, onTestFinished } from 'vitest';
 import { createClient, type Client } from '../create-client';
 import type { ClientDependencies } from '../dependencies';
-import type { HouseholdClient } from '../household/household-client';
+import type { HouseholdClient, SubmitMutation } from '../household/household-client';
 import { adaptToSecureStorage, createMemoryStorage } from '../storage/memory-storage';
 import { createMemoryServer, SIGN_IN_CODE, type MemoryServer } from './memory-server';
 
@@ -16,14 +16,15 @@ interface DeviceOptions {
   state?: HouseholdState;
 }
 
-interface DeviceFixture {
+export interface DeviceFixture {
   server: MemoryServer;
   /** The clock of both the server and the device. */
   clock: FakeClock;
   dependencies: ClientDependencies;
   client: Client;
-  getHousehold(): HouseholdClient | null;
-  getVisibleState(): HouseholdState | undefined;
+  getHousehold(): HouseholdClient;
+  getVisibleState(): HouseholdState;
+  submitMutation: SubmitMutation;
   signIn(): Promise<void>;
   /** Replaces `client` with a new one on the same storage. */
   restartClient(): void;
@@ -52,8 +53,17 @@ export async function createDeviceFixture({
     clock,
     dependencies,
     client: createClient(dependencies),
-    getHousehold: () => device.client.households.store.getState().selected,
-    getVisibleState: () => device.getHousehold()?.store.getState().visible?.state,
+    getHousehold() {
+      const { selected } = device.client.households.store.getState();
+      assert(selected !== null, 'getHousehold requires a signed-in user');
+      return selected;
+    },
+    getVisibleState() {
+      const { visible } = device.getHousehold().store.getState();
+      assert(visible !== null, 'getVisibleState requires a snapshot');
+      return visible.state;
+    },
+    submitMutation: (name, input) => device.getHousehold().submitMutation(name, input),
     async signIn() {
       await device.client.session.signIn('email_code', 'user@example.org', SIGN_IN_CODE);
       await device.client.flushQueues();

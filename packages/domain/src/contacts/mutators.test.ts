@@ -1,16 +1,17 @@
-import { expect, test } from 'vitest';
-import { createHouseholdFixture } from '../testing/household-fixture';
+import { assert, expect, test } from 'vitest';
+import { createHouseholdFixture, type HouseholdFixture } from '../testing/household-fixture';
 import { listContacts } from './selectors';
 import { buildContacts } from './testing/build-contacts';
 
 const contacts = buildContacts('Mum', 'Dad', 'Gran');
 const [mum, dad, gran] = contacts;
+assert(mum && dad && gran);
 const newContact = {
   contactId: crypto.randomUUID(),
   fields: { name: 'Jo', phone: '+442079460999', icon: null },
 };
 
-function listRanking({ state }) {
+function listRanking({ state }: HouseholdFixture) {
   return listContacts(state).map(({ priority, name }) => `${priority} ${name}`);
 }
 

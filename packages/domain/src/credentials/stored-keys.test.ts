@@ -4,6 +4,7 @@ import {
   buildTask,
   createHouseholdFixture,
   START_TIME,
+  type HouseholdFixture,
 } from '../testing/household-fixture';
 import { deriveCardKey } from './keys';
 
@@ -13,7 +14,7 @@ const cardKey = deriveCardKey('04A1B2C3');
 const task = buildTask();
 const validation = { taskId: task.id, date: '2027-01-11', stars: 3 };
 const edit = { taskId: task.id, fields: { stars: 10 } };
-let household;
+let household: HouseholdFixture;
 
 beforeEach(() => {
   household = createHouseholdFixture({ tasks: [task] });
@@ -37,7 +38,7 @@ test('the card cannot sign an edit', () => {
 });
 
 test('the verifier that the phone caches cannot sign', () => {
-  const key = household.state.household.pin.verifier;
+  const key = household.state.household.pin?.verifier;
 
   expect(household.runAsChild('validateTask', validation, { key })).toMatchObject({
     code: 'invalid_signature',

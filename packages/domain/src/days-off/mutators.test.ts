@@ -1,16 +1,21 @@
 import { beforeEach, expect, test } from 'vitest';
 import { listDates } from '../common/dates';
 import { listInstancesOn } from '../tasks/instances';
-import { buildTask, createHouseholdFixture } from '../testing/household-fixture';
+import {
+  buildTask,
+  createHouseholdFixture,
+  type HouseholdFixture,
+} from '../testing/household-fixture';
+import type { DayOffFields } from './schemas';
 
 const schoolTask = buildTask({ title: 'Pack school bag' });
-let household;
+let household: HouseholdFixture;
 
 beforeEach(() => {
   household = createHouseholdFixture({ tasks: [buildTask(), schoolTask] });
 });
 
-function saveDayOff(overrides = {}) {
+function saveDayOff(overrides: Partial<DayOffFields> = {}) {
   const fields = {
     label: 'Half term',
     startDate: '2027-02-15',

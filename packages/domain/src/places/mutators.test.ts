@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { createHouseholdFixture } from '../testing/household-fixture';
+import { createHouseholdFixture, type HouseholdFixture } from '../testing/household-fixture';
 import { MAX_PLACE_COUNT, type PlaceFields } from './schemas';
 import { buildPlace, buildPlaceFields } from './testing/build-place';
 
@@ -10,7 +10,7 @@ function buildInput(overrides: Partial<PlaceFields> = {}) {
   return { placeId: crypto.randomUUID(), fields: buildPlaceFields(overrides) };
 }
 
-function listHomeNames({ state }) {
+function listHomeNames({ state }: HouseholdFixture) {
   return state.places.filter((place) => place.isHome).map((place) => place.name);
 }
 

@@ -1,4 +1,6 @@
 import { describe, expect, test } from 'vitest';
+import { buildDayOff } from '../days-off/testing/build-day-off';
+import type { HouseholdState } from '../household/state';
 import {
   buildState,
   buildTask,
@@ -7,7 +9,7 @@ import {
 } from '../testing/household-fixture';
 import { planReminders } from './plan';
 
-function listReminderTimes(state, startAt, count) {
+function listReminderTimes(state: HouseholdState, startAt: string, count: number) {
   const { reminders } = planReminders(state, new Date(startAt).toISOString());
   return reminders.slice(0, count).map(({ remindAt }) => remindAt.slice(5, 16));
 }
@@ -59,7 +61,7 @@ describe('timing', () => {
   );
 
   test('days off have no reminders', () => {
-    const dayOff = { id: 'holiday', startDate: '2027-02-15', endDate: '2027-02-19', taskIds: null };
+    const dayOff = buildDayOff('2027-02-15', '2027-02-19');
     const state = buildState({ tasks: [buildTask()], daysOff: [dayOff] });
 
     expect(listReminderTimes(state, '2027-02-14T20:00Z', 1)).toEqual(['02-20T07:50']);
@@ -110,7 +112,7 @@ describe('limit', () => {
   const plan = planReminders(buildState({ tasks: hourlyTasks }), '2027-01-11T06:00:00.000Z');
 
   test('the earliest 60 reminders are planned', () => {
-    expect([plan.reminders.length, plan.reminders.at(-1).remindAt]).toEqual([
+    expect([plan.reminders.length, plan.reminders.at(-1)?.remindAt]).toEqual([
       60,
       '2027-01-16T17:00:00.000Z',
     ]);

@@ -27,6 +27,13 @@ describe('on a 25-hour day in America/New_York', () => {
     household.advanceTo('2027-11-08T05:00Z');
 
     expect(household.listStatesOn('2027-11-07')).toEqual(['missed']);
+  });
+
+  test('the next day has one todo instance', () => {
+    const household = createNewYorkHousehold();
+
+    household.advanceTo('2027-11-08T05:00Z');
+
     expect(household.listStatesOn('2027-11-08')).toEqual(['todo']);
   });
 

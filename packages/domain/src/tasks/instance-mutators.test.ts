@@ -1,11 +1,16 @@
 import { beforeEach, describe, expect, test } from 'vitest';
-import { buildTask, createHouseholdFixture, PARENT_ID } from '../testing/household-fixture';
+import {
+  buildTask,
+  createHouseholdFixture,
+  PARENT_ID,
+  type HouseholdFixture,
+} from '../testing/household-fixture';
 import { listInstancesOn } from './instances';
 
 const task = buildTask();
 const monday = { taskId: task.id, date: '2027-01-11' };
 const validation = { ...monday, stars: 3 };
-let household;
+let household: HouseholdFixture;
 
 beforeEach(() => {
   household = createHouseholdFixture({ tasks: [task] });

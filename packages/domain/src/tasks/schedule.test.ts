@@ -2,8 +2,9 @@ import { expect, test } from 'vitest';
 import { listDates } from '../common/dates';
 import { buildTask } from '../testing/household-fixture';
 import { isTaskScheduledOn } from './schedule';
+import type { Task } from './schemas';
 
-function listScheduledDays(overrides) {
+function listScheduledDays(overrides: Partial<Task>) {
   const task = buildTask(overrides);
   return listDates('2027-01-11', '2027-01-28')
     .filter((date) => isTaskScheduledOn(task, date))

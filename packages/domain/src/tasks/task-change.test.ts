@@ -1,5 +1,6 @@
 import { assert, expect, test } from 'vitest';
 import type { DayOff } from '../days-off/schemas';
+import { buildDayOff } from '../days-off/testing/build-day-off';
 import { buildState, buildTask, START_TIME } from '../testing/household-fixture';
 import { listInstancesOn } from './instances';
 import type { Task } from './schemas';
@@ -36,14 +37,7 @@ test('a changed time is announced at the next weekly occurrence', () => {
 
 test('a time that changed during days off is announced on the first day after them', () => {
   const task = { previousDueTime: '09:00', timeChangedAt: START_TIME };
-  const holiday = {
-    id: crypto.randomUUID(),
-    label: 'School holiday',
-    startDate: '2027-01-11',
-    endDate: '2027-01-24',
-    taskIds: null,
-    updatedAt: START_TIME,
-  };
+  const holiday = buildDayOff('2027-01-11', '2027-01-24');
 
   expect(getChangeOn('2027-01-25', task, [holiday])).toMatchObject({ kind: 'time_changed' });
 });

@@ -1,12 +1,17 @@
 import { beforeEach, expect, test } from 'vitest';
-import { buildTask, buildTaskFields, createHouseholdFixture } from '../testing/household-fixture';
+import {
+  buildTask,
+  buildTaskFields,
+  createHouseholdFixture,
+  type HouseholdFixture,
+} from '../testing/household-fixture';
 import { listInstancesOn } from './instances';
 import { MAX_TASK_COUNT } from './schemas';
 
 const task = buildTask();
 const taskId = task.id;
 const date = '2027-01-11';
-let household;
+let household: HouseholdFixture;
 
 beforeEach(() => {
   household = createHouseholdFixture({ tasks: [task] });

@@ -103,7 +103,7 @@ type RunMutation = <Name extends MutationName>(
   options?: EnvelopeOptions,
 ) => Outcome | undefined;
 
-interface HouseholdFixture extends ServerHousehold {
+export interface HouseholdFixture extends ServerHousehold {
   /** Moves the server's clock to `timestamp` and runs the day close. */
   advanceTo(timestamp: string): void;
   listStatesOn(date: string): TaskInstance['state'][];
