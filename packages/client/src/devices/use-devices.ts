@@ -24,7 +24,7 @@ interface DeviceList {
   /** Undefined until the list has loaded. */
   items: DeviceItem[] | undefined;
   hasFailed: boolean;
-  retryLoad(): void;
+  retryLoading(): void;
 }
 
 function describeDevice(device: Device, now: string): string {
@@ -63,5 +63,5 @@ export function useDevices(): DeviceList {
   // The server's order, by last contact, would move a row while somebody reaches for its button.
   const sortedItems =
     items && sortByKey(items, ({ device, title }) => `${device.role} ${title} ${device.sessionId}`);
-  return { items: sortedItems, hasFailed: isError, retryLoad: () => void refetch() };
+  return { items: sortedItems, hasFailed: isError, retryLoading: () => void refetch() };
 }

@@ -22,7 +22,7 @@ interface NotificationPreferenceSwitches {
   /** Undefined until the preferences have loaded. */
   switches: PreferenceSwitch[] | undefined;
   hasFailed: boolean;
-  retryLoad(): void;
+  retryLoading(): void;
   saveErrorMessage: string | null;
 }
 
@@ -54,7 +54,7 @@ export function useNotificationPreferences(): NotificationPreferenceSwitches {
         setIsOn: (isOn) => update.mutate({ ...preferences, [name]: isOn }),
       })),
     hasFailed: query.isError,
-    retryLoad: () => void query.refetch(),
+    retryLoading: () => void query.refetch(),
     saveErrorMessage: update.error && getErrorMessage(update.error),
   };
 }

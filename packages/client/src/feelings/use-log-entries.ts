@@ -8,6 +8,7 @@ import {
 import type { LogEntry } from '@daily-routine/domain/feelings/schemas';
 import { sortNewestFirst } from '@daily-routine/domain/feelings/selectors';
 import { useInfiniteQuery } from '@tanstack/react-query';
+import { loadMorePages } from '../api/paging';
 import { getHistoryQueryKey } from '../api/query-client';
 import { useClient } from '../client-context';
 import { useHouseholdState } from '../household/hooks';
@@ -27,7 +28,7 @@ export interface LogList {
   warning: { title: string; message: string } | null;
   hasMore: boolean;
   loadMore(): void;
-  retry(): void;
+  retryLoading(): void;
 }
 
 /** The two dates count as one filter. */
@@ -69,6 +70,6 @@ export function useLogEntries(filters: LogFilters): LogList {
     warning: query.isError ? warning : null,
     hasMore: query.hasNextPage && !query.isError,
     loadMore: () => void query.fetchNextPage(),
-    retry: () => void (query.isFetchNextPageError ? query.fetchNextPage() : query.refetch()),
+    retryLoading: () => loadMorePages(query),
   };
 }

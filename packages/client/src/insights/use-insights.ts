@@ -13,7 +13,7 @@ export interface InsightsResult {
   /** Undefined while loading, and after a failure. */
   insights: Insights | undefined;
   hasFailed: boolean;
-  retry(): void;
+  retryLoading(): void;
 }
 
 /** A range that the snapshot covers needs no network. `range` must satisfy `dateRangeSchema`. */
@@ -31,6 +31,6 @@ export function useInsights(range: DateRange): InsightsResult {
   return {
     insights: isInSnapshot ? computeInsights(state, range) : query.data,
     hasFailed: query.isLoadingError,
-    retry: () => void query.refetch(),
+    retryLoading: () => void query.refetch(),
   };
 }

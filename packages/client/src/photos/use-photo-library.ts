@@ -22,7 +22,7 @@ interface PhotoLibrary {
   photoIds: string[];
   isLoading: boolean;
   hasLoadFailed: boolean;
-  retryLoad(): void;
+  retryLoading(): void;
   hasMore: boolean;
   showMore(): void;
   addPhoto(body: BodyInit, byteCount: number): void;
@@ -67,7 +67,7 @@ export function usePhotoLibrary(onAdded: (picture: string) => void): PhotoLibrar
     photoIds: photoIds.slice(0, visibleCount),
     isLoading: query.isPending,
     hasLoadFailed: query.isError,
-    retryLoad: () => void query.refetch(),
+    retryLoading: () => void query.refetch(),
     hasMore: photoIds.length > visibleCount,
     showMore: () => setVisibleCount(visibleCount + VISIBLE_COUNT_STEP),
     addPhoto,

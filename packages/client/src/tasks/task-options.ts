@@ -1,6 +1,7 @@
 import { sortByKey } from '@daily-routine/domain/common/arrays';
 import type { TaskFields } from '@daily-routine/domain/tasks/schemas';
 import { getWeekdayName } from '../format/dates';
+import { toggleItem } from '../forms/toggle-item';
 import { formatDuration } from './messages';
 
 export interface Option<Value> {
@@ -27,9 +28,7 @@ function insertSorted(values: number[], value: number | null): number[] {
 }
 
 export function toggleWeekday(weekdays: number[], weekday: number): number[] {
-  return weekdays.includes(weekday)
-    ? weekdays.filter((other) => other !== weekday)
-    : insertSorted(weekdays, weekday);
+  return sortByKey(toggleItem(weekdays, weekday), Number);
 }
 
 /** Lists the presets, and `currentMinutes` if it is not one of them. */

@@ -1,5 +1,5 @@
-import { toggleItem } from '@daily-routine/client/feelings/toggle-item';
 import { useFormatters } from '@daily-routine/client/format/use-formatters';
+import { toggleItem } from '@daily-routine/client/forms/toggle-item';
 import type { DayOffFields } from '@daily-routine/domain/days-off/schemas';
 import type { Task } from '@daily-routine/domain/tasks/schemas';
 import type { ReactElement } from 'react';

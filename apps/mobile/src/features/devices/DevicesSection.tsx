@@ -37,10 +37,10 @@ function SignOutSheet({ device, onClose }: { device: Device; onClose: () => void
 }
 
 function DeviceList({ onSignOut }: { onSignOut: (device: Device) => void }): ReactElement {
-  const { items, hasFailed, retryLoad } = useDevices();
+  const { items, hasFailed, retryLoading } = useDevices();
   if (items === undefined) {
     return hasFailed ? (
-      <ErrorState size="section" title={deviceMessages.devicesLoadFailed} onRetry={retryLoad} />
+      <ErrorState size="section" title={deviceMessages.devicesLoadFailed} onRetry={retryLoading} />
     ) : (
       <LoadingState />
     );

@@ -11,10 +11,14 @@ import { SectionHeader } from '../../components/SectionHeader';
 import { SwitchRow } from '../../components/SwitchRow';
 
 function PreferenceList(): ReactElement {
-  const { switches, hasFailed, retryLoad, saveErrorMessage } = useNotificationPreferences();
+  const { switches, hasFailed, retryLoading, saveErrorMessage } = useNotificationPreferences();
   if (switches === undefined) {
     return hasFailed ? (
-      <ErrorState size="section" title={deviceMessages.preferencesLoadFailed} onRetry={retryLoad} />
+      <ErrorState
+        size="section"
+        title={deviceMessages.preferencesLoadFailed}
+        onRetry={retryLoading}
+      />
     ) : (
       <LoadingState />
     );

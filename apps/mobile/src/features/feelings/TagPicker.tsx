@@ -1,4 +1,4 @@
-import { toggleItem } from '@daily-routine/client/feelings/toggle-item';
+import { toggleItem } from '@daily-routine/client/forms/toggle-item';
 import { useHouseholdState } from '@daily-routine/client/household/hooks';
 import { listRecentTags } from '@daily-routine/domain/feelings/tags';
 import { useState, type ReactElement, type ReactNode } from 'react';

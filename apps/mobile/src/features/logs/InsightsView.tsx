@@ -17,7 +17,7 @@ import { DateRangeFields } from './DateRangeFields';
 import { InsightSections } from './insights/InsightSections';
 
 function RangeInsights({ range }: { range: DateRange }): ReactElement {
-  const { insights, hasFailed, retry } = useInsights(range);
+  const { insights, hasFailed, retryLoading } = useInsights(range);
   if (insights !== undefined) {
     return <InsightSections insights={insights} />;
   }
@@ -29,7 +29,7 @@ function RangeInsights({ range }: { range: DateRange }): ReactElement {
       <ErrorState
         size="section"
         message="These dates need an internet connection. The last 2 weeks work without one."
-        onRetry={retry}
+        onRetry={retryLoading}
       />
     </Card>
   );

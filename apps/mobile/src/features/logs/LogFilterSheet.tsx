@@ -1,5 +1,5 @@
 import { describeIntensity, emotionLabels } from '@daily-routine/client/feelings/messages';
-import { toggleItem } from '@daily-routine/client/feelings/toggle-item';
+import { toggleItem } from '@daily-routine/client/forms/toggle-item';
 import { useHouseholdState, useToday } from '@daily-routine/client/household/hooks';
 import { getDefaultRange } from '@daily-routine/client/insights/range-options';
 import type { LogFilters } from '@daily-routine/domain/feelings/log-filters';

@@ -52,7 +52,7 @@ export function LogsScreen(): ReactElement {
       {isListVisible && list.warning && (
         <Banner
           icon="cloud-slash"
-          action={{ label: 'Try again', onPress: list.retry }}
+          action={{ label: 'Try again', onPress: list.retryLoading }}
           {...list.warning}
         />
       )}

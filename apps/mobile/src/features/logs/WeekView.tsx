@@ -14,7 +14,7 @@ export function WeekView(): ReactElement {
   const week = useWeeklyChart();
   useAnnouncement(week.title);
   const fallback = week.hasFailed ? (
-    <ErrorState size="section" onRetry={week.retry} />
+    <ErrorState size="section" onRetry={week.retryLoading} />
   ) : (
     <LoadingState />
   );

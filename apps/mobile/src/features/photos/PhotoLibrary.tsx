@@ -35,7 +35,7 @@ export function PhotoLibrary({ value, onSelect }: PhotoLibraryProps): ReactEleme
           tone="neutral"
           icon="cloud-slash"
           title={photoMessages.loadFailed}
-          action={{ label: 'Try again', onPress: library.retryLoad }}
+          action={{ label: 'Try again', onPress: library.retryLoading }}
         />
       )}
       {library.photoIds.length === 0 ? (

@@ -57,10 +57,10 @@ function DeviceRow({ item, onSignOut }: { item: DeviceItem; onSignOut: () => voi
 }
 
 function DeviceList({ onSignOut }: { onSignOut: (device: Device) => void }): ReactElement {
-  const { items, hasFailed, retryLoad } = useDevices();
+  const { items, hasFailed, retryLoading } = useDevices();
   if (items === undefined) {
     return hasFailed ? (
-      <ErrorState title={deviceMessages.devicesLoadFailed} isCompact onRetry={retryLoad} />
+      <ErrorState title={deviceMessages.devicesLoadFailed} isCompact onRetry={retryLoading} />
     ) : (
       <LoadingSkeleton rowCount={2} />
     );

@@ -9,10 +9,10 @@ import { LoadingSkeleton } from '../../components/LoadingSkeleton';
 import { SectionCard } from '../../components/SectionCard';
 
 function PreferenceList(): ReactElement {
-  const { switches, hasFailed, retryLoad, saveErrorMessage } = useNotificationPreferences();
+  const { switches, hasFailed, retryLoading, saveErrorMessage } = useNotificationPreferences();
   if (switches === undefined) {
     return hasFailed ? (
-      <ErrorState title={deviceMessages.preferencesLoadFailed} isCompact onRetry={retryLoad} />
+      <ErrorState title={deviceMessages.preferencesLoadFailed} isCompact onRetry={retryLoading} />
     ) : (
       <LoadingSkeleton rowCount={2} />
     );

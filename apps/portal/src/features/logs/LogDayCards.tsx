@@ -66,7 +66,7 @@ export function LogDayCards({ list, onClearFilters }: LogDayCardsProps): ReactEl
           icon="cloud-slash"
           title={list.warning.title}
           action={
-            <Button variant="white" size="sm" onClick={list.retry}>
+            <Button variant="white" size="sm" onClick={list.retryLoading}>
               Try again
             </Button>
           }

@@ -1,4 +1,4 @@
-import { toggleItem } from '@daily-routine/client/feelings/toggle-item';
+import { toggleItem } from '@daily-routine/client/forms/toggle-item';
 import type { ReactElement, ReactNode } from 'react';
 import classes from './ToggleGroup.module.css';
 

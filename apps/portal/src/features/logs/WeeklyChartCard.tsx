@@ -17,7 +17,7 @@ export function WeeklyChartCard(): ReactElement {
     />
   );
   const fallback = week.hasFailed ? (
-    <ErrorState isCompact onRetry={week.retry} />
+    <ErrorState isCompact onRetry={week.retryLoading} />
   ) : (
     <Loader role="status" aria-label="Loading" />
   );

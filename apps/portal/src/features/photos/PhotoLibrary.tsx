@@ -120,7 +120,7 @@ export function PhotoLibrary({ value, onSelect }: PhotoLibraryProps): ReactEleme
           tone="warning"
           title={photoMessages.loadFailed}
           action={
-            <Button variant="white" size="sm" onClick={library.retryLoad}>
+            <Button variant="white" size="sm" onClick={library.retryLoading}>
               Try again
             </Button>
           }

@@ -14,11 +14,11 @@ interface InsightsLoaderProps {
 }
 
 function ValidRangeLoader({ range, children }: InsightsLoaderProps): ReactNode {
-  const { insights, hasFailed, retry } = useInsights(range);
+  const { insights, hasFailed, retryLoading } = useInsights(range);
   if (insights === undefined) {
     return (
       <SectionCard>
-        {hasFailed ? <ErrorState onRetry={retry} /> : <LoadingSkeleton rowCount={6} />}
+        {hasFailed ? <ErrorState onRetry={retryLoading} /> : <LoadingSkeleton rowCount={6} />}
       </SectionCard>
     );
   }
