@@ -1,7 +1,5 @@
-import { contactMessages } from '@daily-routine/client/contacts/messages';
+import { useContactActions } from '@daily-routine/client/contacts/use-contact-actions';
 import type { ContactItem } from '@daily-routine/client/contacts/use-contacts';
-import { reportOutcome } from '@daily-routine/client/forms/feedback';
-import { useSubmitMutation } from '@daily-routine/client/household/hooks';
 import { Text } from '@mantine/core';
 import type { ReactElement } from 'react';
 import { ActionMenu } from '../../components/ActionMenu';
@@ -23,12 +21,7 @@ interface ContactRowProps {
 
 export function ContactRow({ item, onEdit, onDelete }: ContactRowProps): ReactElement {
   const { contact, phoneText, isFirst, isLast } = item;
-  const submitMutation = useSubmitMutation();
-
-  async function moveContact(priority: number): Promise<void> {
-    const outcome = await submitMutation('moveContact', { contactId: contact.id, priority });
-    reportOutcome(outcome, contactMessages.getMoved(contact, priority), toastFeedback);
-  }
+  const { moveContact } = useContactActions(contact, toastFeedback);
 
   const moveActions = createMoveActions({
     isFirst,
