@@ -12,16 +12,13 @@ import { createServer } from '../create-server';
 import type { Database } from '../database/database';
 import { insertHousehold, type TestHousehold } from '../testing/accounts';
 import { openAuthenticatedSocket } from '../testing/sockets';
+import { syncAs } from '../testing/sync';
 import { eraseOldPositions } from './erase-positions';
 import { insertAlert } from './insert-alert';
 import { test } from './testing/fixtures';
 
-async function loadSnapshotAlerts({ parent, params }: TestHousehold) {
-  const { state } = await parent.call(syncEndpoint, {
-    params,
-    body: { version: null, mutations: [] },
-  });
-  return state?.alerts ?? [];
+async function loadSnapshotAlerts(household: TestHousehold) {
+  return (await syncAs(household, 'parent')).state.alerts;
 }
 
 async function insertExits(

@@ -10,11 +10,11 @@ import {
 } from '@daily-routine/domain/feelings/log-filters';
 import { sortNewestFirst } from '@daily-routine/domain/feelings/selectors';
 import { buildLogEntries, buildLogEntry } from '@daily-routine/domain/feelings/testing/log-entries';
-import { syncEndpoint } from '@daily-routine/domain/sync/endpoints';
 import { buildEnvelope } from '@daily-routine/domain/testing/household-fixture';
 import { describe, expect } from 'vitest';
 import { insertHousehold, type TestHousehold } from '../testing/accounts';
 import { test } from '../testing/fixtures';
+import { syncAs } from '../testing/sync';
 import { insertLogEntries } from './testing/log-entries';
 
 function fetchPage({ parent, params }: TestHousehold, query: Record<string, string> = {}) {
@@ -121,10 +121,9 @@ test('the notes of a range omit entries with no note', async ({ database, househ
 describe('deleting an entry that is older than the snapshot', () => {
   const entry = buildLogEntry({ date: '2026-11-02' });
 
-  async function syncDeletion({ child, params }: TestHousehold, createdAt: string) {
+  async function syncDeletion(household: TestHousehold, createdAt: string) {
     const input = { entryId: entry.id, date: entry.date };
-    const mutations = [buildEnvelope('deleteLogEntry', input, { createdAt })];
-    await child.call(syncEndpoint, { params, body: { version: null, mutations } });
+    await syncAs(household, 'child', buildEnvelope('deleteLogEntry', input, { createdAt }));
   }
 
   test('works if the child did it offline on the same day', async ({ database, household }) => {

@@ -1,4 +1,4 @@
-import { buildLogEntry } from '@daily-routine/domain/feelings/testing/log-entries';
+import { buildLogEntries, buildLogEntry } from '@daily-routine/domain/feelings/testing/log-entries';
 import {
   getHouseholdExportPath,
   renameMemberEndpoint,
@@ -8,10 +8,16 @@ import { syncEndpoint } from '@daily-routine/domain/sync/endpoints';
 import { buildEnvelope, buildPinInput } from '@daily-routine/domain/testing/household-fixture';
 import { sql } from 'kysely';
 import { describe, expect } from 'vitest';
-import { registerPushToken, syncAs } from '../devices/testing/phones';
+import { registerPushToken } from '../devices/testing/phones';
 import { insertLogEntries } from '../feelings/testing/log-entries';
-import { insertHousehold, insertUser } from '../testing/accounts';
+import {
+  insertHousehold,
+  insertUser,
+  type TestHousehold,
+  type TestUser,
+} from '../testing/accounts';
 import { test } from '../testing/fixtures';
+import { syncAs } from '../testing/sync';
 
 /** Tables that hold no content of the family's: the organisation's log, and delivery bookkeeping. */
 const unexportedTableNames = [
@@ -22,14 +28,14 @@ const unexportedTableNames = [
   'pushTickets',
 ];
 
-function requestRename({ parent, params }, userId, displayName) {
+function requestRename({ parent, params }: TestHousehold, userId: string, displayName: string) {
   return parent.send(renameMemberEndpoint, {
     params: { ...params, userId },
     body: { displayName },
   });
 }
 
-function requestExport(user, householdId) {
+function requestExport(user: TestUser, householdId: string) {
   return user.send({ method: 'GET', path: getHouseholdExportPath(householdId) });
 }
 
@@ -44,7 +50,7 @@ describe('renaming a member', () => {
     await requestRename(household, child.id, ' Sammy ');
 
     const { state } = await child.call(syncEndpoint, { params, body: { version, mutations: [] } });
-    expect(findChild(state)?.displayName).toBe('Sammy');
+    expect(state && findChild(state)?.displayName).toBe('Sammy');
   });
 
   test('a parent can change their own name', async ({ household }) => {
@@ -88,15 +94,11 @@ describe('the household export', () => {
   });
 
   test('holds a history that is longer than one batch', async ({ database, household }) => {
-    await insertLogEntries(
-      database,
-      household.id,
-      Array.from({ length: 250 }, () => buildLogEntry()),
-    );
+    await insertLogEntries(database, household.id, buildLogEntries(1001));
 
     const response = await requestExport(household.parent, household.id);
 
-    expect(response.json().logEntries).toHaveLength(250);
+    expect(response.json().logEntries).toHaveLength(1001);
   });
 
   test('holds each photo in base64', async ({ database, clock, household }) => {

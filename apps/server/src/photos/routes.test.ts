@@ -7,11 +7,11 @@ import {
   uploadPhotoEndpoint,
 } from '@daily-routine/domain/photos/endpoints';
 import { MAX_PHOTO_BYTES, MAX_PHOTO_COUNT } from '@daily-routine/domain/photos/limits';
-import { syncEndpoint } from '@daily-routine/domain/sync/endpoints';
 import { buildEnvelope, buildPinInput } from '@daily-routine/domain/testing/household-fixture';
 import { describe, expect } from 'vitest';
 import { insertHousehold, type TestHousehold, type TestUser } from '../testing/accounts';
 import { test } from '../testing/fixtures';
+import { syncAs } from '../testing/sync';
 import { buildImage } from './testing/build-image';
 
 const photoId = crypto.randomUUID();
@@ -131,12 +131,13 @@ describe("an upload from the child's session", () => {
   const uploadAction = formatPhotoAction('upload', photoId);
   const deleteAction = formatPhotoAction('delete', photoId);
 
-  test.beforeEach(async ({ household: { parent, params } }) => {
-    const mutations = [
+  test.beforeEach(async ({ household }) => {
+    await syncAs(
+      household,
+      'parent',
       buildEnvelope('setPin', buildPinInput(pinKey)),
       buildEnvelope('registerCard', { key: cardKey }),
-    ];
-    await parent.call(syncEndpoint, { params, body: { version: null, mutations } });
+    );
   });
 
   test.for([

@@ -1,11 +1,10 @@
 import { DAY_MS } from '@daily-routine/domain/common/dates';
 import { gameTimeFields } from '@daily-routine/domain/rewards/testing/builders';
-import { syncEndpoint } from '@daily-routine/domain/sync/endpoints';
-import type { Envelope } from '@daily-routine/domain/sync/schemas';
 import { buildEnvelope, buildTaskFields } from '@daily-routine/domain/testing/household-fixture';
 import { describe, expect } from 'vitest';
-import { insertSession, type TestSession } from '../testing/accounts';
-import { test as serverTest } from '../testing/fixtures';
+import { insertSession } from '../testing/accounts';
+import { test } from '../testing/fixtures';
+import { syncAs } from '../testing/sync';
 
 const date = '2027-01-11';
 const rewardId = crypto.randomUUID();
@@ -13,17 +12,11 @@ const redemptionId = crypto.randomUUID();
 const swap = { redemptionId, rewardId, expectedCost: 8 };
 const decision = { redemptionId, date, reason: '' };
 
-const test = serverTest.extend(
-  'syncAs',
-  ({ household: { params } }) =>
-    (session: TestSession, ...mutations: Envelope[]) =>
-      session.call(syncEndpoint, { params, body: { version: null, mutations } }),
-);
-
-test.beforeEach(async ({ household, syncAs }) => {
+test.beforeEach(async ({ household }) => {
   const taskId = crypto.randomUUID();
   await syncAs(
-    household.parent,
+    household,
+    'parent',
     buildEnvelope('createTask', { taskId, fields: buildTaskFields({ startDate: date }) }),
     buildEnvelope('validateTask', { taskId, date, stars: 10 }),
     buildEnvelope('createReward', { rewardId, fields: gameTimeFields }),
@@ -33,34 +26,36 @@ test.beforeEach(async ({ household, syncAs }) => {
 test('two devices that swap at once cannot make the balance negative', async ({
   household,
   server,
-  syncAs,
 }) => {
   const devices = [household.child, await insertSession(server, household.child.id, 'phone')];
 
   await Promise.all(
     devices.map((device) =>
-      syncAs(device, buildEnvelope('redeemReward', { ...swap, redemptionId: crypto.randomUUID() })),
+      syncAs(
+        { ...household, child: { ...household.child, ...device } },
+        'child',
+        buildEnvelope('redeemReward', { ...swap, redemptionId: crypto.randomUUID() }),
+      ),
     ),
   );
 
-  const { state } = await syncAs(household.child);
+  const { state } = await syncAs(household, 'child');
   expect(state).toMatchObject({ household: { starBalance: 2 }, redemptions: [{ cost: 8 }] });
 });
 
-test('two declines at once refund once', async ({ household, syncAs }) => {
-  await syncAs(household.child, buildEnvelope('redeemReward', swap));
+test('two declines at once refund once', async ({ household }) => {
+  await syncAs(household, 'child', buildEnvelope('redeemReward', swap));
 
   await Promise.all([
-    syncAs(household.parent, buildEnvelope('declineRedemption', decision)),
-    syncAs(household.parent, buildEnvelope('declineRedemption', decision)),
+    syncAs(household, 'parent', buildEnvelope('declineRedemption', decision)),
+    syncAs(household, 'parent', buildEnvelope('declineRedemption', decision)),
   ]);
 
-  expect((await syncAs(household.child)).state?.household.starBalance).toBe(10);
+  expect((await syncAs(household, 'child')).state.household.starBalance).toBe(10);
 });
 
 test('only a whole cost from 1 to 500 is saved, and the balance is unchanged', async ({
   household,
-  syncAs,
 }) => {
   const costs = ['abc', '', -5, 0, 1.5, 501, 1, 500] as number[];
   const creations = costs.map((cost) =>
@@ -70,23 +65,27 @@ test('only a whole cost from 1 to 500 is saved, and the balance is unchanged', a
     }),
   );
 
-  const { state } = await syncAs(household.parent, ...creations);
+  const { state } = await syncAs(household, 'parent', ...creations);
 
-  const newRewards = state?.rewards.filter(({ id }) => id !== rewardId);
-  expect(newRewards?.map(({ cost }) => cost).sort()).toEqual([1, 500]);
-  expect(state?.household.starBalance).toBe(10);
+  const newRewards = state.rewards.filter(({ id }) => id !== rewardId);
+  expect(newRewards.map(({ cost }) => cost).sort()).toEqual([1, 500]);
+  expect(state.household.starBalance).toBe(10);
 });
 
 describe('a redemption older than the snapshot', () => {
-  test.beforeEach(async ({ household, syncAs }) => {
-    await syncAs(household.child, buildEnvelope('redeemReward', swap));
+  test.beforeEach(async ({ household }) => {
+    await syncAs(household, 'child', buildEnvelope('redeemReward', swap));
   });
 
-  test('is refunded by a late decline', async ({ household, clock, syncAs }) => {
+  test('is refunded by a late decline', async ({ household, clock }) => {
     clock.advanceBy(25 * DAY_MS);
-    await syncAs(household.parent, buildEnvelope('deleteReward', { rewardId }));
+    await syncAs(household, 'parent', buildEnvelope('deleteReward', { rewardId }));
 
-    const { state } = await syncAs(household.parent, buildEnvelope('declineRedemption', decision));
+    const { state } = await syncAs(
+      household,
+      'parent',
+      buildEnvelope('declineRedemption', decision),
+    );
 
     expect(state).toMatchObject({
       household: { starBalance: 10 },
@@ -99,12 +98,16 @@ describe('a redemption older than the snapshot', () => {
     ['approveRedemption', { code: 'already_decided' }, 2],
   ] as const)(
     'is not refunded by a late decline after %s',
-    async ([firstDecision, outcome, starBalance], { household, clock, runCronJobs, syncAs }) => {
-      await syncAs(household.parent, buildEnvelope(firstDecision, decision));
+    async ([firstDecision, outcome, starBalance], { household, clock, runCronJobs }) => {
+      await syncAs(household, 'parent', buildEnvelope(firstDecision, decision));
       clock.advanceBy(25 * DAY_MS);
       await runCronJobs();
 
-      const response = await syncAs(household.parent, buildEnvelope('declineRedemption', decision));
+      const response = await syncAs(
+        household,
+        'parent',
+        buildEnvelope('declineRedemption', decision),
+      );
 
       expect(response).toMatchObject({
         results: [{ outcome }],

@@ -2,9 +2,12 @@ import { buildLogEntryFields } from '@daily-routine/domain/feelings/testing/log-
 import { updateHousehold } from '@daily-routine/domain/household/changes';
 import { acceptMutation } from '@daily-routine/domain/sync/mutator';
 import { mutators } from '@daily-routine/domain/sync/mutators';
+import type { Envelope } from '@daily-routine/domain/sync/schemas';
 import { buildEnvelope } from '@daily-routine/domain/testing/household-fixture';
 import { sql } from 'kysely';
 import { afterEach, describe, expect, vi } from 'vitest';
+import type { ServerContext } from '../context';
+import type { TestHousehold } from '../testing/accounts';
 import { test } from '../testing/fixtures';
 import { applyMutations } from './apply-mutations';
 
@@ -15,11 +18,21 @@ const envelopes = [
   buildEnvelope('updateHouseholdSettings', { countryCode: 'FR' }),
 ];
 
-async function listOutcomes({ context, household }, mutations, logger = { error: vi.fn() }) {
-  const actor = { householdId: household.id, userId: household.parent.id, role: 'parent' };
-  const results = await applyMutations({ ...context, logger }, actor, mutations);
-  return results.map(({ outcome }) => outcome.code ?? outcome.status);
+async function listOutcomes(
+  context: ServerContext,
+  household: TestHousehold,
+  mutations: Envelope[],
+) {
+  const actor = { householdId: household.id, userId: household.parent.id, role: 'parent' } as const;
+  const results = await applyMutations(context, actor, mutations);
+  return results.map(({ outcome }) =>
+    outcome.status === 'rejected' ? outcome.code : outcome.status,
+  );
 }
+
+test.beforeEach(({ context }) => {
+  vi.spyOn(context.logger, 'error').mockReturnValue();
+});
 
 afterEach(() => {
   vi.restoreAllMocks();
@@ -36,39 +49,37 @@ describe.for([
     'writes a value that PostgreSQL refuses',
     () => acceptMutation(updateHousehold({ closedThroughDate: '2027-02-30' })),
   ],
-])('a mutator that %s', ([, apply]) => {
+] as const)('a mutator that %s', ([, apply]) => {
   test.beforeEach(() => {
     vi.spyOn(mutators.removeCard, 'apply').mockImplementation(apply);
   });
 
   test('does not block the rest of its batch', async ({ context, household }) => {
-    const outcomes = await listOutcomes({ context, household }, envelopes);
+    const outcomes = await listOutcomes(context, household, envelopes);
 
     expect(outcomes).toEqual(['applied', 'internal_error', 'applied']);
   });
 
   test('is logged', async ({ context, household }) => {
-    const logger = { error: vi.fn() };
+    await listOutcomes(context, household, envelopes);
 
-    await listOutcomes({ context, household }, envelopes, logger);
-
-    expect(logger.error).toHaveBeenCalledOnce();
+    expect(context.logger.error).toHaveBeenCalledOnce();
   });
 
   test('stays rejected when a duplicate arrives after the fix', async ({ context, household }) => {
-    await listOutcomes({ context, household }, envelopes);
+    await listOutcomes(context, household, envelopes);
     vi.restoreAllMocks();
 
-    const outcomes = await listOutcomes({ context, household }, [failingEnvelope]);
+    const outcomes = await listOutcomes(context, household, [failingEnvelope]);
 
     expect(outcomes).toEqual(['internal_error']);
   });
 });
 
 test('a rejection that quotes U+0000 does not fail the request', async ({ context, household }) => {
-  const input = { taskId: crypto.randomUUID(), fields: { paused: '\0' } };
+  const input = { taskId: crypto.randomUUID(), fields: { paused: '\0' as unknown as boolean } };
 
-  const outcomes = await listOutcomes({ context, household }, [buildEnvelope('updateTask', input)]);
+  const outcomes = await listOutcomes(context, household, [buildEnvelope('updateTask', input)]);
 
   expect(outcomes).toEqual(['internal_error']);
 });
@@ -79,7 +90,7 @@ test('a failing day close rejects no mutation', async ({ context, household, dat
   `.execute(database);
 
   try {
-    await expect(listOutcomes({ context, household }, envelopes)).rejects.toThrow('no_day_close');
+    await expect(listOutcomes(context, household, envelopes)).rejects.toThrow('no_day_close');
   } finally {
     await sql`alter table households drop constraint no_day_close`.execute(database);
   }
@@ -91,7 +102,7 @@ test('a new feeling cannot replace one that is older than the snapshot', async (
   clock,
   runCronJobs,
 }) => {
-  const actor = { householdId: household.id, userId: household.child.id, role: 'child' };
+  const actor = { householdId: household.id, userId: household.child.id, role: 'child' } as const;
   const input = { entryId: crypto.randomUUID(), fields: buildLogEntryFields() };
   await applyMutations(context, actor, [buildEnvelope('createLogEntry', input)]);
   clock.setNow('2027-02-01T10:00:00.000Z');

@@ -9,6 +9,7 @@ import { describe, expect } from 'vitest';
 import { insertHousehold } from '../testing/accounts';
 import { test } from '../testing/fixtures';
 import { openAuthenticatedSocket } from '../testing/sockets';
+import { syncAs } from '../testing/sync';
 
 const key = 'a'.repeat(64);
 const wrongKey = 'b'.repeat(64);
@@ -19,18 +20,13 @@ const steps = [
 ];
 const fields = buildTaskFields({ repeat: 'weekly', weekdays: [1, 3], steps });
 
-function syncAs(household, role, mutations = [], version = null) {
-  return household[role].call(syncEndpoint, {
-    params: household.params,
-    body: { version, mutations },
-  });
-}
-
 test.beforeEach(async ({ household }) => {
-  await syncAs(household, 'parent', [
+  await syncAs(
+    household,
+    'parent',
     buildEnvelope('setPin', buildPinInput(key)),
     buildEnvelope('createTask', { taskId, fields }),
-  ]);
+  );
 });
 
 describe('snapshot', () => {
@@ -45,7 +41,12 @@ describe('snapshot', () => {
   test('is omitted when the client has the current version', async ({ household }) => {
     const { version } = await syncAs(household, 'child');
 
-    expect(await syncAs(household, 'child', [], version)).not.toHaveProperty('state');
+    const response = await household.child.call(syncEndpoint, {
+      params: household.params,
+      body: { version, mutations: [] },
+    });
+
+    expect(response).not.toHaveProperty('state');
   });
 
   test('does not contain the signing key', async ({ household }) => {
@@ -57,7 +58,7 @@ describe('snapshot', () => {
     clock,
     runCronJobs,
   }) => {
-    await syncAs(household, 'parent', [buildEnvelope('validateTask', validation)]);
+    await syncAs(household, 'parent', buildEnvelope('validateTask', validation));
     clock.advanceBy(20 * DAY_MS);
     await runCronJobs();
 
@@ -70,18 +71,18 @@ describe('snapshot', () => {
 describe('exactly once', () => {
   test('a repeated mutation id is not applied again', async ({ household }) => {
     const completion = buildEnvelope('completeTask', validation);
-    await syncAs(household, 'child', [completion]);
-    await syncAs(household, 'parent', [buildEnvelope('returnTask', { ...validation, reason: '' })]);
+    await syncAs(household, 'child', completion);
+    await syncAs(household, 'parent', buildEnvelope('returnTask', { ...validation, reason: '' }));
 
-    const { state } = await syncAs(household, 'child', [completion]);
+    const { state } = await syncAs(household, 'child', completion);
 
     expect(state.taskInstances).toMatchObject([{ state: 'todo' }]);
   });
 
   test('concurrent validations on the phone and in the portal pay once', async ({ household }) => {
     await Promise.all([
-      syncAs(household, 'child', [buildEnvelope('validateTask', validation, { key })]),
-      syncAs(household, 'parent', [buildEnvelope('validateTask', validation)]),
+      syncAs(household, 'child', buildEnvelope('validateTask', validation, { key })),
+      syncAs(household, 'parent', buildEnvelope('validateTask', validation)),
     ]);
 
     const { state } = await syncAs(household, 'child');
@@ -93,13 +94,15 @@ describe('exactly once', () => {
     clock,
     runCronJobs,
   }) => {
-    await syncAs(household, 'parent', [buildEnvelope('validateTask', validation)]);
+    await syncAs(household, 'parent', buildEnvelope('validateTask', validation));
     clock.advanceBy(20 * DAY_MS);
     await runCronJobs();
 
-    const { state } = await syncAs(household, 'child', [
+    const { state } = await syncAs(
+      household,
+      'child',
       buildEnvelope('validateTask', validation, { key }),
-    ]);
+    );
 
     expect(state.household.starBalance).toBe(3);
   });
@@ -110,8 +113,8 @@ describe('exactly once', () => {
   }) => {
     const envelope = buildEnvelope('validateTask', validation);
 
-    await syncAs(household, 'parent', [envelope, buildEnvelope('validateTask', validation)]);
-    await syncAs(household, 'parent', [envelope]);
+    await syncAs(household, 'parent', envelope, buildEnvelope('validateTask', validation));
+    await syncAs(household, 'parent', envelope);
 
     expect(analyticsClient.trackedEvents).toEqual(['task_validated']);
   });
@@ -130,7 +133,7 @@ describe('offline work', () => {
       createdAt: '2027-01-11T21:00:00Z',
     });
 
-    const { state } = await syncAs(household, 'child', [envelope]);
+    const { state } = await syncAs(household, 'child', envelope);
 
     expect(state).toMatchObject({
       household: { starBalance: 3 },
@@ -143,13 +146,15 @@ describe('offline work', () => {
     clock,
     runCronJobs,
   }) => {
-    await syncAs(household, 'parent', [buildEnvelope('deleteTask', { taskId })]);
+    await syncAs(household, 'parent', buildEnvelope('deleteTask', { taskId }));
     clock.setNow('2027-02-01T10:00:00.000Z');
     await runCronJobs();
 
-    const { state } = await syncAs(household, 'child', [
+    const { state } = await syncAs(
+      household,
+      'child',
       buildEnvelope('validateTask', { ...validation, date: '2027-02-01' }, { key }),
-    ]);
+    );
 
     expect(state.household.starBalance).toBe(3);
   });
@@ -161,12 +166,14 @@ describe('access', () => {
     ['validateTask', 'a wrong', 'invalid_signature', validation, wrongKey],
     ['updateTask', 'no', 'forbidden', { taskId, fields: { stars: 10 } }, undefined],
     ['updateTask', 'a wrong', 'invalid_signature', { taskId, fields: { stars: 10 } }, wrongKey],
-  ])(
+  ] as const)(
     "a child's %s with %s signature is rejected as %s",
     async ([name, , code, input, signingKey], { household }) => {
-      const { results } = await syncAs(household, 'child', [
+      const { results } = await syncAs(
+        household,
+        'child',
         buildEnvelope(name, input, { key: signingKey }),
-      ]);
+      );
 
       expect(results).toMatchObject([{ outcome: { status: 'rejected', code } }]);
     },
@@ -175,9 +182,10 @@ describe('access', () => {
   test('a signature does not cover a modified body', async ({ household }) => {
     const envelope = buildEnvelope('validateTask', validation, { key });
 
-    const { results } = await syncAs(household, 'child', [
-      { ...envelope, body: envelope.body.replace('"stars":3', '"stars":10') },
-    ]);
+    const { results } = await syncAs(household, 'child', {
+      ...envelope,
+      body: envelope.body.replace('"stars":3', '"stars":10'),
+    });
 
     expect(results).toMatchObject([{ outcome: { code: 'invalid_signature' } }]);
   });
@@ -187,7 +195,7 @@ describe('access', () => {
       buildEnvelope('validateTask', validation, { key: wrongKey }),
     );
 
-    const { results } = await syncAs(household, 'child', guesses);
+    const { results } = await syncAs(household, 'child', ...guesses);
 
     expect(results).toHaveLength(5);
   });
@@ -200,10 +208,10 @@ describe('access', () => {
       buildEnvelope('validateTask', validation, { key: wrongKey }),
     );
     const envelope = buildEnvelope('validateTask', validation, { key });
-    await syncAs(household, 'child', [...guesses, envelope]);
+    await syncAs(household, 'child', ...guesses, envelope);
     clock.advanceBy(5 * MINUTE_MS);
 
-    const { state } = await syncAs(household, 'child', [envelope]);
+    const { state } = await syncAs(household, 'child', envelope);
 
     expect(state.household.starBalance).toBe(3);
   });
@@ -214,9 +222,11 @@ describe('access', () => {
   }) => {
     const otherHousehold = await insertHousehold(server);
 
-    await syncAs(otherHousehold, 'parent', [
+    await syncAs(
+      otherHousehold,
+      'parent',
       buildEnvelope('createTask', { taskId, fields: buildTaskFields({ title: 'Other' }) }),
-    ]);
+    );
 
     expect((await syncAs(household, 'child')).state.tasks).toMatchObject([
       { title: 'Brush teeth' },
@@ -228,10 +238,12 @@ describe('invalid input', () => {
   test('an invalid mutation names its field and does not block the next one', async ({
     household,
   }) => {
-    const { results } = await syncAs(household, 'parent', [
-      buildEnvelope('updateTask', { taskId, fields: { stars: 'abc' } }),
+    const { results } = await syncAs(
+      household,
+      'parent',
+      buildEnvelope('updateTask', { taskId, fields: { stars: 11 } }),
       buildEnvelope('validateTask', validation),
-    ]);
+    );
 
     expect(results).toMatchObject([
       { outcome: { code: 'invalid_input', field: 'fields.stars' } },
@@ -257,7 +269,7 @@ test("a write announces its version on the other members' sockets", async ({
 }) => {
   const socket = await openAuthenticatedSocket(server, household.parent);
 
-  const { version } = await syncAs(household, 'child', [buildEnvelope('completeTask', validation)]);
+  const { version } = await syncAs(household, 'child', buildEnvelope('completeTask', validation));
 
   expect(await socket.waitForMessage('household_changed')).toMatchObject({ version });
 });

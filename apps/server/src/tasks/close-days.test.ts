@@ -1,23 +1,23 @@
-import { syncEndpoint } from '@daily-routine/domain/sync/endpoints';
 import { buildEnvelope, buildTaskFields } from '@daily-routine/domain/testing/household-fixture';
+import type { FastifyInstance } from 'fastify';
 import { expect } from 'vitest';
+import type { Database } from '../database/database';
 import { insertHousehold } from '../testing/accounts';
 import { test } from '../testing/fixtures';
+import { syncAs } from '../testing/sync';
 import { closeDueHouseholds } from './close-days';
 
-async function insertHouseholdWithTask(server, timeZone) {
+async function insertHouseholdWithTask(server: FastifyInstance, timeZone: string) {
   const household = await insertHousehold(server, { timeZone });
-  const mutations = [
+  await syncAs(
+    household,
+    'parent',
     buildEnvelope('createTask', { taskId: crypto.randomUUID(), fields: buildTaskFields() }),
-  ];
-  await household.parent.call(syncEndpoint, {
-    params: household.params,
-    body: { version: null, mutations },
-  });
+  );
   return household;
 }
 
-function listInstances(database) {
+function listInstances(database: Database) {
   return database.selectFrom('taskInstances').select(['householdId', 'date', 'state']).execute();
 }
 

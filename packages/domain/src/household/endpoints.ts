@@ -16,6 +16,6 @@ export const renameMemberEndpoint = defineEndpoint({
 });
 
 /** A GET returns all of the household's data as one JSON file. Requires a parent's own session. */
-export function getHouseholdExportPath(householdId: string): string {
+export function getHouseholdExportPath(householdId: string): `/api/${string}` {
   return `/api/households/${householdId}/export`;
 }
