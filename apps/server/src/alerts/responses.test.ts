@@ -80,6 +80,22 @@ describe('replying', () => {
     expect(response.statusCode).toBe(403);
   });
 
+  test('is not pushed to a phone that stays offline for more than an hour', async ({
+    alerts,
+    household,
+    replyRequest,
+    pushSender,
+  }) => {
+    const childToken = await registerPushToken(household.child);
+
+    await household.parent.call(replyToAlertEndpoint, replyRequest);
+    await alerts.runAfter(0);
+
+    expect(pushSender.sentMessages.find(({ token }) => token === childToken)?.ttlSeconds).toBe(
+      3600,
+    );
+  });
+
   test('is refused once the child is safe', async ({
     alerts,
     household,

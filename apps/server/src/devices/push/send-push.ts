@@ -4,6 +4,8 @@ import { clearPushToken } from '../queries';
 import { listPushRecipients, type HouseholdPush, type PushRecipient } from './household-push';
 
 const TTL_SECONDS = 24 * 60 * 60;
+/** A child must not get "Stay there" when a flat phone is switched on hours later. */
+const REPLY_TTL_SECONDS = 60 * 60;
 
 interface PushResult {
   /** How many messages the push service accepted. 0 if no recipient has a push token. */
@@ -16,7 +18,7 @@ function createMessage({ data, notification }: HouseholdPush, token: string): Pu
   return {
     token,
     data,
-    ttlSeconds: TTL_SECONDS,
+    ttlSeconds: data.type === 'alert_reply' ? REPLY_TTL_SECONDS : TTL_SECONDS,
     ...(notification && {
       notification: { ...notification, isTimeSensitive: notification.channelId !== 'updates' },
     }),
