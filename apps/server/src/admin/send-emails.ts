@@ -1,4 +1,4 @@
-import { listMembers, type User } from '../accounts/memberships';
+import { listActiveParents, type User } from '../accounts/memberships';
 import type { EmailContent } from '../email/render-email';
 import { enqueueEmail } from '../email/send-email-job';
 import type { AdminChange } from './admin-change';
@@ -41,8 +41,8 @@ export async function notifyOtherParents(
   excludedUserId: string,
   content: EmailContent,
 ): Promise<void> {
-  for (const { id, role, active, email } of await listMembers(transaction, householdId)) {
-    if (id !== excludedUserId && role === 'parent' && active && email !== null) {
+  for (const { id, email } of await listActiveParents(transaction, householdId)) {
+    if (id !== excludedUserId) {
       await enqueueEmail(transaction, email, content);
     }
   }

@@ -1,3 +1,4 @@
+import { loadChildName } from '../accounts/memberships';
 import type { ServerContext } from '../context';
 import type { Database } from '../database/database';
 import type { DeferredPushType } from '../database/tables.generated';
@@ -6,7 +7,7 @@ import { lockHousehold } from '../sync/household-version';
 import { createAwaitingTasksNotice, createSettingsChangedNotice } from './messages';
 import { notifyParents, pushToParents } from './notify-parents';
 import { enqueuePush } from './push/enqueue-push';
-import { getChildName, listDevices } from './queries';
+import { listDevices } from './queries';
 
 interface DeferredPush {
   householdId: string;
@@ -55,7 +56,7 @@ const sendAwaitingTasksPush: CombinedPushSender = async (
   if (!instances.some(({ id }) => dueInstanceIds.includes(id))) {
     return;
   }
-  const childName = await getChildName(transaction, householdId);
+  const childName = await loadChildName(transaction, householdId);
   const notice = createAwaitingTasksNotice(
     childName,
     instances.map(({ title }) => title),
@@ -69,7 +70,7 @@ const sendAwaitingTasksPush: CombinedPushSender = async (
 };
 
 const sendSettingsNotice: CombinedPushSender = async (transaction, householdId, settingNames) => {
-  const childName = await getChildName(transaction, householdId);
+  const childName = await loadChildName(transaction, householdId);
   const notice = createSettingsChangedNotice(childName, settingNames.toSorted());
   await notifyParents(transaction, { type: 'settings_changed', householdId }, notice);
 };

@@ -1,11 +1,11 @@
 import { addMilliseconds, MINUTE_MS } from '@daily-routine/domain/common/dates';
 import type { CollectionName, Row } from '@daily-routine/domain/household/state';
+import { loadChildName } from '../accounts/memberships';
 import type { AppliedBatch, MutationEffect } from '../sync/mutation-effect';
 import { listChangedSettings } from './changed-settings';
 import { deferPush } from './deferred-pushes';
 import { createRedemptionNotice } from './messages';
 import { pushToParents } from './notify-parents';
-import { getChildName } from './queries';
 
 const AWAITING_PUSH_DELAY_MS = 15 * MINUTE_MS;
 
@@ -29,7 +29,10 @@ const pushRedemptions: MutationEffect = async (transaction, batch) => {
     ({ state }) => state === 'pending',
   );
   for (const redemption of redemptions) {
-    const notice = createRedemptionNotice(await getChildName(transaction, householdId), redemption);
+    const notice = createRedemptionNotice(
+      await loadChildName(transaction, householdId),
+      redemption,
+    );
     await pushToParents(transaction, { type: 'redemption', householdId }, notice);
   }
 };

@@ -1,4 +1,5 @@
 import type { PushData } from '@daily-routine/domain/devices/push';
+import { listActiveParents } from '../accounts/memberships';
 import type { Database } from '../database/database';
 import { enqueueEmail } from '../email/send-email-job';
 import type { Notice } from './messages';
@@ -26,20 +27,11 @@ export async function notifyParents(
   await pushToParents(transaction, data, notice);
 
   const devices = await listDevices(transaction, data.householdId);
-  const parents = await transaction
-    .selectFrom('householdMembers')
-    .innerJoin('users', 'users.id', 'householdMembers.userId')
-    .select(['users.id', 'users.email'])
-    .where('householdMembers.householdId', '=', data.householdId)
-    .where('householdMembers.role', '=', 'parent')
-    .where('users.active', '=', true)
-    .execute();
-
-  for (const { id, email } of parents) {
+  for (const { id, email } of await listActiveParents(transaction, data.householdId)) {
     const receivesPush = devices.some(
       ({ userId, canReceivePush }) => userId === id && canReceivePush,
     );
-    if (email !== null && !receivesPush) {
+    if (!receivesPush) {
       await enqueueEmail(transaction, email, {
         subject: notice.title,
         heading: notice.title,

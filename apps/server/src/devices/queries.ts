@@ -61,14 +61,3 @@ export async function clearPushToken(database: Database, pushToken: string): Pro
     await publishDevicesChanged(database, session.userId);
   }
 }
-
-export async function getChildName(database: Database, householdId: string): Promise<string> {
-  const child = await database
-    .selectFrom('householdMembers')
-    .innerJoin('users', 'users.id', 'householdMembers.userId')
-    .select('users.displayName')
-    .where('householdMembers.householdId', '=', householdId)
-    .where('householdMembers.role', '=', 'child')
-    .executeTakeFirst();
-  return child?.displayName ?? 'Your child';
-}

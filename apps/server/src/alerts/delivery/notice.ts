@@ -2,6 +2,7 @@ import type { Alert } from '@daily-routine/domain/alerts/schemas';
 import { isHelpAlert, needsAttention } from '@daily-routine/domain/alerts/selectors';
 import { getAlertTitle } from '@daily-routine/domain/alerts/wording';
 import { getLocalDate, getLocalTime } from '@daily-routine/domain/common/dates';
+import { loadChildName } from '../../accounts/memberships';
 import type { ServerContext } from '../../context';
 
 /** The words of a push or an email. They pass through third parties, so they hold no position. */
@@ -38,17 +39,13 @@ export async function loadAlertNotice(
   householdId: string,
   alert: Alert,
 ): Promise<AlertNotice> {
-  const { timeZone, childName } = await database
+  const { timeZone } = await database
     .selectFrom('households')
-    .leftJoin('householdMembers', (join) =>
-      join.onRef('householdId', '=', 'households.id').on('householdMembers.role', '=', 'child'),
-    )
-    .leftJoin('users', 'users.id', 'householdMembers.userId')
-    .select(['households.timeZone', 'users.displayName as childName'])
-    .where('households.id', '=', householdId)
+    .select('timeZone')
+    .where('id', '=', householdId)
     .executeTakeFirstOrThrow();
   return {
-    title: getAlertTitle(alert, childName ?? 'Your child'),
+    title: getAlertTitle(alert, await loadChildName(database, householdId)),
     body: buildBody(alert, timeZone, clock.getNow()),
   };
 }
