@@ -1,5 +1,5 @@
 import { createHash, randomBytes } from 'node:crypto';
-import type { ClientKind } from '@daily-routine/domain/accounts/schemas';
+import type { ClientKind, Role } from '@daily-routine/domain/accounts/schemas';
 import { addMilliseconds, DAY_MS, HOUR_MS } from '@daily-routine/domain/common/dates';
 import { sql, type Expression, type SqlBool } from 'kysely';
 import { listHouseholdIds } from '../accounts/memberships';
@@ -85,16 +85,16 @@ export function renewSession(
     .executeTakeFirst();
 }
 
-export async function findSessionId(
+export function findSession(
   database: Database,
   refreshToken: string,
-): Promise<string | undefined> {
-  const session = await database
+): Promise<{ id: string; userId: string; role: Role } | undefined> {
+  return database
     .selectFrom('sessions')
-    .select('id')
+    .innerJoin('users', 'users.id', 'sessions.userId')
+    .select(['sessions.id', 'userId', 'role'])
     .where('refreshTokenHash', '=', hashRefreshToken(refreshToken))
     .executeTakeFirst();
-  return session?.id;
 }
 
 /** Deletes the session with its push token and closes its sockets. Ignores an unknown `sessionId`. */

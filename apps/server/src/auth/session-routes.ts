@@ -2,10 +2,23 @@ import { refreshSessionEndpoint, signOutEndpoint } from '@daily-routine/domain/a
 import type { FastifyInstance } from 'fastify';
 import { loadAccount } from '../accounts/load-account';
 import type { ServerContext } from '../context';
+import type { Database } from '../database/database';
+import { reportChildSignOut } from '../devices/report-sign-out';
 import { UnauthorizedError } from '../http/errors';
 import { registerEndpoint } from '../http/register-endpoint';
 import { clearRefreshCookie, readRefreshCookie, setRefreshCookie } from './refresh-cookie';
-import { endSession, findSessionId, renewSession } from './session-lifecycle';
+import { endSession, findSession, renewSession } from './session-lifecycle';
+
+async function signOutSession(transaction: Database, refreshToken: string): Promise<void> {
+  const session = await findSession(transaction, refreshToken);
+  if (session === undefined) {
+    return;
+  }
+  await endSession(transaction, session.id);
+  if (session.role === 'child') {
+    await reportChildSignOut(transaction, session.userId);
+  }
+}
 
 export function registerSessionRoutes(
   server: FastifyInstance,
@@ -34,10 +47,9 @@ export function registerSessionRoutes(
 
   registerEndpoint(server, signOutEndpoint, async ({ body, request, reply }) => {
     const refreshToken = body.refreshToken ?? readRefreshCookie(request) ?? '';
-    const sessionId = await findSessionId(database, refreshToken);
-    if (sessionId !== undefined) {
-      await database.transaction().execute((transaction) => endSession(transaction, sessionId));
-    }
+    await database
+      .transaction()
+      .execute((transaction) => signOutSession(transaction, refreshToken));
     if (body.refreshToken === undefined) {
       clearRefreshCookie(reply, config);
     }

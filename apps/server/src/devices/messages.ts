@@ -40,3 +40,10 @@ export function createSilentPhoneNotice(childName: string): Notice {
     body: 'Its location alerts may not reach you. Check that it is charged and online, then open the app on it.',
   };
 }
+
+export function createSignOutNotice(childName: string): Notice {
+  return {
+    title: `${childName}’s phone was signed out`,
+    body: 'Reminders and alerts have stopped on that phone. If it was not a parent, sign it in again and set a new PIN.',
+  };
+}
