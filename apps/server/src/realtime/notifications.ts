@@ -4,26 +4,18 @@ import type { Database } from '../database/database';
 
 export const NOTIFICATION_CHANNEL = 'realtime';
 
-/** PostgreSQL refuses a NOTIFY payload of this size or more. */
-const PAYLOAD_LIMIT_BYTES = 8000;
-
 /** What server processes send each other through NOTIFY. */
 export type Notification =
   | HouseholdMessage
   | { type: 'close_session_sockets'; sessionId: string }
   | { type: 'close_user_sockets'; userId: string };
 
-/**
- * Sends `message` to the household's sockets on every process, once `transaction` commits. An alert
- * that exceeds the payload limit is left out; clients then receive it with the next sync.
- */
+/** Sends `message` to the household's sockets on every process, once `transaction` commits. */
 export async function publishHouseholdMessage(
   transaction: Database,
   message: HouseholdMessage,
 ): Promise<void> {
-  const isTooLarge = Buffer.byteLength(JSON.stringify(message)) >= PAYLOAD_LIMIT_BYTES;
-  const omitsAlert = isTooLarge && message.type === 'household_changed';
-  await sendNotification(transaction, omitsAlert ? { ...message, alert: undefined } : message);
+  await sendNotification(transaction, message);
 }
 
 /** Makes the session's sockets reauthenticate, once `transaction` commits. */

@@ -8,7 +8,7 @@ import {
 import type { ServerContext } from '../../context';
 import type { Database } from '../../database/database';
 import { type HouseholdPush, listPushRecipients } from '../../devices/push/household-push';
-import { sendPushToRecipients } from '../../devices/push/send-push';
+import { sendPush } from '../../devices/push/send-push';
 import { defineJob, enqueueJob } from '../../jobs/job';
 import { enqueueAddressLookup } from '../look-up-address';
 import { type AlertKey, alertKeySchema, loadAlert } from '../queries';
@@ -68,9 +68,9 @@ async function pushToParents(
   const results = await Promise.all(
     recipients
       .filter(({ sessionId }) => !pushedSessionIds.includes(sessionId))
-      .map(async (recipient) => ({
-        ...recipient,
-        ...(await sendPushToRecipients(context, push, [recipient])),
+      .map(async ({ sessionId, pushToken }) => ({
+        sessionId,
+        ...(await sendPush(context, push, pushToken)),
       })),
   );
   const finishedResults = results.filter((result) => !result.shouldRetry);

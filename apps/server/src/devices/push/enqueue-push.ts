@@ -4,7 +4,7 @@ import type { ServerContext } from '../../context';
 import type { Database } from '../../database/database';
 import { defineJob, enqueueJob, URGENT_PRIORITY } from '../../jobs/job';
 import { householdPushSchema, listPushRecipients, type HouseholdPush } from './household-push';
-import { sendPushToRecipients } from './send-push';
+import { sendPush } from './send-push';
 
 /** The queue's backoff spreads these attempts over about three and a half hours. */
 const JOB_OPTIONS = { maxAttempts: 10 };
@@ -18,9 +18,12 @@ async function sendQueuedPush(
   { sessionId, push }: v.InferOutput<typeof payloadSchema>,
 ): Promise<void> {
   // The session may have ended, or its user may have left the household, since the job was queued.
-  const currentRecipients = await listPushRecipients(context.database, push);
-  const recipients = currentRecipients.filter((recipient) => recipient.sessionId === sessionId);
-  const { shouldRetry } = await sendPushToRecipients(context, push, recipients);
+  const recipients = await listPushRecipients(context.database, push);
+  const recipient = recipients.find((candidate) => candidate.sessionId === sessionId);
+  if (recipient === undefined) {
+    return;
+  }
+  const { shouldRetry } = await sendPush(context, push, recipient.pushToken);
   if (shouldRetry) {
     throw new Error(`The push was not accepted: type=${push.data.type}, sessionId=${sessionId}`);
   }

@@ -13,7 +13,7 @@ export const householdPushSchema = v.object({
 });
 export type HouseholdPush = v.InferOutput<typeof householdPushSchema>;
 
-export interface PushRecipient {
+interface PushRecipient {
   sessionId: string;
   pushToken: string;
 }

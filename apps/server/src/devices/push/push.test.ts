@@ -1,15 +1,15 @@
 import { DAY_MS, MINUTE_MS } from '@daily-routine/domain/common/dates';
-import { sql } from 'kysely';
 import { describe, expect } from 'vitest';
 import { endSession } from '../../auth/session-lifecycle';
-import { insertHousehold, insertSession } from '../../testing/accounts';
+import { insertHousehold, insertSession, type TestHousehold } from '../../testing/accounts';
 import { test } from '../../testing/fixtures';
+import { retryQueuedJobs } from '../../testing/jobs';
 import { registerPushToken } from '../testing/phones';
 import { enqueuePush } from './enqueue-push';
-import { listPushRecipients } from './household-push';
+import { listPushRecipients, type HouseholdPush } from './household-push';
 import { sendPush } from './send-push';
 
-function buildPush({ id: householdId }) {
+function buildPush({ id: householdId }: TestHousehold): HouseholdPush {
   return {
     recipientRole: 'parent',
     data: { type: 'alert', householdId, alertId: crypto.randomUUID() },
@@ -19,12 +19,11 @@ function buildPush({ id: householdId }) {
 
 test.beforeEach(({ household }) => registerPushToken(household.parent, { pushToken: 'first' }));
 
-describe('sendPush', () => {
-  test("reaches every phone of the household's parents and no other", async ({
+describe('listPushRecipients', () => {
+  test("lists every phone of the household's parents and no other", async ({
     server,
-    context,
+    database,
     household,
-    pushSender,
   }) => {
     await registerPushToken(await insertSession(server, household.parent.id, 'phone'), {
       pushToken: 'second',
@@ -32,31 +31,27 @@ describe('sendPush', () => {
     await registerPushToken(household.child);
     await registerPushToken((await insertHousehold(server)).parent);
 
-    await sendPush(context, buildPush(household));
+    const recipients = await listPushRecipients(database, buildPush(household));
 
-    expect(pushSender.sentMessages.map(({ token }) => token).sort()).toEqual(['first', 'second']);
+    expect(recipients.map(({ pushToken }) => pushToken).sort()).toEqual(['first', 'second']);
   });
 
-  test('leaves out a disabled parent', async ({ context, database, household }) => {
+  test('leaves out a disabled parent', async ({ database, household }) => {
     await database
       .updateTable('users')
       .set({ active: false })
       .where('id', '=', household.parent.id)
       .execute();
 
-    expect(await sendPush(context, buildPush(household))).toEqual({
-      acceptedCount: 0,
-      shouldRetry: false,
-    });
+    expect(await listPushRecipients(database, buildPush(household))).toEqual([]);
   });
+});
 
+describe('sendPush', () => {
   test('asks for a retry during an outage', async ({ context, household, pushSender }) => {
     pushSender.setMode('failing');
 
-    expect(await sendPush(context, buildPush(household))).toEqual({
-      acceptedCount: 0,
-      shouldRetry: true,
-    });
+    expect(await sendPush(context, buildPush(household), 'first')).toEqual({ shouldRetry: true });
   });
 
   test('clears a token that its ticket reports as invalid', async ({
@@ -67,7 +62,7 @@ describe('sendPush', () => {
   }) => {
     pushSender.invalidateToken('first');
 
-    await sendPush(context, buildPush(household));
+    await sendPush(context, buildPush(household), 'first');
 
     expect(await listPushRecipients(database, buildPush(household))).toEqual([]);
   });
@@ -89,6 +84,7 @@ describe('enqueuePush', () => {
   });
 
   test('delivers the push after an outage', async ({
+    server,
     database,
     household,
     pushSender,
@@ -99,10 +95,7 @@ describe('enqueuePush', () => {
     await runJobs();
 
     pushSender.setMode('working');
-    await sql`select graphile_worker.reschedule_jobs(array(select id from graphile_worker.jobs), run_at => now())`.execute(
-      database,
-    );
-    await runJobs();
+    await retryQueuedJobs(server);
 
     expect(pushSender.sentMessages).toHaveLength(1);
   });
@@ -117,7 +110,7 @@ describe('receipts', () => {
     pushSender,
     runCronJobs,
   }) => {
-    await sendPush(context, buildPush(household));
+    await sendPush(context, buildPush(household), 'first');
     pushSender.invalidateToken('first');
 
     clock.advanceBy(15 * MINUTE_MS);
@@ -133,7 +126,7 @@ describe('receipts', () => {
     household,
     runCronJobs,
   }) => {
-    await sendPush(context, buildPush(household));
+    await sendPush(context, buildPush(household), 'first');
 
     clock.advanceBy(2 * DAY_MS);
     await runCronJobs();

@@ -1,15 +1,13 @@
 import type { ServerContext } from '../../context';
 import type { PushMessage, PushTicket } from '../../services/push-sender';
 import { clearPushToken } from '../queries';
-import { listPushRecipients, type HouseholdPush, type PushRecipient } from './household-push';
+import type { HouseholdPush } from './household-push';
 
 const TTL_SECONDS = 24 * 60 * 60;
 /** A child must not get "Stay there" when a flat phone is switched on hours later. */
 const REPLY_TTL_SECONDS = 60 * 60;
 
 interface PushResult {
-  /** How many messages the push service accepted. 0 if no recipient has a push token. */
-  acceptedCount: number;
   /** True if a message failed for a temporary reason, such as an outage or a timeout. */
   shouldRetry: boolean;
 }
@@ -54,23 +52,17 @@ async function recordTicket(
   }
 }
 
-export async function sendPushToRecipients(
+/** Makes one attempt, for a job that has its own retry policy. Anything else calls `enqueuePush`. */
+export async function sendPush(
   context: ServerContext,
   push: HouseholdPush,
-  recipients: PushRecipient[],
+  pushToken: string,
 ): Promise<PushResult> {
-  const messages = recipients.map(({ pushToken }) => createMessage(push, pushToken));
-  const tickets = messages.length === 0 ? [] : await context.pushSender.sendMessages(messages);
+  const tickets = await context.pushSender.sendMessages([createMessage(push, pushToken)]);
   for (const ticket of tickets) {
     await recordTicket(context, push.data.householdId, ticket);
   }
   return {
-    acceptedCount: tickets.filter(({ status }) => status === 'accepted').length,
     shouldRetry: tickets.some((ticket) => ticket.status === 'failed' && ticket.isRetryable),
   };
-}
-
-/** Makes one attempt, for a job that has its own retry policy. Anything else calls `enqueuePush`. */
-export async function sendPush(context: ServerContext, push: HouseholdPush): Promise<PushResult> {
-  return sendPushToRecipients(context, push, await listPushRecipients(context.database, push));
 }
