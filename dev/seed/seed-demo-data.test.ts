@@ -16,7 +16,7 @@ beforeAll(async () => {
   await migrateDatabase(url);
   await seedDemoData(url, { now: FIRST_START_AT });
   await seedDemoData(url, { now: SECOND_START_AT, seededUntil: FIRST_START_AT });
-  database = createDatabase(url, () => undefined);
+  database = createDatabase(url);
   return async () => {
     await database.destroy();
     await drop();

@@ -7,7 +7,7 @@ import { formatCaseCounts } from './coverage';
 import { invariants } from './invariants';
 import { inputBuilders } from './mutation-inputs';
 import { assertNoViolation, runSeeds } from './run-seeds';
-import { startSimulatedServer } from './simulated-server';
+import { startSimulatedServer, type SimulatedServer } from './simulated-server';
 
 /** The size of the run in `npm test`, which provides no seeds. */
 const QUICK_SEQUENCE_COUNT = 25;
@@ -18,8 +18,8 @@ const seeds =
   inject('simulationSeeds') ??
   Array.from({ length: QUICK_SEQUENCE_COUNT }, (_, index) => index + 1);
 const runTimeoutMs = MINUTE_MS + seeds.length * 10 * SECOND_MS;
-let server;
-let results;
+let server: SimulatedServer;
+let results: Awaited<ReturnType<typeof runSeeds>>;
 
 beforeAll(async () => {
   server = await startSimulatedServer();
@@ -46,7 +46,7 @@ test('every mutator has a command', () => {
   expect(Object.keys(inputBuilders).sort()).toEqual(Object.keys(mutators).sort());
 });
 
-function listUnreachedCases(category, names) {
+function listUnreachedCases(category: string, names: readonly string[]) {
   return names.filter((name) => !results.caseCounts.has(`${category}: ${name}`));
 }
 

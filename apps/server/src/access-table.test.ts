@@ -1,6 +1,6 @@
 import { fileURLToPath } from 'node:url';
-import { mutators } from '@daily-routine/domain/sync/mutators';
-import { describe, expect } from 'vitest';
+import { isMutationName, mutators } from '@daily-routine/domain/sync/mutators';
+import { assert, describe, expect } from 'vitest';
 import { attemptMutation, attemptRoute } from './testing/access-table/attempts';
 import { listRoutes } from './testing/access-table/list-routes';
 import { mutationTable } from './testing/access-table/mutation-table';
@@ -33,9 +33,9 @@ describe('each caller gets the expected result from', () => {
     }
   }
 
-  for (const [name, { expected }] of Object.entries(mutationTable)) {
+  for (const name of Object.keys(mutationTable).filter(isMutationName)) {
     test(`the mutation ${name}`, async ({ scenario }) => {
-      expect(await attemptMutation(scenario, name)).toEqual(expected);
+      expect(await attemptMutation(scenario, name)).toEqual(mutationTable[name].expected);
     });
   }
 });
@@ -45,9 +45,11 @@ test.for([
   'POST /api/households/:householdId/alerts/:alertId/replies',
   'GET /api/households/:householdId/photos/:photoId',
 ])("%s does not find another household's row", async (route, { scenario }) => {
+  const row = routeTable[route];
+  assert(row !== undefined);
   const otherScenario = { ...scenario, household: scenario.otherHousehold };
 
-  const { otherParent } = await attemptRoute(otherScenario, route, routeTable[route]);
+  const { otherParent } = await attemptRoute(otherScenario, route, row);
 
   expect(otherParent).toBe(404);
 });

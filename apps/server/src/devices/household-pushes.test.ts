@@ -1,18 +1,18 @@
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@daily-routine/domain/common/dates';
 import { updateNotificationPreferencesEndpoint } from '@daily-routine/domain/devices/endpoints';
-import { putRow } from '@daily-routine/domain/household/changes';
+import type { PushData } from '@daily-routine/domain/devices/push';
 import { buildPlaceFields } from '@daily-routine/domain/places/testing/build-place';
+import { gameTimeFields } from '@daily-routine/domain/rewards/testing/builders';
 import {
   buildEnvelope,
   buildPinInput,
-  buildState,
   buildTaskFields,
 } from '@daily-routine/domain/testing/household-fixture';
 import { describe, expect } from 'vitest';
-import { insertSession } from '../testing/accounts';
+import { insertSession, type TestHousehold } from '../testing/accounts';
 import { test as baseTest } from '../testing/fixtures';
-import { deviceMutationEffects } from './mutation-effects';
-import { registerPushToken, syncAs } from './testing/phones';
+import { applyAs, syncAs } from '../testing/sync';
+import { registerPushToken } from './testing/phones';
 
 const key = 'a'.repeat(64);
 const date = '2027-01-11';
@@ -23,7 +23,7 @@ const secondTask = { taskId: crypto.randomUUID(), date };
 const test = baseTest.extend(
   'collectPushes',
   ({ clock, pushSender, runCronJobs, runJobs }) =>
-    async (type, elapsedMs = MINUTE_MS) => {
+    async (type: PushData['type'], elapsedMs = MINUTE_MS) => {
       clock.advanceBy(elapsedMs);
       await runCronJobs();
       await runJobs();
@@ -31,11 +31,11 @@ const test = baseTest.extend(
     },
 );
 
-function buildTaskEnvelope(taskId, title, options) {
+function buildTaskEnvelope(taskId: string, title: string, options?: { key: string }) {
   return buildEnvelope('createTask', { taskId, fields: buildTaskFields({ title }) }, options);
 }
 
-function turnOffOptionalPushes({ parent, params }) {
+function turnOffOptionalPushes({ parent, params }: TestHousehold) {
   const body = { receivesRedemptions: false, receivesAwaitingTasks: false };
   return parent.call(updateNotificationPreferencesEndpoint, { params, body });
 }
@@ -43,7 +43,7 @@ function turnOffOptionalPushes({ parent, params }) {
 test.beforeEach(async ({ household }) => {
   await registerPushToken(household.parent, { pushToken: 'parent-token' });
   await registerPushToken(household.child, { pushToken: 'child-token' });
-  await syncAs(
+  await applyAs(
     household,
     'parent',
     buildEnvelope('setPin', buildPinInput(key)),
@@ -57,7 +57,7 @@ describe('sync hint', () => {
     household,
     collectPushes,
   }) => {
-    await syncAs(household, 'parent', buildTaskEnvelope(crypto.randomUUID(), 'Shower'));
+    await applyAs(household, 'parent', buildTaskEnvelope(crypto.randomUUID(), 'Shower'));
 
     const pushes = await collectPushes('sync_hint');
 
@@ -74,19 +74,23 @@ describe('sync hint', () => {
 });
 
 describe('redemption', () => {
-  async function runRedemptionEffects({ database, clock }, household, state) {
-    const redemption = { id: crypto.randomUUID(), title: 'Game time', cost: 8, state };
-    const batch = {
-      actor: { householdId: household.id, userId: household.child.id, role: 'child' },
-      now: clock.getNow(),
-      mutations: [{ authority: 'child', changes: [putRow('redemptions', redemption)] }],
-      state: buildState({ redemptions: [redemption] }),
-    };
-    await Promise.all(deviceMutationEffects.map((runEffect) => runEffect(database, batch)));
-  }
+  const swap = {
+    redemptionId: crypto.randomUUID(),
+    rewardId: crypto.randomUUID(),
+    expectedCost: 8,
+  };
 
-  test('a request is pushed to the parents', async ({ context, household, collectPushes }) => {
-    await runRedemptionEffects(context, household, 'pending');
+  test.beforeEach(({ household }) =>
+    applyAs(
+      household,
+      'parent',
+      buildEnvelope('validateTask', { ...firstTask, stars: 10 }),
+      buildEnvelope('createReward', { rewardId: swap.rewardId, fields: gameTimeFields }),
+    ),
+  );
+
+  test('a request is pushed to the parents', async ({ household, collectPushes }) => {
+    await applyAs(household, 'child', buildEnvelope('redeemReward', swap));
 
     expect(await collectPushes('redemption')).toMatchObject([
       {
@@ -96,16 +100,18 @@ describe('redemption', () => {
     ]);
   });
 
-  test('a decision is not pushed', async ({ context, household, collectPushes }) => {
-    await runRedemptionEffects(context, household, 'approved');
+  test('a decision adds no push', async ({ household, collectPushes }) => {
+    await applyAs(household, 'child', buildEnvelope('redeemReward', swap));
 
-    expect(await collectPushes('redemption')).toEqual([]);
+    await applyAs(household, 'parent', buildEnvelope('approveRedemption', { ...swap, date }));
+
+    expect(await collectPushes('redemption')).toHaveLength(1);
   });
 
-  test('a parent can turn the push off', async ({ context, household, collectPushes }) => {
+  test('a parent can turn the push off', async ({ household, collectPushes }) => {
     await turnOffOptionalPushes(household);
 
-    await runRedemptionEffects(context, household, 'pending');
+    await applyAs(household, 'child', buildEnvelope('redeemReward', swap));
 
     expect(await collectPushes('redemption')).toEqual([]);
   });
@@ -113,7 +119,7 @@ describe('redemption', () => {
 
 describe('awaiting tasks', () => {
   test.beforeEach(({ household }) =>
-    syncAs(household, 'child', buildEnvelope('completeTask', firstTask)),
+    applyAs(household, 'child', buildEnvelope('completeTask', firstTask)),
   );
 
   test('nothing is pushed before 15 minutes', async ({ collectPushes }) => {
@@ -126,7 +132,7 @@ describe('awaiting tasks', () => {
     collectPushes,
   }) => {
     clock.advanceBy(10 * MINUTE_MS);
-    await syncAs(
+    await applyAs(
       household,
       'child',
       buildEnvelope('completeTask', secondTask, { createdAt: clock.getNow() }),
@@ -145,7 +151,7 @@ describe('awaiting tasks', () => {
   });
 
   test('a task that is checked in time causes no push', async ({ household, collectPushes }) => {
-    await syncAs(household, 'parent', buildEnvelope('validateTask', { ...firstTask, stars: 3 }));
+    await applyAs(household, 'parent', buildEnvelope('validateTask', { ...firstTask, stars: 3 }));
 
     expect(await collectPushes('awaiting_tasks', HOUR_MS)).toEqual([]);
   });
@@ -159,8 +165,8 @@ describe('awaiting tasks', () => {
 
 describe("settings changed on the child's phone", () => {
   test('one push names what was changed', async ({ household, collectPushes }) => {
-    await syncAs(household, 'child', buildTaskEnvelope(crypto.randomUUID(), 'Play', { key }));
-    await syncAs(
+    await applyAs(household, 'child', buildTaskEnvelope(crypto.randomUUID(), 'Play', { key }));
+    await applyAs(
       household,
       'child',
       buildEnvelope('updateHouseholdSettings', { countryCode: 'IE' }, { key }),
@@ -178,7 +184,7 @@ describe("settings changed on the child's phone", () => {
     household,
     collectPushes,
   }) => {
-    await syncAs(
+    await applyAs(
       household,
       'child',
       buildEnvelope('validateTask', { ...firstTask, stars: 3 }, { key }),
@@ -193,7 +199,7 @@ describe("settings changed on the child's phone", () => {
     collectPushes,
   }) => {
     await registerPushToken(household.parent, { notificationStatus: 'denied' });
-    await syncAs(household, 'child', buildTaskEnvelope(crypto.randomUUID(), 'Play', { key }));
+    await applyAs(household, 'child', buildTaskEnvelope(crypto.randomUUID(), 'Play', { key }));
 
     await collectPushes('settings_changed');
 
@@ -204,8 +210,8 @@ describe("settings changed on the child's phone", () => {
 });
 
 describe('silent phone', () => {
-  function addPlace(household) {
-    return syncAs(
+  function addPlace(household: TestHousehold) {
+    return applyAs(
       household,
       'parent',
       buildEnvelope('createPlace', { placeId: crypto.randomUUID(), fields: buildPlaceFields() }),

@@ -8,21 +8,28 @@ import {
 } from '@daily-routine/domain/devices/endpoints';
 import { buildEnvelope } from '@daily-routine/domain/testing/household-fixture';
 import { describe, expect } from 'vitest';
-import { insertHousehold, insertSession, insertUser } from '../testing/accounts';
+import {
+  insertHousehold,
+  insertSession,
+  insertUser,
+  type TestHousehold,
+  type TestSession,
+} from '../testing/accounts';
 import { test } from '../testing/fixtures';
 import { openAuthenticatedSocket } from '../testing/sockets';
-import { registerPushToken, syncAs } from './testing/phones';
+import { applyAs, syncAs } from '../testing/sync';
+import { registerPushToken } from './testing/phones';
 
-function getSummary({ parent, params }) {
+function getSummary({ parent, params }: TestHousehold) {
   return parent.call(getDeviceSummaryEndpoint, { params });
 }
 
-async function listSessionIds({ parent, params }) {
+async function listSessionIds({ parent, params }: TestHousehold) {
   const { devices } = await parent.call(listDevicesEndpoint, { params });
   return devices.map(({ sessionId }) => sessionId);
 }
 
-function signOutDevice({ parent, params }, { sessionId }) {
+function signOutDevice({ parent, params }: TestHousehold, { sessionId }: TestSession) {
   return parent.send(signOutDeviceEndpoint, { params: { ...params, sessionId } });
 }
 
@@ -82,19 +89,19 @@ describe('device status', () => {
   test('a phone that has synced has the latest changes', async ({ household }) => {
     await syncAs(household, 'child');
 
-    expect((await getSummary(household)).childPhone.hasLatestChanges).toBe(true);
+    expect((await getSummary(household)).childPhone?.hasLatestChanges).toBe(true);
   });
 
   test("a phone lacks a parent's change until it syncs", async ({ household }) => {
     await syncAs(household, 'child');
 
-    await syncAs(
+    await applyAs(
       household,
       'parent',
       buildEnvelope('updateHouseholdSettings', { countryCode: 'IE' }),
     );
 
-    expect((await getSummary(household)).childPhone.hasLatestChanges).toBe(false);
+    expect((await getSummary(household)).childPhone?.hasLatestChanges).toBe(false);
   });
 });
 

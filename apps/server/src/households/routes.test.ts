@@ -17,7 +17,7 @@ import {
   type TestUser,
 } from '../testing/accounts';
 import { test } from '../testing/fixtures';
-import { syncAs } from '../testing/sync';
+import { applyAs } from '../testing/sync';
 
 /** Tables that hold no content of the family's: the organisation's log, and delivery bookkeeping. */
 const unexportedTableNames = [
@@ -131,7 +131,7 @@ describe('the household export', () => {
 
   test('holds no key, hash or token', async ({ household }) => {
     await registerPushToken(household.child);
-    await syncAs(
+    await applyAs(
       household,
       'parent',
       buildEnvelope('setPin', buildPinInput('a'.repeat(64))),

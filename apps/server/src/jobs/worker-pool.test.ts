@@ -38,7 +38,7 @@ test('a runner that gives up is replaced even if its shutdown hangs', async ({
   // Recording the first job's result times out, and the shutdown then waits for the second job.
   await database.transaction().execute(async (transaction) => {
     await sql`select from graphile_worker._private_jobs for update`.execute(transaction);
-    finishCallbacks[0]();
+    finishCallbacks[0]?.();
     await expect.poll(() => errorSpy).toHaveBeenCalled();
   });
   await addJob();

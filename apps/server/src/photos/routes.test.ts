@@ -11,7 +11,7 @@ import { buildEnvelope, buildPinInput } from '@daily-routine/domain/testing/hous
 import { describe, expect } from 'vitest';
 import { insertHousehold, type TestHousehold, type TestUser } from '../testing/accounts';
 import { test } from '../testing/fixtures';
-import { syncAs } from '../testing/sync';
+import { applyAs } from '../testing/sync';
 import { buildImage } from './testing/build-image';
 
 const photoId = crypto.randomUUID();
@@ -132,7 +132,7 @@ describe("an upload from the child's session", () => {
   const deleteAction = formatPhotoAction('delete', photoId);
 
   test.beforeEach(async ({ household }) => {
-    await syncAs(
+    await applyAs(
       household,
       'parent',
       buildEnvelope('setPin', buildPinInput(pinKey)),

@@ -1,6 +1,6 @@
 import { afterAll, beforeEach, expect, test, vi } from 'vitest';
 import type { PushMessage } from './push-sender';
-import { startStubServer } from './testing/stub-server';
+import { startStubServer, type StubRequest } from './testing/stub-server';
 
 const expo = await startStubServer();
 // The SDK reads its base URL when it is first imported.
@@ -17,8 +17,13 @@ const notification = {
   isTimeSensitive: true,
 };
 
-function acceptMessages({ body }) {
-  return { body: { data: body.map(({ to }) => ({ status: 'ok', id: `ticket-${to}` })) } };
+function getMessages({ body }: StubRequest) {
+  return body as { to: string }[];
+}
+
+function acceptMessages(request: StubRequest) {
+  const data = getMessages(request).map(({ to }) => ({ status: 'ok', id: `ticket-${to}` }));
+  return { body: { data } };
 }
 
 function createMessageError(error: string) {
@@ -31,7 +36,7 @@ afterAll(() => expo.close());
 test('sends a notification with high priority, sound and its channel', async () => {
   await sender.sendMessages([{ ...dataMessage, notification }]);
 
-  expect(expo.requests[0].body).toEqual([
+  expect(expo.requests[0]?.body).toEqual([
     {
       to: token,
       title: 'Sam',
@@ -49,7 +54,7 @@ test('sends a notification with high priority, sound and its channel', async () 
 test('sends a data-only message with nothing to display', async () => {
   await sender.sendMessages([dataMessage]);
 
-  expect(expo.requests[0].body).toEqual([
+  expect(expo.requests[0]?.body).toEqual([
     { to: token, data: { alertId: '1' }, ttl: 600, contentAvailable: true, priority: 'normal' },
   ]);
 });
@@ -57,13 +62,13 @@ test('sends a data-only message with nothing to display', async () => {
 test('authenticates with the access token', async () => {
   await sender.sendMessages([dataMessage]);
 
-  expect(expo.requests[0].headers.authorization).toBe('Bearer access-token');
+  expect(expo.requests[0]?.headers.authorization).toBe('Bearer access-token');
 });
 
 test('sends at most 100 messages in a request', async () => {
   await sender.sendMessages(Array(101).fill(dataMessage));
 
-  expect(expo.requests.map(({ body }) => body.length).sort()).toEqual([1, 100]);
+  expect(expo.requests.map((request) => getMessages(request).length).sort()).toEqual([1, 100]);
 });
 
 test('returns tickets in the order of the messages across requests', async () => {
@@ -111,7 +116,7 @@ test('reports a request that hangs as retryable', async () => {
 test('sends messages separately when their tokens belong to different projects', async () => {
   const errors = [{ code: 'PUSH_TOO_MANY_EXPERIENCE_IDS', message: 'Several projects' }];
   expo.setHandler((request) =>
-    request.body.length > 1 ? { status: 400, body: { errors } } : acceptMessages(request),
+    getMessages(request).length > 1 ? { status: 400, body: { errors } } : acceptMessages(request),
   );
 
   const tickets = await sender.sendMessages([dataMessage, { ...dataMessage, token: 'other' }]);

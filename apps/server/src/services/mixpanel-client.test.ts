@@ -21,7 +21,7 @@ async function waitForQuery() {
 }
 
 async function waitForEvent() {
-  return JSON.parse(atob((await waitForQuery()).get('data')));
+  return JSON.parse(atob((await waitForQuery()).get('data') ?? ''));
 }
 
 beforeEach(() => mixpanel.setHandler(() => ({ body: '1' })));

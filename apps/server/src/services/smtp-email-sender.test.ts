@@ -1,4 +1,5 @@
 import { once } from 'node:events';
+import type { AddressInfo } from 'node:net';
 import { buffer } from 'node:stream/consumers';
 import PostalMime from 'postal-mime';
 import { SMTPServer, type SMTPServerOptions } from 'smtp-server';
@@ -28,7 +29,7 @@ async function startSmtpServer(options: SMTPServerOptions = {}) {
   const listener = server.listen(0, '127.0.0.1');
   await once(listener, 'listening');
   onTestFinished(() => server.close());
-  return { messages, smtpUrl: `smtp://127.0.0.1:${listener.address().port}` };
+  return { messages, smtpUrl: `smtp://127.0.0.1:${(listener.address() as AddressInfo).port}` };
 }
 
 test('delivers the subject and both bodies to the recipient', async () => {
@@ -36,7 +37,7 @@ test('delivers the subject and both bodies to the recipient', async () => {
 
   await createSmtpEmailSender({ smtpUrl, from }).sendEmail(email);
 
-  expect(await PostalMime.parse(messages[0])).toMatchObject({
+  expect(await PostalMime.parse(Buffer.concat(messages))).toMatchObject({
     from: { name: 'Daily Routine', address: 'no-reply@example.org' },
     to: [{ address: email.to }],
     subject: email.subject,

@@ -4,12 +4,12 @@ import { expect } from 'vitest';
 import type { Database } from '../database/database';
 import { insertHousehold } from '../testing/accounts';
 import { test } from '../testing/fixtures';
-import { syncAs } from '../testing/sync';
+import { applyAs } from '../testing/sync';
 import { closeDueHouseholds } from './close-days';
 
 async function insertHouseholdWithTask(server: FastifyInstance, timeZone: string) {
   const household = await insertHousehold(server, { timeZone });
-  await syncAs(
+  await applyAs(
     household,
     'parent',
     buildEnvelope('createTask', { taskId: crypto.randomUUID(), fields: buildTaskFields() }),

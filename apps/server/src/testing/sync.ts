@@ -2,7 +2,7 @@ import type { EndpointResponse } from '@daily-routine/domain/api/endpoint';
 import type { HouseholdState } from '@daily-routine/domain/household/state';
 import { syncEndpoint } from '@daily-routine/domain/sync/endpoints';
 import type { Envelope } from '@daily-routine/domain/sync/schemas';
-import { assert } from 'vitest';
+import { assert, expect } from 'vitest';
 import type { TestHousehold } from './accounts';
 
 /** Syncs as a device that has no snapshot, so the response always has `state`. */
@@ -17,4 +17,14 @@ export async function syncAs(
   });
   assert(state !== undefined);
   return { ...response, state };
+}
+
+/** Applies `mutations` as a test's set-up, and fails the test if one is rejected. */
+export async function applyAs(
+  household: TestHousehold,
+  role: 'child' | 'parent',
+  ...mutations: Envelope[]
+): Promise<void> {
+  const { results } = await syncAs(household, role, ...mutations);
+  expect(results.filter(({ outcome }) => outcome.status === 'rejected')).toEqual([]);
 }

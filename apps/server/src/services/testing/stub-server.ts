@@ -9,7 +9,7 @@ import type { AddressInfo } from 'node:net';
 import { buffer } from 'node:stream/consumers';
 import { gunzipSync } from 'node:zlib';
 
-interface StubRequest {
+export interface StubRequest {
   url: URL;
   headers: IncomingHttpHeaders;
   body: unknown;

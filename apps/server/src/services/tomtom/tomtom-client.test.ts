@@ -16,7 +16,7 @@ function createClient(baseUrl: string, timeoutMs = 30_000) {
 }
 
 function getRequestParameters() {
-  return Object.fromEntries(stub.requests[0].url.searchParams);
+  return Object.fromEntries(stub.requests[0]?.url.searchParams ?? []);
 }
 
 beforeEach(() => {
@@ -34,7 +34,7 @@ describe('getTileConfig', () => {
     expect(JSON.stringify(createClient(tomTom.url).getTileConfig())).not.toContain('api-key');
   });
 
-  test.each(['tileUrl', 'darkTileUrl'])('%s leads to a PNG', async (name) => {
+  test.each(['tileUrl', 'darkTileUrl'] as const)('%s leads to a PNG', async (name) => {
     const template = createClient(tomTom.url).getTileConfig()[name];
 
     const response = await fetch(template.replace('{z}/{x}/{y}', '15/16373/10897'));
@@ -55,7 +55,7 @@ describe('searchAddresses', () => {
   test('encodes the text as one path segment', async () => {
     await createClient(stub.url).searchAddresses({ text: 'Flat 2/1 #?' });
 
-    expect(stub.requests[0].url.pathname).toBe('/search/2/search/Flat%202%2F1%20%23%3F.json');
+    expect(stub.requests[0]?.url.pathname).toBe('/search/2/search/Flat%202%2F1%20%23%3F.json');
   });
 
   test('sends only an approximate position for ranking', async () => {
@@ -121,7 +121,7 @@ describe('a provider failure', () => {
     ['failing', 503],
     ['rate_limited', 429],
     ['forbidden', 403],
-  ])('is reported by its status when TomTom is %s', async (mode, status) => {
+  ] as const)('is reported by its status when TomTom is %s', async (mode, status) => {
     tomTom.setMode(mode);
 
     await expect(createClient(tomTom.url).findWalkingRoute(millLane, home)).rejects.toThrow(
