@@ -30,7 +30,7 @@ export const credentialMessages = {
     title: 'Remove the card?',
     description:
       'The card stops working the next time the phone connects. You can still use the PIN.',
-    success: 'Card removed.',
+    success: 'Card removed',
   },
 };
 

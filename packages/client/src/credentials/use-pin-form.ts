@@ -28,6 +28,6 @@ export function usePinForm(onSaved: (message: string) => void): MutationForm<Pin
     schema: pinFormSchema,
     defaultValues: { pin: '', confirmation: '' },
     saveValues: ({ pin }) => savePin(household, cryptography, pin),
-    onSaved: () => onSaved('PIN saved.'),
+    onSaved: () => onSaved('PIN saved'),
   });
 }

@@ -37,7 +37,7 @@ export function useDayOffForm(
     },
     saveValues: (fields) =>
       submitMutation('saveDayOff', { dayOffId: dayOff?.id ?? newDayOffId, fields }),
-    onSaved: () => onSaved('Days off saved.'),
+    onSaved: () => onSaved('Days off saved'),
   });
   const { form } = mutationForm;
   const setOptions = { shouldDirty: true, shouldValidate: form.formState.isSubmitted };

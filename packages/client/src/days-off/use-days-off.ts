@@ -37,7 +37,7 @@ export function useDayOffActions(dayOff: DayOff, feedback: Feedback): DayOffActi
     ...status,
     async deleteDayOff() {
       const outcome = await submitMutation('deleteDayOff', { dayOffId: dayOff.id });
-      reportOutcome(outcome, 'Days off deleted.', feedback);
+      reportOutcome(outcome, 'Days off deleted', feedback);
     },
   };
 }

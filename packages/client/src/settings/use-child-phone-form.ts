@@ -37,7 +37,7 @@ export function useChildPhoneForm(
       submitMutation('updateHouseholdSettings', {
         childPhone: childPhone === '' ? null : childPhone,
       }),
-    onSaved: () => onSaved('Phone number saved.'),
+    onSaved: () => onSaved('Phone number saved'),
   });
   return { ...mutationForm, title: `${childName}’s number` };
 }

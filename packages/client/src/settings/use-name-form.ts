@@ -34,7 +34,7 @@ export function useNameForm(member: Member, onSaved: (message: string) => void):
       await syncNow();
       return { status: 'applied' };
     },
-    onSaved: () => onSaved('Name saved.'),
+    onSaved: () => onSaved('Name saved'),
   });
 
   return member.role === 'child'

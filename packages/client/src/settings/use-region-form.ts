@@ -28,6 +28,6 @@ export function useRegionForm(onSaved: (message: string) => void): MutationForm<
       }
       return submitMutation('setTimeZone', { timeZone });
     },
-    onSaved: () => onSaved('Settings saved.'),
+    onSaved: () => onSaved('Settings saved'),
   });
 }

@@ -15,11 +15,11 @@ export function useTaskActions(task: Task, feedback: Feedback): TaskActions {
     async togglePaused() {
       const paused = !task.paused;
       const outcome = await submitMutation('updateTask', { taskId: task.id, fields: { paused } });
-      reportOutcome(outcome, paused ? 'Task paused.' : 'Task resumed.', feedback);
+      reportOutcome(outcome, paused ? 'Task paused' : 'Task resumed', feedback);
     },
     async deleteTask() {
       const outcome = await submitMutation('deleteTask', { taskId: task.id });
-      reportOutcome(outcome, 'Task deleted.', feedback);
+      reportOutcome(outcome, 'Task deleted', feedback);
     },
   };
 }

@@ -38,7 +38,7 @@ export function useTaskForm(source: TaskSource, onSaved: (message: string) => vo
             fields: getChangedFields(initialFields, fields),
           })
         : submitMutation('createTask', { taskId: newTaskId, fields }),
-    onSaved: () => onSaved(source.kind === 'edit' ? 'Task saved.' : 'Task added.'),
+    onSaved: () => onSaved(source.kind === 'edit' ? 'Task saved' : 'Task added'),
   });
   const { form } = mutationForm;
   const setOptions = { shouldDirty: true, shouldValidate: form.formState.isSubmitted };

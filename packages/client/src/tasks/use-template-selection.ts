@@ -73,7 +73,7 @@ export function useTemplateSelection(onAdded: (message: string) => void): Templa
         }
         deselectTemplate(template);
       }
-      onAdded(`${countText} added.`);
+      onAdded(`${countText} added`);
     },
   };
 }
