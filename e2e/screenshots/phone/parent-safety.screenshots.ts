@@ -33,7 +33,7 @@ defineFlow('places and contacts', async ({ startPhone, demo }) => {
   await phone.pressButtons(/^Contacts/);
   await phone.captureState('contacts', 'Grandma');
   await phone.pressButtons('New contact');
-  await phone.fillField('Phone number', '12');
+  await phone.fillField('Phone number', '0770');
   await phone.pressButtons('Save contact');
   await phone.captureState('invalid-contact', /^Enter a/);
 

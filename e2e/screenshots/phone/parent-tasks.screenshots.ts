@@ -18,7 +18,7 @@ defineFlow('editing a task', async ({ startPhone, demo }) => {
   await phone.captureState('step', 'What to do');
   await phone.pressButtons('Done', 'Choose a picture');
   await phone.captureState('pictures', 'Take photo');
-  await phone.fillField('Search pictures', 'zzz');
+  await phone.fillField('Search pictures', 'xylophone');
   await phone.captureState('no-pictures-match', 'No pictures match');
   await phone.pressButtons('Close', 'Back');
   await phone.captureState('confirm-discard', 'Leave without saving?');

@@ -144,5 +144,5 @@ const styles = StyleSheet.create({
   disabled: { opacity: 0.6 },
   action: { paddingRight: spacing.xs },
   cornerAction: { position: 'absolute', top: 10, right: spacing.xs },
-  besideAction: { minHeight: minTouchTarget, paddingRight: minTouchTarget },
+  besideAction: { alignContent: 'center', minHeight: minTouchTarget, paddingRight: minTouchTarget },
 });

@@ -1,5 +1,5 @@
 import { pictureSvgs } from '@daily-routine/design/picture-svgs.generated';
-import { getPicture } from '@daily-routine/design/pictures';
+import { getPicture, type PictureId } from '@daily-routine/design/pictures';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SvgXml } from 'react-native-svg';
@@ -10,6 +10,18 @@ import { useAppTheme, type ColorName } from '../theme/theme';
 const PHOTO_PREFIX = 'photo:';
 const ARTWORK_RATIO = 0.62;
 const CORNER_RATIO = 0.29;
+
+/** Artwork that is mostly near black, and would disappear on a tint of the dark theme. */
+const darkPictureIds = new Set<PictureId>([
+  'bed',
+  'cooking',
+  'electric-plug',
+  'graduation-cap',
+  'mobile-phone',
+  'musical-notes',
+  'paw-prints',
+  'sunglasses',
+]);
 
 interface PictureTileProps {
   /** A catalog id, or `photo:<uuid>`. */
@@ -27,14 +39,14 @@ export const PictureTile = memo(function PictureTile({
   shape = 'square',
   background,
 }: PictureTileProps): ReactElement {
-  const { colors, isMuted } = useAppTheme();
+  const { colors, dark, isMuted } = useAppTheme();
   const { id, tint } = getPicture(picture);
   const artworkSize = Math.round(size * ARTWORK_RATIO);
   const tileStyle = {
     width: size,
     height: size,
     borderRadius: shape === 'circle' ? size / 2 : size * CORNER_RATIO,
-    backgroundColor: colors[background ?? tint],
+    backgroundColor: dark && darkPictureIds.has(id) ? colors.outline : colors[background ?? tint],
   };
 
   return (

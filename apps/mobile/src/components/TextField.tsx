@@ -21,17 +21,20 @@ export function TextField({
   error,
   icon,
   isCompact = false,
+  placeholder,
   onChangeText,
   onFocus,
   onBlur,
   ...inputProps
 }: TextFieldProps): ReactElement {
-  const { colors, typography, dark } = useAppTheme();
+  const { colors, typography, dark, isLargeText } = useAppTheme();
   const boxStyle = useFieldBoxStyle(error);
   const reportActivity = useContext(UserActivityContext);
   const [isFocused, setIsFocused] = useState(false);
   // A line height would misalign the text of a single-line input on iOS.
   const { fontFamily, fontSize } = typography.body.style;
+  // Large text would cut an example short, and a visible label is enough.
+  const isPlaceholderShown = isLabelHidden === true || !isLargeText;
   const focusColor = error ? colors.urgent : colors.primary;
 
   return (
@@ -42,7 +45,7 @@ export function TextField({
           isFocused && [styles.focused, { borderColor: focusColor, outlineColor: focusColor }],
         ]}
       >
-        {icon && (
+        {icon && !isLargeText && (
           <View style={styles.icon}>
             <Icon name={icon} size={20} color="textMuted" />
           </View>
@@ -52,6 +55,7 @@ export function TextField({
           accessibilityHint={error ?? hint}
           keyboardAppearance={dark ? 'dark' : 'light'}
           maxFontSizeMultiplier={typography.body.maxFontSizeMultiplier}
+          placeholder={isPlaceholderShown ? placeholder : undefined}
           placeholderTextColor={colors.textMuted}
           cursorColor={colors.primary}
           style={[

@@ -3,9 +3,10 @@ import type { Phone } from '../../../support/phone';
 import { captureVariants, type Variant } from '../../support/capture';
 import { listBrokenWords, measureHiddenHeight } from './measure-layout';
 
+const MAP_IDLE_MS = 1200;
 const MAX_IMAGE_HEIGHT = 3400;
-/** The preview gives a tall viewport larger safe-area insets than a short one. */
-const INSET_ALLOWANCE = 64;
+/** A tall viewport has larger safe-area insets and PIN keys than a short one. */
+const HEIGHT_ALLOWANCE = 128;
 
 export interface Display {
   textSize: DisplaySettings['textSize'];
@@ -50,10 +51,21 @@ export function createScreenshotPhone(phone: Phone, { variants }: Display): Scre
       // A phone has no pointer, so no control may show its hover colour.
       await phone.mouse.move(0, 0);
       await reportBrokenWords(phone, stateName);
-      await captureVariants(phone, stateName, { variants });
+      await captureVariants(phone, stateName, { variants, prepare: () => waitForMap(phone) });
       await captureFullHeight(phone, stateName, variants[0]);
     },
   });
+}
+
+/** A canvas has no load event, so this waits until no tile has arrived for `MAP_IDLE_MS`. */
+async function waitForMap(phone: Phone): Promise<void> {
+  let isLoading = (await phone.getByRole('link', { name: 'TomTom' }).count()) > 0;
+  while (isLoading) {
+    isLoading = await phone.waitForEvent('requestfinished', { timeout: MAP_IDLE_MS }).then(
+      () => true,
+      () => false,
+    );
+  }
 }
 
 async function reportBrokenWords(phone: Phone, stateName: string): Promise<void> {
@@ -71,9 +83,10 @@ async function captureFullHeight(phone: Phone, stateName: string, variant: Varia
   const { width, height } = variant.viewport;
   const viewport = {
     width,
-    height: Math.min(MAX_IMAGE_HEIGHT, height + hiddenHeight + INSET_ALLOWANCE),
+    height: Math.min(MAX_IMAGE_HEIGHT, height + hiddenHeight + HEIGHT_ALLOWANCE),
   };
   await captureVariants(phone, stateName, {
     variants: [{ ...variant, name: `${variant.name}-full`, viewport }],
+    prepare: () => waitForMap(phone),
   });
 }

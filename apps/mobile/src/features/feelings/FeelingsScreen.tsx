@@ -1,6 +1,7 @@
 import { useCalmOffer } from '@daily-routine/client/calm-plan/use-calm-offer';
 import { emotionLabels } from '@daily-routine/client/feelings/messages';
 import { useNewLogEntryForm } from '@daily-routine/client/feelings/use-log-entry-form';
+import { namedEmotions } from '@daily-routine/domain/feelings/schemas';
 import { useRef, type ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { Keyboard } from 'react-native';
@@ -11,6 +12,7 @@ import { useHaptics } from '../../components/use-haptics';
 import { usePlatform } from '../../platform/platform-context';
 import { useAppTheme } from '../../theme/theme';
 import { CalmOfferCard } from '../calm-plan/CalmOfferCard';
+import { joinSentences } from '../today/join-sentences';
 import { AudienceLabel } from './AudienceLabel';
 import { FeelingForm } from './FeelingForm';
 import { getEmotionHint } from './messages';
@@ -18,6 +20,7 @@ import { SaveFeelingButton } from './SaveFeelingButton';
 import { TodayTimeline } from './TodayTimeline';
 
 const TITLE = 'How do you feel?';
+const spokenFaces = joinSentences(namedEmotions.map((emotion) => emotionLabels[emotion]));
 
 export function FeelingsScreen(): ReactElement {
   const { toast } = usePlatform();
@@ -34,7 +37,7 @@ export function FeelingsScreen(): ReactElement {
   });
   const { control } = entryForm.form;
   const emotion = useWatch({ control, name: 'emotion' });
-  const spokenTitle = emotion === null ? TITLE : `${emotionLabels[emotion]}.`;
+  const spokenTitle = emotion === null ? `${TITLE} ${spokenFaces}` : `${emotionLabels[emotion]}.`;
 
   const footer = (
     <>

@@ -13,7 +13,12 @@ export function SaveFeelingButton({ entryForm }: { entryForm: LogEntryForm }): R
   return (
     <>
       {errorMessage !== undefined && <Banner title={errorMessage} />}
-      <Button label="Save" isDisabled={emotion === null} onPress={entryForm.submitForm} />
+      <Button
+        icon="check"
+        label="Save"
+        isDisabled={emotion === null}
+        onPress={entryForm.submitForm}
+      />
     </>
   );
 }

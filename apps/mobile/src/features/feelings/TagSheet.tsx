@@ -25,7 +25,7 @@ export function TagSheet({ selectedTags, onToggle, onClose }: TagSheetProps): Re
     <Sheet
       isOpen
       title="Tap any that are true"
-      footer={<Button label="Done" onPress={onClose} />}
+      footer={<Button icon="check" label="Done" onPress={onClose} />}
       onClose={onClose}
     >
       {groups.map((group) => {

@@ -56,6 +56,7 @@ function TimelineRow({ entry }: { entry: LogEntry }): ReactElement {
         isOpen={openSheet === 'delete'}
         title="Delete this feeling?"
         message="Nobody will see it any more. You cannot get it back."
+        confirmIcon="trash"
         confirmLabel="Delete feeling"
         cancelLabel="Keep it"
         onConfirm={() => submitMutation('deleteLogEntry', { entryId: entry.id, date: entry.date })}

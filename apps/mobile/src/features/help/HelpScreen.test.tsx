@@ -184,3 +184,13 @@ describe('Get me home', () => {
     expect(server.getState().alerts).toMatchObject([{ isPractice: true }]);
   });
 });
+
+test('Help is one tap away from a screen that is two levels above the tabs', async () => {
+  await openHelp();
+  await pressButton('My calm plan');
+  await pressButton('Open breathing');
+
+  await pressButton('Help');
+
+  expect(await screen.findByRole('button', { name: 'Get me home' })).toBeOnTheScreen();
+});

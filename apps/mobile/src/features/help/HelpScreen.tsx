@@ -8,6 +8,7 @@ import { IconButton } from '../../components/IconButton';
 import { Column, EqualColumns, Row } from '../../components/Layout';
 import { TabScreen } from '../../components/TabScreen';
 import { Text } from '../../components/Text';
+import { useScrollToTopOnChange } from '../../components/use-scroll-to-top-on-change';
 import { useAppNavigation } from '../../navigation/use-app-navigation';
 import { useAppTheme } from '../../theme/theme';
 import { ContactList } from './calls/ContactList';
@@ -15,7 +16,6 @@ import { EmergencyCallButton } from './calls/EmergencyCallButton';
 import { GetMeHomeButton } from './GetMeHomeButton';
 import { LocationStatusNote } from './location/LocationStatusNote';
 import { OpenAlertBanner } from './OpenAlertBanner';
-import { useScrollToTopOnChange } from './use-scroll-to-top-on-change';
 
 const tiles = [
   { route: 'SendMessage', label: 'Send a message', icon: 'chat-circle-text', background: 'blue' },

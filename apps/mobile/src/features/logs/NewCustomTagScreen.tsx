@@ -3,20 +3,19 @@ import { useCustomTagForm } from '@daily-routine/client/feelings/use-custom-tag-
 import { tagCategories } from '@daily-routine/domain/feelings/schemas';
 import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
-import { Banner } from '../../components/Banner';
-import { Button } from '../../components/Button';
 import { Field } from '../../components/Field';
 import { FormTextField } from '../../components/FormTextField';
 import { RadioList } from '../../components/RadioList';
 import { StackScreen } from '../../components/StackScreen';
 import { useDiscardPrompt } from '../../components/use-discard-prompt';
 import { usePlatform } from '../../platform/platform-context';
+import { SaveFooter } from '../parent-mode/SaveFooter';
 
 const categoryOptions = tagCategories.map((value) => ({ value, label: tagCategoryLabels[value] }));
 
 export function NewCustomTagScreen(): ReactElement {
   const { toast } = usePlatform();
-  const { form, submitForm, isDirty, isSaving, errorMessage } = useCustomTagForm(() => {
+  const { form, isDirty, ...submission } = useCustomTagForm(() => {
     toast.show('Tag added');
     leaveScreen();
   });
@@ -24,11 +23,7 @@ export function NewCustomTagScreen(): ReactElement {
   const { field: category } = useController({ control: form.control, name: 'category' });
 
   return (
-    <StackScreen
-      title="New tag"
-      footer={<Button label="Add tag" isLoading={isSaving} onPress={submitForm} />}
-    >
-      {errorMessage !== null && <Banner tone="urgent" title={errorMessage} />}
+    <StackScreen title="New tag" footer={<SaveFooter label="Add tag" form={submission} />}>
       <FormTextField
         autoFocus
         control={form.control}

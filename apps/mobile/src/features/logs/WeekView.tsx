@@ -24,6 +24,7 @@ export function WeekView(): ReactElement {
       <Card>
         <Row>
           <IconButton
+            isRepeatable
             icon="caret-left"
             label="Previous week"
             background="background"
@@ -38,6 +39,7 @@ export function WeekView(): ReactElement {
             </Text>
           </Column>
           <IconButton
+            isRepeatable
             icon="caret-right"
             label="Next week"
             background="background"

@@ -45,7 +45,7 @@ export function AddLineButtons({ cardForm }: { cardForm: HelpCardForm }): ReactE
               key={line.text}
               leading={<PictureTile picture={line.icon} size={44} />}
               title={line.text}
-              trailing={<Icon name="plus" color="primary" />}
+              trailing={<Icon name="plus-circle" size={28} color="primary" />}
               onPress={() => {
                 setIsSheetOpen(false);
                 cardForm.addSuggestion(line);

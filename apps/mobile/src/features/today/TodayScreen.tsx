@@ -10,6 +10,7 @@ import { ListGroup } from '../../components/ListGroup';
 import { SectionHeader } from '../../components/SectionHeader';
 import { StarBadge } from '../../components/StarBadge';
 import { TabScreen } from '../../components/TabScreen';
+import { useScrollToTopOnChange } from '../../components/use-scroll-to-top-on-change';
 import { useDisplaySettings } from '../../theme/display-settings';
 import { useAppTheme } from '../../theme/theme';
 import { OpenAlertBanner } from '../help/OpenAlertBanner';
@@ -60,10 +61,13 @@ export function TodayScreen(): ReactElement {
   const isCollapsible = showsOneTask && currentTask !== undefined;
   const isCollapsed = isCollapsible && expandedDate !== today;
 
-  // The key returns the scroll position to the top on a new day.
+  // A new day or a completed task brings the current task's card back into view.
+  const todoCount = instances.filter((instance) => instance.state === 'todo').length;
+  const scrollRef = useScrollToTopOnChange(`${today}:${todoCount}`);
+
   return (
     <TabScreen
-      key={today}
+      scrollRef={scrollRef}
       title={formatWeekday(today)}
       subtitle={listSubtitleParts(today, instances).join(isLargeText ? '\n' : ' · ')}
       action={

@@ -8,6 +8,7 @@ import { Button } from '../../../components/Button';
 import { EqualColumns } from '../../../components/Layout';
 import { ReadAloudButton } from '../../../components/ReadAloudButton';
 import { StackScreen } from '../../../components/StackScreen';
+import { useScrollToTopOnChange } from '../../../components/use-scroll-to-top-on-change';
 import { useAppNavigation } from '../../../navigation/use-app-navigation';
 import { useAppTheme } from '../../../theme/theme';
 import { FirstContactButton } from '../calls/FirstContactButton';
@@ -19,7 +20,6 @@ import {
 } from '../status/headlines';
 import { StatusCard } from '../status/StatusCard';
 import { useParentsText } from '../use-parents-text';
-import { useScrollToTopOnChange } from '../use-scroll-to-top-on-change';
 import { describeDirections } from './describe-directions';
 import { DirectionsCard } from './DirectionsCard';
 import { SafeNowButton } from './SafeNowButton';

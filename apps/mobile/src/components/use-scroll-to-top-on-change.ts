@@ -1,7 +1,7 @@
 import { type RefObject, useEffect, useRef } from 'react';
 import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 
-/** Returns a screen's `scrollRef`. A change of `value` scrolls to the status at the top. */
+/** Returns a screen's `scrollRef`. A change of `value` scrolls to the top. */
 export function useScrollToTopOnChange(
   value: unknown,
 ): RefObject<KeyboardAwareScrollViewRef | null> {
