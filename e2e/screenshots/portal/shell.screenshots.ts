@@ -14,6 +14,10 @@ test('two children', async ({ openPortal, server, household, createHousehold }) 
   await portal.getByRole('link', { name: 'Open and reply' }).nth(1).waitFor();
   await capturePortal(portal, 'urgent-banners-and-switcher');
 
+  await portal.getByRole('button', { name: 'New contact' }).click();
+  await capturePortal(portal, 'urgent-banners-in-dialog');
+  await portal.getByRole('button', { name: 'Cancel' }).click();
+
   const viewport = { width: 360, height: 740 };
   await portal.setViewportSize(viewport);
   await portal.getByRole('button', { name: 'Open menu' }).click();

@@ -28,7 +28,8 @@ function useRestoreFocus(): void {
   useEffect(
     () => () => {
       const target = trigger?.isConnected ? trigger : findFocusFallback();
-      if (target instanceof HTMLElement) {
+      // If two dialogs close together, the outer one has already restored the focus.
+      if (target instanceof HTMLElement && document.activeElement === document.body) {
         target.focus({ preventScroll: true });
       }
     },
