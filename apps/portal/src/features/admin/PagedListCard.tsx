@@ -21,9 +21,9 @@ interface PagedListCardProps {
 }
 
 function formatRange(page: number, totalCount: number): string {
-  const firstPosition = (page - 1) * ADMIN_PAGE_SIZE + 1;
-  const lastPosition = Math.min(page * ADMIN_PAGE_SIZE, totalCount);
-  return `${numberFormat.format(firstPosition)}–${numberFormat.format(lastPosition)} of ${numberFormat.format(totalCount)}`;
+  const firstRowNumber = (page - 1) * ADMIN_PAGE_SIZE + 1;
+  const lastRowNumber = Math.min(page * ADMIN_PAGE_SIZE, totalCount);
+  return `${numberFormat.format(firstRowNumber)}–${numberFormat.format(lastRowNumber)} of ${numberFormat.format(totalCount)}`;
 }
 
 export function PagedListCard({

@@ -12,7 +12,7 @@ import { Icon } from '../../components/Icon';
 import { PageHeader } from '../../components/PageHeader';
 import { SectionCard } from '../../components/SectionCard';
 import { AcknowledgeButton } from './AcknowledgeButton';
-import classes from './alerts.module.css';
+import classes from './Alerts.module.css';
 import { LocationCard } from './LocationCard';
 import { ReplyCard } from './ReplyCard';
 

@@ -13,7 +13,7 @@ import { PageHeader } from '../../components/PageHeader';
 import { SectionCard } from '../../components/SectionCard';
 import { AcknowledgeButton } from './AcknowledgeButton';
 import { AlertList } from './AlertList';
-import classes from './alerts.module.css';
+import classes from './Alerts.module.css';
 import { LocationCard } from './LocationCard';
 
 function InboxFooter({ inbox }: { inbox: AlertInbox }): ReactElement | null {

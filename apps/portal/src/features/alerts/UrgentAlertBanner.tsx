@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { Link, useMatch } from 'react-router';
 import { Banner } from '../../components/Banner';
 import { useTitlePrefix } from '../../components/use-page-title';
-import classes from './alerts.module.css';
+import classes from './Alerts.module.css';
 
 function useBannerAlerts(): UrgentAlert[] {
   const openAlertId = useMatch('/alerts/:alertId')?.params.alertId;

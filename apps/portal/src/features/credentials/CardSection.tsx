@@ -5,10 +5,10 @@ import { Button } from '@mantine/core';
 import { useDisclosure } from '@mantine/hooks';
 import type { ReactElement } from 'react';
 import { DeleteDialog } from '../../components/DeleteDialog';
+import { GuideList } from '../../components/GuideList';
 import { IconTile } from '../../components/IconTile';
 import { ListRow, RowList } from '../../components/ListRow';
 import { SectionCard } from '../../components/SectionCard';
-import { GuideList } from './GuideList';
 
 function RemoveCardDialog({ onClose }: { onClose: () => void }): ReactElement {
   const { title, description, success } = credentialMessages.cardRemoval;

@@ -4,10 +4,10 @@ import { useNow } from '@daily-routine/client/time/hooks';
 import { Button } from '@mantine/core';
 import { useDisclosure } from '@mantine/hooks';
 import type { ReactElement } from 'react';
+import { GuideList } from '../../components/GuideList';
 import { IconTile } from '../../components/IconTile';
 import { ListRow, RowList } from '../../components/ListRow';
 import { SectionCard } from '../../components/SectionCard';
-import { GuideList } from './GuideList';
 import { PinDialog } from './PinDialog';
 
 export function PinSection(): ReactElement {

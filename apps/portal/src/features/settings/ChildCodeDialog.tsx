@@ -7,8 +7,8 @@ import { Banner } from '../../components/Banner';
 import { Dialog } from '../../components/Dialog';
 import { DialogFooter } from '../../components/DialogFooter';
 import { EmptyState } from '../../components/EmptyState';
+import { GuideList } from '../../components/GuideList';
 import { LoadingSkeleton } from '../../components/LoadingSkeleton';
-import { GuideList } from '../credentials/GuideList';
 
 const messages = settingsMessages.childCode;
 

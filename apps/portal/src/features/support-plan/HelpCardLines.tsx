@@ -50,7 +50,7 @@ function LineRow({ cardForm, index }: HelpCardLinesProps & { index: number }): R
   );
 }
 
-function Suggestions({ cardForm }: HelpCardLinesProps): ReactElement {
+function SuggestedLines({ cardForm }: HelpCardLinesProps): ReactElement {
   return (
     <Input.Wrapper label={helpCardMessages.suggestions} labelElement="div">
       <Group gap={6}>
@@ -93,7 +93,7 @@ export function HelpCardLines({ cardForm }: HelpCardLinesProps): ReactElement {
           {helpCardMessages.limitReached}
         </Text>
       ) : (
-        <Suggestions cardForm={cardForm} />
+        <SuggestedLines cardForm={cardForm} />
       )}
     </>
   );

@@ -1,7 +1,7 @@
 import type { IconName } from '@daily-routine/design/icons';
 import { Group, Stack, Text, Title } from '@mantine/core';
 import type { ReactElement } from 'react';
-import { Icon } from '../../components/Icon';
+import { Icon } from './Icon';
 
 interface GuideListProps {
   title: string;
