@@ -1,11 +1,12 @@
 import { addMilliseconds, HOUR_MS } from '@daily-routine/domain/common/dates';
 import { SILENCE_THRESHOLD_HOURS } from '@daily-routine/domain/devices/selectors';
+import type { ServerContext } from '../context';
 import type { Database } from '../database/database';
 import type { CronJob } from '../jobs/job';
 import { createSilentPhoneNotice } from './messages';
 import { notifyParents } from './notify-parents';
 
-/** Marks and returns each child's latest phone if it watches places and has newly fallen silent. */
+/** Marks and returns each child's latest phone if it watches places and has an unreported silence. */
 function markSilentPhones(
   transaction: Database,
   now: string,
@@ -47,21 +48,18 @@ function markSilentPhones(
     .execute();
 }
 
+async function reportSilentPhones({ database, clock }: ServerContext): Promise<void> {
+  await database.transaction().execute(async (transaction) => {
+    for (const { householdId, childName } of await markSilentPhones(transaction, clock.getNow())) {
+      const notice = createSilentPhoneNotice(childName);
+      await notifyParents(transaction, { type: 'phone_silent', householdId }, notice);
+    }
+  });
+}
+
 export const reportSilentPhonesJob: CronJob = {
   name: 'report_silent_phones',
   workerPool: 'general',
   schedule: '*/10 * * * *',
-  run: ({ database, clock }) =>
-    database.transaction().execute(async (transaction) => {
-      for (const { householdId, childName } of await markSilentPhones(
-        transaction,
-        clock.getNow(),
-      )) {
-        await notifyParents(
-          transaction,
-          { type: 'phone_silent', householdId },
-          createSilentPhoneNotice(childName),
-        );
-      }
-    }),
+  run: reportSilentPhones,
 };

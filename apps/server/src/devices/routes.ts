@@ -14,7 +14,12 @@ import { ForbiddenError } from '../http/errors';
 import { registerEndpoint } from '../http/register-endpoint';
 import { listDevices, updateDeviceStatus } from './queries';
 
-export function registerDeviceRoutes(server: FastifyInstance, { database }: ServerContext): void {
+export function registerDeviceRoutes(server: FastifyInstance, context: ServerContext): void {
+  registerSessionRoutes(server, context);
+  registerPreferenceRoutes(server, context);
+}
+
+function registerSessionRoutes(server: FastifyInstance, { database }: ServerContext): void {
   registerEndpoint(server, reportDeviceStatusEndpoint, async ({ session, body }) => {
     await database
       .transaction()
@@ -47,7 +52,9 @@ export function registerDeviceRoutes(server: FastifyInstance, { database }: Serv
       .execute((transaction) => endSession(transaction, device.sessionId));
     return {};
   });
+}
 
+function registerPreferenceRoutes(server: FastifyInstance, { database }: ServerContext): void {
   registerEndpoint(server, getNotificationPreferencesEndpoint, ({ session }) =>
     database
       .selectFrom('householdMembers')

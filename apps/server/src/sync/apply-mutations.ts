@@ -91,10 +91,11 @@ async function applyInTransaction(
     return applyUnderLock(transaction, actor, envelopes, clock.getNow());
   });
 
-  for (const eventName of mutations.flatMap(
-    ({ mutation }) => analyticsEventNames[mutation.name] ?? [],
-  )) {
-    analyticsClient.trackEvent(eventName);
+  for (const { mutation } of mutations) {
+    const eventName = analyticsEventNames[mutation.name];
+    if (eventName !== undefined) {
+      analyticsClient.trackEvent(eventName);
+    }
   }
   const resultsById = new Map(results.map((result) => [result.id, result]));
   return envelopes.flatMap(({ id }) => resultsById.get(id) ?? []);

@@ -1,5 +1,5 @@
+import { listAlertMarkers } from '@daily-routine/client/alerts/alert-location';
 import { alertMessages } from '@daily-routine/client/alerts/messages';
-import { listAlertMarkers } from '@daily-routine/client/alerts/use-alert-details';
 import { useRecentAlerts } from '@daily-routine/client/alerts/use-alert-summaries';
 import { Box, Button } from '@mantine/core';
 import type { ReactElement } from 'react';
