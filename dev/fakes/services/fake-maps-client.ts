@@ -1,4 +1,4 @@
-import type { AddressQuery, Coordinates, WalkingRoute } from '@daily-routine/domain/maps/schemas';
+import type { Coordinates, WalkingRoute } from '@daily-routine/domain/maps/schemas';
 import {
   MapsUnavailableError,
   type MapsClient,
@@ -12,8 +12,6 @@ const WALKING_SPEED_M_PER_SECOND = 1.25;
 
 /** An in-memory client for server tests. To exercise the real client, use `startFakeTomTom`. */
 export interface FakeMapsClient extends MapsClient {
-  addressQueries: AddressQuery[];
-  routeRequests: { origin: Coordinates; destination: Coordinates }[];
   setMode(mode: ServiceMode): void;
 }
 
@@ -38,8 +36,6 @@ function createStraightRoute(origin: Coordinates, destination: Coordinates): Wal
 
 export function createFakeMapsClient(): FakeMapsClient {
   const { setMode, waitForMode } = createModeSwitch();
-  const addressQueries: FakeMapsClient['addressQueries'] = [];
-  const routeRequests: FakeMapsClient['routeRequests'] = [];
 
   async function requireWorkingMode(): Promise<void> {
     if ((await waitForMode()) === 'failing') {
@@ -48,8 +44,6 @@ export function createFakeMapsClient(): FakeMapsClient {
   }
 
   return {
-    addressQueries,
-    routeRequests,
     setMode,
     getTileConfig: () => ({
       tileUrl: 'https://maps.invalid/{z}/{x}/{y}.png',
@@ -58,7 +52,6 @@ export function createFakeMapsClient(): FakeMapsClient {
       attributionUrl: 'https://maps.invalid/copyrights',
     }),
     async searchAddresses(query) {
-      addressQueries.push(query);
       await requireWorkingMode();
       return Object.entries(landmarks)
         .map(([id, { name, address, coordinates }]) => ({ id, name, text: address, coordinates }))
@@ -74,7 +67,6 @@ export function createFakeMapsClient(): FakeMapsClient {
       return landmark?.address ?? null;
     },
     async findWalkingRoute(origin, destination) {
-      routeRequests.push({ origin, destination });
       await requireWorkingMode();
       const route = createStraightRoute(origin, destination);
       return route.distanceM > MAX_ROUTE_DISTANCE_M ? null : route;
