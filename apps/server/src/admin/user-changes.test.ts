@@ -40,7 +40,7 @@ describe('disabling an account', () => {
     expect(await socket.closeCode).toBe(SOCKET_CLOSE_REAUTHENTICATE);
   });
 
-  test('ends its sessions for good', async ({ admin, household: { parent }, isSignedIn }) => {
+  test('ends its sessions permanently', async ({ admin, household: { parent }, isSignedIn }) => {
     await setActive(admin, parent, false);
     await setActive(admin, parent, true);
 

@@ -7,7 +7,7 @@ import { enqueueEmail } from './send-email-job';
 const to = 'mum@example.org';
 const invitation = { subject: 'Invitation', heading: '', paragraphs: [] };
 
-test('an urgent email overtakes queued ones', async ({ database, runJobs, emailSender }) => {
+test('an urgent email is sent before queued ones', async ({ database, runJobs, emailSender }) => {
   await enqueueEmail(database, to, invitation);
   await enqueueEmail(database, to, { ...invitation, subject: 'Alert', isUrgent: true });
 

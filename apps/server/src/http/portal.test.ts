@@ -23,7 +23,7 @@ test.for(['/', '/admin/households?search=a.b'])(
   },
 );
 
-test('an asset is cached for good', async ({ server }) => {
+test('an asset is cached as immutable', async ({ server }) => {
   const { headers } = await server.inject('/assets/index-1a2b.js');
 
   expect(headers['cache-control']).toContain('immutable');

@@ -89,7 +89,7 @@ test('hanging email jobs do not delay an alert job', async ({ context, database,
   await expect.poll(() => alertJob.payloads).toEqual(['alert']);
 });
 
-test('workers carry on after their connections are terminated during a job', async ({
+test('workers continue after their connections are terminated during a job', async ({
   context,
   database,
   databaseUrl,
@@ -105,7 +105,7 @@ test('workers carry on after their connections are terminated during a job', asy
   await expect.poll(() => laterJob.payloads).toEqual(['alert']);
 });
 
-test('workers carry on after their first query fails', async ({ context, database }) => {
+test('workers continue after their first query fails', async ({ context, database }) => {
   // graphile-worker prints the error of each worker that it stops.
   const traceSpy = vi.spyOn(console, 'trace').mockReturnValue();
   onTestFinished(() => traceSpy.mockRestore());

@@ -127,7 +127,7 @@ test('sockets close when the LISTEN connection drops', async ({
   expect(await socket.closeCode).toBe(SOCKET_CLOSE_TRY_AGAIN_LATER);
 });
 
-test('messages flow again once the LISTEN connection is restored', async ({
+test('messages are delivered again once the LISTEN connection is restored', async ({
   server,
   database,
   databaseUrl,

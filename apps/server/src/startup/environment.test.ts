@@ -11,7 +11,7 @@ const requiredVariables = {
   TOMTOM_TILE_KEY: 'tile-key',
 };
 
-function parseWith(overrides: Record<string, string>) {
+function parseWithOverrides(overrides: Record<string, string>) {
   return parseEnvironment(serverEnvironmentSchema, { ...requiredVariables, ...overrides });
 }
 
@@ -24,7 +24,7 @@ test('one error names every missing variable', () => {
 });
 
 test('an empty variable counts as missing', () => {
-  expect(() => parseWith({ AUTH_SECRET: '' })).toThrow('AUTH_SECRET is missing');
+  expect(() => parseWithOverrides({ AUTH_SECRET: '' })).toThrow('AUTH_SECRET is missing');
 });
 
 test.for([
@@ -36,15 +36,15 @@ test.for([
   ['TRUSTED_PROXIES', 'true'],
   ['LOG_LEVEL', 'verbose'],
 ] as const)('%s=%s is refused by name', ([name, value]) => {
-  expect(() => parseWith({ [name]: value })).toThrow(`${name} must`);
+  expect(() => parseWithOverrides({ [name]: value })).toThrow(`${name} must`);
 });
 
 test('PUBLIC_URL loses its trailing slash', () => {
-  expect(parseWith({}).PUBLIC_URL).toBe('https://routine.example.org');
+  expect(parseWithOverrides({}).PUBLIC_URL).toBe('https://routine.example.org');
 });
 
 test('TRUSTED_PROXIES is a list of addresses and ranges', () => {
-  expect(parseWith({ TRUSTED_PROXIES: '::1, 10.0.0.0/8' }).TRUSTED_PROXIES).toEqual([
+  expect(parseWithOverrides({ TRUSTED_PROXIES: '::1, 10.0.0.0/8' }).TRUSTED_PROXIES).toEqual([
     '::1',
     '10.0.0.0/8',
   ]);

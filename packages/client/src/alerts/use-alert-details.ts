@@ -11,7 +11,7 @@ import { describeLocation, type AlertLocation } from './alert-location';
 import { alertMessages } from './messages';
 import { getAlertPicture } from './use-alert-summaries';
 
-const NOTABLE_DELAY_MS = 2 * MINUTE_MS;
+const MIN_DISPLAYED_DELAY_MS = 2 * MINUTE_MS;
 
 export interface AlertDetails {
   title: string;
@@ -30,7 +30,7 @@ function listEvents(alert: Alert, childName: string): { timestamp: string; text:
   const firstText =
     alert.kind === 'lost' ? `${childName} tapped “Get me home”` : getAlertTitle(alert, childName);
   const events = [{ timestamp: createdAt, text: firstText }];
-  if (getMillisecondsBetween(createdAt, receivedAt) >= NOTABLE_DELAY_MS) {
+  if (getMillisecondsBetween(createdAt, receivedAt) >= MIN_DISPLAYED_DELAY_MS) {
     events.push({ timestamp: receivedAt, text: 'The alert reached you' });
   }
   if (requestedAt !== createdAt) {

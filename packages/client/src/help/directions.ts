@@ -9,7 +9,7 @@ const MAX_WALK_SECONDS = 30 * 60;
 const MAX_STRAIGHT_LINE_M = 1800;
 const ARRIVAL_DISTANCE_M = 30;
 const MAX_ARRIVAL_ACCURACY_M = 100;
-/** Directions from a vaguer fix could lead away from the destination. */
+/** Directions from a less accurate fix could lead away from the destination. */
 const MAX_USABLE_ACCURACY_M = 500;
 
 /** What "Get me home" shows under its status card. */

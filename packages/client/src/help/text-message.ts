@@ -12,9 +12,9 @@ export function buildTextMessage(request: HelpRequest, now: string): string {
   }
   const text =
     request.kind === 'lost' ? 'I need help getting home' : helpMessageTexts[request.message];
-  const whereabouts =
+  const positionText =
     position === null
       ? ''
       : ` I was here ${formatAge(position.recordedAt, now)}: ${getMapUrl(position)}`;
-  return `${prefix}${text}.${whereabouts}`;
+  return `${prefix}${text}.${positionText}`;
 }

@@ -14,7 +14,7 @@ const RESPONSE_TIMEOUT_MS = 10 * SECOND_MS;
 
 /**
  * Keeps an authenticated WebSocket open, with a heartbeat and reconnection.
- * @returns The function that closes it for good.
+ * @returns The function that closes it permanently.
  */
 export function openConnection(
   { network, apiUrl }: Pick<ClientDependencies, 'network' | 'apiUrl'>,

@@ -1,7 +1,7 @@
 import type { Reward, RewardFields } from '@daily-routine/domain/rewards/schemas';
 
 /** A household with this many rewards needs no more help to start. */
-const ESTABLISHED_REWARD_COUNT = 4;
+const REWARD_COUNT_THRESHOLD = 4;
 
 const rewardIdeas: RewardFields[] = [
   { title: 'Game time', icon: 'video-game', cost: 8 },
@@ -14,7 +14,7 @@ const rewardIdeas: RewardFields[] = [
 
 /** Lists the ideas that are not among `rewards` yet. */
 export function listRewardIdeas(rewards: Reward[]): RewardFields[] {
-  if (rewards.length >= ESTABLISHED_REWARD_COUNT) {
+  if (rewards.length >= REWARD_COUNT_THRESHOLD) {
     return [];
   }
   return rewardIdeas.filter((idea) => !rewards.some(({ title }) => title === idea.title));

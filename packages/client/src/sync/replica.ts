@@ -18,7 +18,7 @@ import {
   type OutboxEntry,
   type RejectedMutation,
 } from './stored-schemas';
-import { applyResult, openSnapshot } from './visible-state';
+import { applyResult, computeVisibleState } from './visible-state';
 
 /** The state that screens show, and the household's date when it was computed. */
 export interface VisibleState {
@@ -91,7 +91,7 @@ export function createReplica({ storage, keyPrefix, clock, userId }: ReplicaOpti
       .filter((entry) => !answeredIds.has(entry.id))
       .reduce(
         (visible, entry) => applyResult(visible, runEntry(visible, entry, now), now),
-        openSnapshot(snapshot.state, now),
+        computeVisibleState(snapshot.state, now),
       );
   }
 

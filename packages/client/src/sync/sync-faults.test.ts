@@ -123,7 +123,7 @@ test('a clock that is years fast closes only the days that a snapshot holds', ()
   expect(device.getVisibleState().taskInstances).toHaveLength(HISTORY_DAY_COUNT);
 });
 
-test('the correction of a fast clock ends when that clock is set right offline', async () => {
+test('the correction of a fast clock ends when that clock is reset offline', async () => {
   const deviceClock = createFakeClock('2028-01-11T07:00:00.000Z');
   device.dependencies.clock = deviceClock;
   device.restartClient();

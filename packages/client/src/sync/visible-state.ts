@@ -7,8 +7,8 @@ import { closePastDays } from '@daily-routine/domain/tasks/day-close';
 import type { VisibleState } from './replica';
 
 /** Returns the server's `state` as it stands at `now`, with the days before that closed. */
-export function openSnapshot(state: HouseholdState, now: string): VisibleState {
-  return openToday(replaceUnknownTimeZone(state), now);
+export function computeVisibleState(state: HouseholdState, now: string): VisibleState {
+  return closeDaysBefore(replaceUnknownTimeZone(state), now);
 }
 
 /** A mutation that is rejected on replay has no effect; the server decides what happens to it. */
@@ -22,7 +22,7 @@ export function applyResult(
   }
   const state = applyChanges(visible.state, result.changes);
   const isSameZone = state.household.timeZone === visible.state.household.timeZone;
-  return isSameZone ? { state, today: visible.today } : openToday(state, now);
+  return isSameZone ? { state, today: visible.today } : closeDaysBefore(state, now);
 }
 
 /** An old phone can lack a zone that a parent's browser offers, such as Europe/Kyiv. */
@@ -43,7 +43,7 @@ function skipOldDays(state: HouseholdState, today: string): HouseholdState {
     : state;
 }
 
-function openToday(state: HouseholdState, now: string): VisibleState {
+function closeDaysBefore(state: HouseholdState, now: string): VisibleState {
   const today = getHouseholdDate(state, now);
   const recentState = skipOldDays(state, today);
   return { state: applyChanges(recentState, closePastDays(recentState, today)), today };

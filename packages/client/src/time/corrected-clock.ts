@@ -42,7 +42,7 @@ export function createCorrectedClock(deviceClock: Clock, storage: JsonStorage): 
   function getNow(): string {
     const deviceNow = deviceClock.getNow();
     const correctedNow = addMilliseconds(deviceNow, correction.offsetMs);
-    // It cannot be earlier than the measurement, so a fast clock has been set right since then.
+    // It cannot be earlier than the measurement, so a fast clock has been corrected since then.
     if (correctedNow < correction.measuredAt && deviceNow >= correction.measuredAt) {
       setCorrection(noCorrection);
       return deviceNow;

@@ -27,7 +27,7 @@ export function canReplyTo(alert: Alert): boolean {
   return isHelpAlert(alert) && alert.safeAt === null;
 }
 
-/** Newest first, by the server's clock, so that a phone with a slow clock cannot bury an alert. */
+/** Newest first by `receivedAt`, because `createdAt` depends on the phone's clock. */
 export function sortAlerts(alerts: readonly Alert[]): Alert[] {
   return sortByKey(alerts, (alert) => alert.receivedAt + alert.createdAt + alert.id, 'descending');
 }

@@ -11,7 +11,7 @@ const newContact = {
   fields: { name: 'Jo', phone: '+442079460999', icon: null },
 };
 
-function listRanking({ state }: HouseholdFixture) {
+function listPriorities({ state }: HouseholdFixture) {
   return listContacts(state).map(({ priority, name }) => `${priority} ${name}`);
 }
 
@@ -20,7 +20,7 @@ test('a new contact has the lowest priority', () => {
 
   household.runAsParent('createContact', newContact);
 
-  expect(listRanking(household)).toEqual(['1 Mum', '2 Dad', '3 Gran', '4 Jo']);
+  expect(listPriorities(household)).toEqual(['1 Mum', '2 Dad', '3 Gran', '4 Jo']);
 });
 
 test('saving a new contact twice adds it once', () => {
@@ -29,7 +29,7 @@ test('saving a new contact twice adds it once', () => {
   household.runAsParent('createContact', newContact);
   household.runAsParent('createContact', newContact);
 
-  expect(listRanking(household)).toEqual(['1 Jo']);
+  expect(listPriorities(household)).toEqual(['1 Jo']);
 });
 
 test('a sixth contact is refused', () => {
@@ -56,7 +56,7 @@ test('moving a contact shifts the others', () => {
 
   household.runAsParent('moveContact', { contactId: gran.id, priority: 1 });
 
-  expect(listRanking(household)).toEqual(['1 Gran', '2 Mum', '3 Dad']);
+  expect(listPriorities(household)).toEqual(['1 Gran', '2 Mum', '3 Dad']);
 });
 
 test('moving a contact past the end makes it the last', () => {
@@ -64,7 +64,7 @@ test('moving a contact past the end makes it the last', () => {
 
   household.runAsParent('moveContact', { contactId: mum.id, priority: 5 });
 
-  expect(listRanking(household)).toEqual(['1 Dad', '2 Gran', '3 Mum']);
+  expect(listPriorities(household)).toEqual(['1 Dad', '2 Gran', '3 Mum']);
 });
 
 test('deleting the first contact promotes the next', () => {
@@ -72,7 +72,7 @@ test('deleting the first contact promotes the next', () => {
 
   household.runAsParent('deleteContact', { contactId: mum.id });
 
-  expect(listRanking(household)).toEqual(['1 Dad', '2 Gran']);
+  expect(listPriorities(household)).toEqual(['1 Dad', '2 Gran']);
 });
 
 test('a number corrected offline survives a later reordering', () => {

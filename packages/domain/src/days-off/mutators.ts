@@ -27,7 +27,7 @@ const saveDayOff = defineMutator({
       return result;
     }
     // A range can cover closed days: a sick day entered afterwards, or an edit that synced late.
-    const excusedInstances = state.taskInstances.filter(
+    const coveredInstances = state.taskInstances.filter(
       (instance) =>
         instance.state === 'missed' &&
         instance.completedAt === null &&
@@ -35,7 +35,7 @@ const saveDayOff = defineMutator({
     );
     return acceptMutation(
       ...result.changes,
-      ...excusedInstances.map(({ id }) => deleteRow('taskInstances', id)),
+      ...coveredInstances.map(({ id }) => deleteRow('taskInstances', id)),
     );
   },
 });

@@ -11,23 +11,23 @@ import { canDeletePlace, findHome } from './selectors';
 export const PLACE_LIMIT_MESSAGE = `A phone can watch up to ${MAX_PLACE_COUNT} places. Delete one to add another.`;
 export const HOME_REQUIRED_MESSAGE = 'One place must be home. Mark another place as home first.';
 
-/** Extends or rejects `write`, which sets `isHome` on `placeId`, so that exactly one home remains. */
-function keepOneHome(
+/** Extends or rejects `result`, which sets `isHome` on `placeId`, so that exactly one home remains. */
+function enforceSingleHome(
   state: HouseholdState,
   placeId: string,
   isHome: boolean | undefined,
-  write: MutatorResult,
+  result: MutatorResult,
 ): MutatorResult {
-  if (write.status === 'rejected' || isHome === undefined) {
-    return write;
+  if (result.status === 'rejected' || isHome === undefined) {
+    return result;
   }
   const home = findHome(state);
   if (home === undefined || home.id === placeId) {
-    return isHome ? write : rejectMutation('home_required', HOME_REQUIRED_MESSAGE);
+    return isHome ? result : rejectMutation('home_required', HOME_REQUIRED_MESSAGE);
   }
   return isHome
-    ? acceptMutation(putRow('places', { ...home, isHome: false }), ...write.changes)
-    : write;
+    ? acceptMutation(putRow('places', { ...home, isHome: false }), ...result.changes)
+    : result;
 }
 
 const createPlace = defineMutator({
@@ -39,10 +39,10 @@ const createPlace = defineMutator({
     if (existingPlace === undefined && state.places.length >= MAX_PLACE_COUNT) {
       return rejectMutation('limit_reached', PLACE_LIMIT_MESSAGE);
     }
-    const write = existingPlace
+    const result = existingPlace
       ? editRow('places', existingPlace, fields, createdAt)
       : acceptMutation(putRow('places', { id: placeId, ...fields, updatedAt: createdAt }));
-    return keepOneHome(state, placeId, fields.isHome, write);
+    return enforceSingleHome(state, placeId, fields.isHome, result);
   },
 });
 
@@ -55,7 +55,12 @@ const updatePlace = defineMutator({
     if (place === undefined) {
       return rejectMutation('not_found', 'This place has been deleted.');
     }
-    return keepOneHome(state, placeId, fields.isHome, editRow('places', place, fields, createdAt));
+    return enforceSingleHome(
+      state,
+      placeId,
+      fields.isHome,
+      editRow('places', place, fields, createdAt),
+    );
   },
 });
 

@@ -209,7 +209,7 @@ describe('email', () => {
     ]);
   });
 
-  test('and push hold no coordinates or address', async ({
+  test('holds no coordinates or address, and neither does the push', async ({
     alerts,
     lostRequest,
     emailSender,

@@ -4,7 +4,7 @@ import { clearPushToken } from '../queries';
 import type { HouseholdPush } from './household-push';
 
 const TTL_SECONDS = 24 * 60 * 60;
-/** A child must not get "Stay there" when a flat phone is switched on hours later. */
+/** A child must not get "Stay there" when their phone reconnects hours later. */
 const REPLY_TTL_SECONDS = 60 * 60;
 
 interface PushResult {
