@@ -5,7 +5,7 @@ import {
 } from '@daily-routine/domain/alerts/testing/builders';
 import { reportTransitionEndpoint } from '@daily-routine/domain/geofencing/endpoints';
 import type { Transition } from '@daily-routine/domain/geofencing/schemas';
-import { expect } from 'vitest';
+import { describe, expect } from 'vitest';
 import { test as alertTest } from './testing/fixtures';
 
 function getTimestamp(time: string): string {
@@ -79,13 +79,18 @@ test('a second exit within the window raises no alert if the child returns', asy
   expect(await home.listAlertTimesAt('08:10')).toEqual(['08:00']);
 });
 
-test('a second exit within the window is raised when the window ends if the child stays out', async ({
-  home,
-}) => {
-  await home.reportTransitions([buildExit('08:00'), buildEnter('08:02'), buildExit('08:05')]);
+describe('a second exit within the window, if the child stays out,', () => {
+  test.beforeEach(({ home }) =>
+    home.reportTransitions([buildExit('08:00'), buildEnter('08:02'), buildExit('08:05')]),
+  );
 
-  expect(await home.listAlertTimesAt('08:09')).toEqual(['08:00']);
-  expect(await home.listAlertTimesAt('08:10')).toEqual(['08:00', '08:05']);
+  test('raises no alert before the window ends', async ({ home }) => {
+    expect(await home.listAlertTimesAt('08:09')).toEqual(['08:00']);
+  });
+
+  test('raises an alert with its original time when the window ends', async ({ home }) => {
+    expect(await home.listAlertTimesAt('08:10')).toEqual(['08:00', '08:05']);
+  });
 });
 
 test('the position of a suppressed transition is not stored', async ({ home, alerts }) => {

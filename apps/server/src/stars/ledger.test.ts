@@ -1,4 +1,4 @@
-import { listLedgerEntriesEndpoint } from '@daily-routine/domain/stars/endpoints';
+import { LEDGER_PAGE_SIZE, listLedgerEntriesEndpoint } from '@daily-routine/domain/stars/endpoints';
 import { buildLedgerEntry } from '@daily-routine/domain/stars/testing/build-ledger-entry';
 import { expect } from 'vitest';
 import type { Database } from '../database/database';
@@ -34,7 +34,12 @@ test('pages have no duplicate or gap when timestamps are equal and an entry arri
 
   const pagedIds = [...firstPage.entries, ...secondPage.entries].map(({ id }) => id);
   expect(pagedIds.sort()).toEqual(expectedIds.sort());
-  expect(secondPage.nextCursor).toBeNull();
+});
+
+test('a full last page has no cursor', async ({ database, household }) => {
+  await insertEntries(database, household.id, Array<string>(LEDGER_PAGE_SIZE).fill('2026-12-01'));
+
+  expect((await fetchPage(household)).nextCursor).toBeNull();
 });
 
 test('beforeDate lists the earlier dates, newest first', async ({ database, household }) => {

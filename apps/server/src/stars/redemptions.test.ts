@@ -54,9 +54,7 @@ test('two declines at once refund once', async ({ household }) => {
   expect((await syncAs(household, 'child')).state.household.starBalance).toBe(10);
 });
 
-test('only a whole cost from 1 to 500 is saved, and the balance is unchanged', async ({
-  household,
-}) => {
+describe('rewards with the costs "abc", "", -5, 0, 1.5, 501, 1 and 500', () => {
   const costs = ['abc', '', -5, 0, 1.5, 501, 1, 500] as number[];
   const creations = costs.map((cost) =>
     buildEnvelope('createReward', {
@@ -65,11 +63,18 @@ test('only a whole cost from 1 to 500 is saved, and the balance is unchanged', a
     }),
   );
 
-  const { state } = await syncAs(household, 'parent', ...creations);
+  test('are saved only for 1 and 500', async ({ household }) => {
+    const { state } = await syncAs(household, 'parent', ...creations);
 
-  const newRewards = state.rewards.filter(({ id }) => id !== rewardId);
-  expect(newRewards.map(({ cost }) => cost).sort()).toEqual([1, 500]);
-  expect(state.household.starBalance).toBe(10);
+    const newRewards = state.rewards.filter(({ id }) => id !== rewardId);
+    expect(newRewards.map(({ cost }) => cost).sort()).toEqual([1, 500]);
+  });
+
+  test('leave the balance unchanged', async ({ household }) => {
+    const { state } = await syncAs(household, 'parent', ...creations);
+
+    expect(state.household.starBalance).toBe(10);
+  });
 });
 
 describe('a redemption older than the snapshot', () => {
