@@ -51,13 +51,13 @@ const redeemReward = defineMutator({
     if (cost !== expectedCost) {
       return rejectMutation(
         'cost_changed',
-        `The cost of "${title}" changed from ${expectedCost} to ${cost}. You still have your stars.`,
+        `The cost of “${title}” changed from ${expectedCost} to ${cost}. You still have your stars.`,
       );
     }
     if (cost > state.household.starBalance) {
       return rejectMutation(
         'insufficient_balance',
-        `You do not have enough stars for "${title}" yet.`,
+        `You do not have enough stars for “${title}” yet.`,
       );
     }
     const sharedFields = { title, icon, date: getHouseholdDate(state, createdAt), createdAt };
@@ -132,7 +132,7 @@ function decideRedemption(
   if (state !== 'pending') {
     return rejectMutation(
       'already_decided',
-      `The swap for "${title}" ${earlierDecisionTexts[state]}`,
+      `The swap for “${title}” ${earlierDecisionTexts[state]}`,
     );
   }
   const update = putRow('redemptions', {

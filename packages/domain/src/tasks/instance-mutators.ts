@@ -11,7 +11,7 @@ const instanceKeyEntries = { taskId: uuidSchema, date: dateSchema };
 const unknownTaskRejection = rejectMutation('not_found', 'This task is not there any more.');
 const futureDateRejection = rejectMutation(
   'future_date',
-  "That day has not started yet. Check the phone's date and time.",
+  'That day has not started yet. Check the phone’s date and time.',
 );
 
 const completeTask = defineMutator({
@@ -33,7 +33,7 @@ const completeTask = defineMutator({
     if (date < today && date < getLocalDate(createdAt, createdInTimeZone)) {
       return rejectMutation(
         'day_ended',
-        `The day for "${instance.title}" has ended. A parent can still check it.`,
+        `The day for “${instance.title}” has ended. A parent can still check it.`,
       );
     }
     return acceptMutation(
@@ -61,7 +61,7 @@ const undoCompletion = defineMutator({
 });
 
 const returnTask = defineMutator({
-  label: 'Answering "Not yet"',
+  label: 'Answering “Not yet”',
   requiredRole: 'parent',
   input: v.object({ ...instanceKeyEntries, reason: reasonSchema }),
   getHistoryScope: ({ date, taskId }) => ({ date, taskId }),
@@ -128,7 +128,7 @@ function reopenInstance(
   if (instance.state === 'done') {
     return rejectMutation(
       'already_validated',
-      `"${instance.title}" has already been checked. The stars stay.`,
+      `“${instance.title}” has already been checked. The stars stay.`,
     );
   }
   if (instance.state !== 'awaiting') {
