@@ -5,7 +5,7 @@ import { ApiError, NetworkError } from './errors';
 
 const DEFAULT_TIMEOUT_MS = 15_000;
 
-export interface HttpRequest<Result> {
+interface HttpRequest<Result> {
   method: string;
   /** Starts with `/api/`, and includes any query string. */
   path: string;

@@ -2,7 +2,7 @@ import * as v from 'valibot';
 import { createTextSchema, timestampSchema, uuidSchema } from '../common/schemas';
 import { coordinatesSchema } from '../maps/schemas';
 
-export const MAX_REPLY_LENGTH = 200;
+const MAX_REPLY_LENGTH = 200;
 export const POSITION_RETENTION_DAYS = 90;
 
 const helpMessageSchema = v.picklist([

@@ -1,8 +1,8 @@
 import * as v from 'valibot';
 import { createIntegerSchema, hex256Schema, timestampSchema, uuidSchema } from '../common/schemas';
 
-export const MIN_PIN_LENGTH = 4;
-export const MAX_PIN_LENGTH = 6;
+const MIN_PIN_LENGTH = 4;
+const MAX_PIN_LENGTH = 6;
 export const PIN_ITERATION_COUNT = 100_000;
 
 export type CredentialKind = 'pin' | 'nfc';
@@ -24,6 +24,5 @@ export const pinSchema = v.object({
   verifier: hex256Schema,
   updatedAt: timestampSchema,
 });
-export type Pin = v.InferOutput<typeof pinSchema>;
 
 export const cardSchema = v.object({ verifier: hex256Schema, updatedAt: timestampSchema });

@@ -11,7 +11,7 @@ import {
 
 export const MAX_INTENSITY = 5;
 export const MAX_NOTE_LENGTH = 500;
-export const MAX_TAGS_PER_ENTRY = 20;
+const MAX_TAGS_PER_ENTRY = 20;
 export const MAX_ENTRIES_PER_DAY = 100;
 export const MAX_CUSTOM_TAG_COUNT = 30;
 const MAX_TAG_LENGTH = 30;

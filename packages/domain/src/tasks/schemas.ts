@@ -21,7 +21,7 @@ export const titleSchema = createTextSchema('a title', MAX_TITLE_LENGTH);
 /** A parent's explanation of "Not yet" or of a declined reward. Empty means none was given. */
 export const reasonSchema = createOptionalTextSchema('a reason', MAX_REASON_LENGTH);
 
-export const taskStepSchema = v.object({
+const taskStepSchema = v.object({
   id: uuidSchema,
   title: titleSchema,
   icon: pictureSchema,
