@@ -1,4 +1,4 @@
-import { existsSync } from 'node:fs';
+import { existsSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 
 export const ROOT_DIRECTORY = join(import.meta.dirname, '..');
@@ -28,6 +28,17 @@ export function getLocalUrl(port: number): string {
   return `http://localhost:${port}`;
 }
 
-export function getExecutablePath(name: string): string {
-  return join(ROOT_DIRECTORY, 'node_modules', '.bin', name);
+/**
+ * Returns the script of the command that `packageName` installs under its own name. Run it with
+ * `process.execPath`, because Windows cannot spawn a script or the files in `node_modules/.bin`.
+ */
+export function getExecutablePath(packageName: string): string {
+  const packageDirectory = join(ROOT_DIRECTORY, 'node_modules', packageName);
+  const manifestText = readFileSync(join(packageDirectory, 'package.json'), 'utf8');
+  const { bin } = JSON.parse(manifestText) as { bin?: string | Record<string, string> };
+  const scriptPath = typeof bin === 'string' ? bin : bin?.[packageName];
+  if (scriptPath === undefined) {
+    throw new Error(`The package has no command of its own name: packageName=${packageName}`);
+  }
+  return join(packageDirectory, scriptPath);
 }

@@ -33,7 +33,9 @@ export async function runProductionBuild(buildArguments: string[] = []): Promise
   // Vitest sets NODE_ENV=test, under which Vite would bundle React's development build.
   const env = { ...process.env, NODE_ENV: undefined };
   const npmArguments = ['run', 'build', '--', '--', ...buildArguments];
-  await promisify(execFile)('npm', npmArguments, { cwd: ROOT_DIRECTORY, env });
+  // On Windows, npm is a batch file, which only a shell can run.
+  const shell = process.platform === 'win32';
+  await promisify(execFile)('npm', npmArguments, { cwd: ROOT_DIRECTORY, env, shell });
 }
 
 function createEnvironment(urls: ServiceUrls, publicUrl: string): Record<string, string> {

@@ -50,7 +50,7 @@ function startService({
   env,
   stdout = 'inherit',
 }: ServiceOptions): Service {
-  const childProcess = spawn(getExecutablePath(executable), args, {
+  const childProcess = spawn(process.execPath, [getExecutablePath(executable), ...args], {
     cwd: ROOT_DIRECTORY,
     env: { ...process.env, ...env },
     stdio: ['pipe', stdout, 'inherit'],
