@@ -6,7 +6,7 @@ import { createThrowawayDatabase } from '../database';
 import { seedDemoData } from './seed-demo-data';
 
 const FIRST_START_AT = '2027-01-12T16:20:00.000Z';
-const SECOND_START_AT = '2027-01-14T07:46:00.000Z';
+const SECOND_START_AT = '2027-01-14T07:30:00.000Z';
 const SEED_TIMEOUT_MS = 120_000;
 
 let database: Database;
@@ -43,6 +43,17 @@ test('no stars are earned after the present moment', async () => {
     .execute();
 
   expect(futureEntries).toEqual([]);
+});
+
+test("last night's task awaits a check in the early morning", async () => {
+  const instances = await database
+    .selectFrom('taskInstances')
+    .select('title')
+    .where('state', '=', 'awaiting')
+    .where('date', '=', '2027-01-13')
+    .execute();
+
+  expect(instances).toEqual([{ title: 'Get ready for bed' }]);
 });
 
 test('a second start does not repeat the tasks', async () => {

@@ -5,16 +5,14 @@ import {
   convertToUtc,
   getDaysBetween,
   getLocalDate,
+  getLocalTime,
   getWeekday,
   listDates,
 } from '@daily-routine/domain/common/dates';
 import { createServer } from '@daily-routine/server/src/create-server';
 import type { FastifyInstance } from 'fastify';
 import { createFakeClock, type FakeClock } from '../fakes/clock';
-import { createFakeAnalyticsClient } from '../fakes/services/fake-analytics-client';
-import { createFakeEmailSender } from '../fakes/services/fake-email-sender';
-import { createFakeMapsClient } from '../fakes/services/fake-maps-client';
-import { createFakePushSender } from '../fakes/services/fake-push-sender';
+import { createFakeServices } from '../fakes/services/fake-services';
 import { seedDemoDevices } from './demo-devices';
 import {
   DEMO_TIME_ZONE,
@@ -65,10 +63,7 @@ export async function seedDemoData(
       logLevel: 'error',
     },
     clock,
-    emailSender: createFakeEmailSender(),
-    pushSender: createFakePushSender(),
-    mapsClient: createFakeMapsClient(),
-    analyticsClient: createFakeAnalyticsClient(),
+    ...createFakeServices(),
   });
   const seeder = { server, clock, demo: openDemoHousehold(server) };
 
@@ -113,7 +108,7 @@ async function seedHistory(
   const endDate = getLocalDate(endAt, DEMO_TIME_ZONE);
   clock.setNow(startAt);
   for (const date of listDates(getLocalDate(startAt, DEMO_TIME_ZONE), endDate)) {
-    for (const event of await planEvents(demo, createSeedDay(date, endDate))) {
+    for (const event of await planEvents(demo, createSeedDay(date, endAt))) {
       const eventAt = convertToUtc(date, event.time, DEMO_TIME_ZONE);
       if (eventAt > startAt && eventAt <= endAt) {
         clock.setNow(eventAt);
@@ -136,11 +131,12 @@ async function planEvents(demo: DemoHousehold, day: SeedDay): Promise<SeedEvent[
   return sortByKey(events, ({ time }) => time);
 }
 
-function createSeedDay(date: string, today: string): SeedDay {
+function createSeedDay(date: string, now: string): SeedDay {
   return {
     date,
     weekday: getWeekday(date),
-    daysAgo: getDaysBetween(date, today),
+    daysAgo: getDaysBetween(date, getLocalDate(now, DEMO_TIME_ZONE)),
+    currentTime: getLocalTime(now, DEMO_TIME_ZONE),
     getRandom: (key) =>
       createHash('sha256').update(`${date}:${key}`).digest().readUInt32BE() / 2 ** 32,
   };

@@ -6,6 +6,8 @@ export interface SeedDay {
   weekday: number;
   /** 0 for today. */
   daysAgo: number;
+  /** The local `HH:mm`, today, at which the seeded history ends. */
+  currentTime: string;
   /** Returns a number in [0, 1) that depends only on `date` and `key`, so that seeding is repeatable. */
   getRandom(key: string): number;
 }

@@ -33,6 +33,9 @@ const todayStatesByTitle: Record<string, TaskInstance['state']> = {
   'Get ready for bed': 'todo',
 };
 
+/** Before this time no task of today awaits a check, so yesterday's last task still does. */
+const FIRST_AWAITING_TIME = '07:40';
+
 export const tasksSeed: SeedModule = {
   async setUp(demo) {
     await createTasks(demo, childTasks);
@@ -86,6 +89,9 @@ function isUntouched({ state, returnReason }: TaskInstance): boolean {
 function chooseFinalState(title: string, day: SeedDay): TaskInstance['state'] {
   if (day.daysAgo === 0) {
     return todayStatesByTitle[title] ?? 'done';
+  }
+  if (day.daysAgo === 1 && title === 'Get ready for bed' && day.currentTime < FIRST_AWAITING_TIME) {
+    return 'awaiting';
   }
   return day.getRandom(title) < (completionRatesByTitle[title] ?? DEFAULT_COMPLETION_RATE)
     ? 'done'
