@@ -3,13 +3,10 @@ import { writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { systemClock } from '@daily-routine/domain/common/clock';
 import { createServer } from '@daily-routine/server/src/create-server';
-import { disabledAnalyticsClient } from '@daily-routine/server/src/services/analytics-client';
 import { format, resolveConfig } from 'prettier';
 import { getDatabaseUrl } from './database';
 import { ROOT_DIRECTORY } from './environment';
-import { createFakeEmailSender } from './fakes/services/fake-email-sender';
-import { createFakeMapsClient } from './fakes/services/fake-maps-client';
-import { createFakePushSender } from './fakes/services/fake-push-sender';
+import { createFakeServices } from './fakes/services/fake-services';
 
 const OUTPUT_PATH = 'docs/openapi.json';
 
@@ -22,10 +19,7 @@ const server = await createServer({
     logLevel: 'silent',
   },
   clock: systemClock,
-  emailSender: createFakeEmailSender(),
-  pushSender: createFakePushSender(),
-  mapsClient: createFakeMapsClient(),
-  analyticsClient: disabledAnalyticsClient,
+  ...createFakeServices(),
 });
 try {
   await server.ready();

@@ -1,5 +1,6 @@
 import type { ServerConfig } from '@daily-routine/server/src/config';
 import { createServer } from '@daily-routine/server/src/create-server';
+import { disabledAnalyticsClient } from '@daily-routine/server/src/services/analytics-client';
 import { createSmtpEmailSender } from '@daily-routine/server/src/services/smtp-email-sender';
 import { createTomTomClient } from '@daily-routine/server/src/services/tomtom/tomtom-client';
 import fastifyCors from '@fastify/cors';
@@ -7,10 +8,6 @@ import type { FastifyInstance } from 'fastify';
 import { createControlServer } from './control/control-server';
 import { getLocalUrl, LOOPBACK_HOST, LOOPBACK_ORIGIN_PATTERN } from './environment';
 import type { FakeClock } from './fakes/clock';
-import {
-  createFakeAnalyticsClient,
-  type FakeAnalyticsClient,
-} from './fakes/services/fake-analytics-client';
 import { createFakePushSender, type FakePushSender } from './fakes/services/fake-push-sender';
 import { startFakeTomTom, type FakeTomTom } from './fakes/services/tomtom/start-fake-tomtom';
 import { startSmtpInbox, type SmtpInbox } from './inbox/smtp-inbox';
@@ -31,7 +28,6 @@ export interface DevServer {
   clock: FakeClock;
   inbox: SmtpInbox;
   pushSender: FakePushSender;
-  analyticsClient: FakeAnalyticsClient;
   tomTom: FakeTomTom;
   close(): Promise<void>;
 }
@@ -46,13 +42,12 @@ export async function startDevServer({
   const inbox = await startSmtpInbox(clock);
   const tomTom = await startFakeTomTom({ port: ports.maps });
   const pushSender = createFakePushSender();
-  const analyticsClient = createFakeAnalyticsClient();
 
   const apiServer = await createServer({
     config: { ...config, secret: 'a-secret-for-development-servers-only', logLevel: 'warn' },
     clock,
     pushSender,
-    analyticsClient,
+    analyticsClient: disabledAnalyticsClient,
     emailSender: createSmtpEmailSender({
       smtpUrl: inbox.smtpUrl,
       from: 'Daily Routine <hello@example.org>',
@@ -87,7 +82,6 @@ export async function startDevServer({
     clock,
     inbox,
     pushSender,
-    analyticsClient,
     tomTom,
     async close() {
       await Promise.all([controlServer.close(), tomTom.close(), apiServer.close()]);

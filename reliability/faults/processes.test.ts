@@ -2,6 +2,7 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import { SECOND_MS } from '@daily-routine/domain/common/dates';
 import type { Deployment } from './deployment';
 import { describeFault } from './describe-fault';
+import { setServiceModes } from './services';
 
 /** Locks every household until both processes have transactions open, then signals one process. */
 async function signalDuringTransactions(deployment: Deployment, signal: NodeJS.Signals) {
@@ -21,11 +22,10 @@ describeFault('a process freezes in the middle of transactions', async ({ deploy
 });
 
 describeFault('a process is killed in the middle of pushes and emails', async ({ deployment }) => {
-  const stubs = Object.values(deployment.services);
-  stubs.forEach((stub) => stub.setMode('hanging'));
+  setServiceModes(deployment.services, 'hanging');
   await sleep(4 * SECOND_MS);
   await deployment.selectServer().stop('SIGKILL');
-  stubs.forEach((stub) => stub.setMode('working'));
+  setServiceModes(deployment.services, 'working');
 });
 
 describeFault('the processes restart one at a time', async ({ deployment }) => {

@@ -2,13 +2,13 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import type { ServiceMode } from '@daily-routine/dev/fakes/services/service-mode';
 import { SECOND_MS } from '@daily-routine/domain/common/dates';
 import { describeFault } from './describe-fault';
+import { setServiceModes } from './services';
 import type { System } from './system';
 
 async function interruptServices({ deployment }: System, mode: ServiceMode, durationMs: number) {
-  const stubs = Object.values(deployment.services);
-  stubs.forEach((stub) => stub.setMode(mode));
+  setServiceModes(deployment.services, mode);
   await sleep(durationMs);
-  stubs.forEach((stub) => stub.setMode('working'));
+  setServiceModes(deployment.services, 'working');
 }
 
 // This outlasts the timeout of every adapter.

@@ -58,6 +58,10 @@ async function startPushStub(): Promise<Services['push']> {
   return { url: server.url, acceptedPushes, setMode, close: async () => server.close() };
 }
 
+export function setServiceModes({ smtp, push, tomTom }: Services, mode: ServiceMode): void {
+  [smtp, push, tomTom].forEach((stub) => stub.setMode(mode));
+}
+
 export async function startServices(): Promise<Services> {
   return {
     smtp: await startSmtpStub(),

@@ -1,5 +1,5 @@
 import type { CredentialKind } from '@daily-routine/domain/credentials/schemas';
-import type { PlaceFields } from '@daily-routine/domain/places/schemas';
+import { buildPlaceFields } from '@daily-routine/domain/places/testing/build-place';
 import type { Envelope } from '@daily-routine/domain/sync/schemas';
 import {
   buildEnvelope,
@@ -27,11 +27,6 @@ export function abbreviateUuids(text: string): string {
   return text.replace(new RegExp(`${UUID_PREFIX}0*(\\d+)`, 'g'), '#$1');
 }
 
-export function buildPlaceFields(name: string, isHome: boolean): PlaceFields {
-  const area = { lat: 51.5, lng: -0.12, radiusM: 200 };
-  return { name, isHome, ...area, icon: 'house', address: null, alertOn: 'both' };
-}
-
 /** Creates rows 0 and 1 of most collections, so that a short sequence has something to edit. */
 export function buildInitialParentEnvelopes(): Envelope[] {
   const rowEnvelopes = [0, 1].flatMap((index) => {
@@ -41,7 +36,10 @@ export function buildInitialParentEnvelopes(): Envelope[] {
     return [
       buildEnvelope('createTask', { taskId: id, fields: buildTaskFields({ title }) }),
       buildEnvelope('createCalmStrategy', { strategyId: id, fields: { title, icon } }),
-      buildEnvelope('createPlace', { placeId: id, fields: buildPlaceFields(title, index === 0) }),
+      buildEnvelope('createPlace', {
+        placeId: id,
+        fields: buildPlaceFields({ name: title, isHome: index === 0 }),
+      }),
       buildEnvelope('createContact', {
         contactId: id,
         fields: { name: title, phone: '999', icon },
@@ -56,7 +54,7 @@ export function buildInitialParentEnvelopes(): Envelope[] {
     ...rowEnvelopes,
     buildEnvelope('createPlace', {
       placeId: WATCHED_PLACE_ID,
-      fields: buildPlaceFields('School', false),
+      fields: buildPlaceFields({ name: 'School', isHome: false }),
     }),
   ];
 }

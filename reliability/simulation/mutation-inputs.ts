@@ -1,9 +1,10 @@
 import { addDays } from '@daily-routine/domain/common/dates';
 import { findRow } from '@daily-routine/domain/household/selectors';
 import type { HouseholdState } from '@daily-routine/domain/household/state';
+import { buildPlaceFields } from '@daily-routine/domain/places/testing/build-place';
 import type { MutationInput, MutationName } from '@daily-routine/domain/sync/mutators';
 import { buildPinInput, buildTaskFields } from '@daily-routine/domain/testing/household-fixture';
-import { buildPlaceFields, credentialKeys, formatUuid } from './initial-household';
+import { credentialKeys, formatUuid } from './initial-household';
 
 /** Few ids, so that the devices often change the same row. Row 2 does not exist at first. */
 const rowNumbers = [0, 1, 0, 1, 0, 2] as const;
@@ -172,7 +173,7 @@ export const inputBuilders: {
 
   createPlace: ({ index, text, isEnabled }) => ({
     placeId: pickRowId(index),
-    fields: buildPlaceFields(text, isEnabled),
+    fields: buildPlaceFields({ name: text, isHome: isEnabled }),
   }),
   updatePlace: ({ index, amount, isEnabled }) => ({
     placeId: pickRowId(index),

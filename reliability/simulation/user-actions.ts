@@ -1,5 +1,5 @@
 import { createHelpActions, type HelpActions } from '@daily-routine/client/help/help-actions';
-import type { AlertPosition } from '@daily-routine/domain/alerts/schemas';
+import { buildPosition } from '@daily-routine/domain/alerts/testing/builders';
 import { computeVerifier, type ParentKey } from '@daily-routine/domain/credentials/keys';
 import type { CredentialKind } from '@daily-routine/domain/credentials/schemas';
 import type { TransitionKind } from '@daily-routine/domain/geofencing/schemas';
@@ -60,7 +60,8 @@ export function raiseAlert(
   }
   const id = peekNextUuid();
   const createdAt = client.clock.getNow();
-  const position = hasPosition ? buildPosition(client.dependencies.clock.getNow()) : null;
+  const recordedAt = client.dependencies.clock.getNow();
+  const position = hasPosition ? buildPosition(1000, { recordedAt }) : null;
   const { helpRequests, transitions } = household.alertOutbox;
   client.storage.failureStore.setState({ failure: null });
 
@@ -98,8 +99,4 @@ function runHelpAction(
     return helpActions.requestHelp({ isPractice: action === 'practice' });
   }
   return action === 'safe' ? helpActions.markSafe() : helpActions.sendMessage(action);
-}
-
-function buildPosition(recordedAt: string): AlertPosition {
-  return { lat: 51.51, lng: -0.12, accuracyM: 15, recordedAt };
 }

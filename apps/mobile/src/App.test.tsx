@@ -2,7 +2,7 @@ import { SIGN_IN_CODE } from '@daily-routine/client/testing/memory-server';
 import { act, screen } from '@testing-library/react-native';
 import * as currentTaskModule from './features/today/current-task';
 import { renderApp } from './testing/render-app';
-import { fillField, openTab, pressButton } from './testing/user-actions';
+import { fillField, openTab, pressButton, pressControl } from './testing/user-actions';
 
 async function requestCode() {
   await fillField('Email', 'Kid@Example.org ');
@@ -119,4 +119,22 @@ test("the system's dialogs follow the chosen theme", async () => {
   const { platform } = await renderApp({ displaySettings: { theme: 'dark' } });
 
   expect(platform.display.store.getState().colorScheme).toBe('dark');
+});
+
+test('the splash screen is hidden once the app is ready', async () => {
+  const { platform } = await renderApp();
+
+  expect(platform.splashScreen.store.getState().isVisible).toBe(false);
+});
+
+test.each([
+  [true, ['selection']],
+  [false, []],
+])('with hasHaptics=%s, a choice plays %j', async (hasHaptics, expectedKinds) => {
+  const { platform } = await renderApp({ displaySettings: { hasHaptics } });
+  await openTab('Feelings');
+
+  await pressControl('radio', 'Happy');
+
+  expect(platform.haptics.store.getState().playedKinds).toEqual(expectedKinds);
 });

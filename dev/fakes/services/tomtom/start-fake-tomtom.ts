@@ -1,6 +1,7 @@
 import cors from '@fastify/cors';
 import Fastify, { type FastifyInstance } from 'fastify';
 import * as v from 'valibot';
+import { LOOPBACK_HOST } from '../../../environment';
 import { createModeSwitch, type ServiceMode } from '../service-mode';
 import { renderTile } from './render-tile';
 import { createRouteErrorResponse, createRouteResponse } from './routing';
@@ -111,6 +112,6 @@ export async function startFakeTomTom({ port = 0 }: { port?: number } = {}): Pro
     return reply.code(statusCode).send(body);
   });
 
-  const url = await server.listen({ host: '127.0.0.1', port });
+  const url = await server.listen({ host: LOOPBACK_HOST, port });
   return { url, setMode, close: () => server.close() };
 }

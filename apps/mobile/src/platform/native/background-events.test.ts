@@ -41,15 +41,17 @@ describe('background tasks', () => {
     expect(handleEvent).toHaveBeenCalledWith({ type: 'exit', region });
   });
 
-  test('a geofence error wakes the app', async () => {
+  test.each([
+    ['periodic', 'periodic-sync', null],
+    ['push', 'push-sync', null],
+    ['geofence_error', GEOFENCE_TASK_NAME, { message: 'Geofencing not available' }],
+  ])('the app wakes with reason %s', async (expectedReason, taskName, error) => {
     const handleWake = jest.fn();
     nativeBackgroundTasks.setWakeHandler(handleWake);
 
-    await executorsByTaskName[GEOFENCE_TASK_NAME]({
-      error: { message: 'Geofencing not available' },
-    });
+    await executorsByTaskName[taskName]({ data: null, error });
 
-    expect(handleWake).toHaveBeenCalledWith('geofence_error');
+    expect(handleWake).toHaveBeenCalledWith(expectedReason);
   });
 });
 

@@ -3,6 +3,7 @@ import NetInfo from '@react-native-community/netinfo';
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { getCalendars } from 'expo-localization';
 import { AppState } from 'react-native';
+import { pbkdf2 } from 'react-native-quick-crypto';
 import { nativeAppState } from './app-state';
 import { getBuildSettings } from './build-settings';
 import { nativeCryptography } from './cryptography';
@@ -23,7 +24,9 @@ jest.mock('expo-keep-awake', () => ({
 }));
 jest.mock('expo-localization', () => ({ getCalendars: jest.fn() }));
 // The library implements Node's interface.
-jest.mock('react-native-quick-crypto', () => jest.requireActual('node:crypto'));
+jest.mock('react-native-quick-crypto', () => ({
+  pbkdf2: jest.fn(jest.requireActual('node:crypto').pbkdf2),
+}));
 
 beforeEach(() => jest.clearAllMocks());
 
@@ -48,10 +51,28 @@ describe('app state', () => {
   });
 });
 
-test('a PIN gives the same key as in a browser', async () => {
-  const expectedKey = await webCryptography.deriveKey('0042', 'salt', 10);
+describe('key derivation', () => {
+  test('returns PBKDF2-HMAC-SHA256 in hexadecimal', async () => {
+    expect(await nativeCryptography.deriveKey('password', 'salt', 1)).toBe(
+      '120fb6cffcf8b32c43e7225256c4f837a86548c92ccc35480805987cb70be17b',
+    );
+  });
 
-  expect(await nativeCryptography.deriveKey('0042', 'salt', 10)).toBe(expectedKey);
+  test('gives the same key as in a browser', async () => {
+    const expectedKey = await webCryptography.deriveKey('0042', 'salt', 10);
+
+    expect(await nativeCryptography.deriveKey('0042', 'salt', 10)).toBe(expectedKey);
+  });
+
+  test("rejects with the library's error", async () => {
+    jest
+      .mocked(pbkdf2)
+      .mockImplementationOnce((...parameters) => parameters[5](new Error('native failure')));
+
+    await expect(nativeCryptography.deriveKey('password', 'salt', 1)).rejects.toThrow(
+      'native failure',
+    );
+  });
 });
 
 test('the build settings are read from the output of app.config.ts', () => {
