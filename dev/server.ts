@@ -56,12 +56,7 @@ export async function startDevServer({
       tomTomKeys ?? { apiKey: 'fake', tileKey: 'fake', baseUrl: tomTom.url },
     ),
   });
-  // A phone needs no CORS, but its preview is a page on another origin.
-  await apiServer.register(fastifyCors, {
-    origin: LOOPBACK_ORIGIN_PATTERN,
-    methods: ['GET', 'POST', 'PUT', 'PATCH', 'DELETE'],
-    exposedHeaders: ['date', 'retry-after'],
-  });
+  await allowPreviewOrigin(apiServer);
   const apiUrl = await listenOnLoopback(apiServer, ports.api);
   await apiServer.jobRunner.start();
 
@@ -88,6 +83,21 @@ export async function startDevServer({
       await inbox.close();
     },
   };
+}
+
+/** A phone needs no CORS, but its preview is a page on another origin. */
+async function allowPreviewOrigin(apiServer: FastifyInstance): Promise<void> {
+  await apiServer.register(fastifyCors, {
+    origin: LOOPBACK_ORIGIN_PATTERN,
+    methods: ['GET', 'POST', 'PUT', 'PATCH', 'DELETE'],
+    exposedHeaders: ['date', 'retry-after'],
+  });
+  // Access control answers before the plugin's hook runs, and the preview must read its 401.
+  apiServer.addHook('onSend', async ({ headers: { origin } }, reply) => {
+    if (origin !== undefined && LOOPBACK_ORIGIN_PATTERN.test(origin)) {
+      reply.header('access-control-allow-origin', origin);
+    }
+  });
 }
 
 /** Returns the URL of `server`. A `port` of 0 selects an ephemeral port. */
