@@ -1,14 +1,26 @@
 import { syncEndpoint } from '@daily-routine/domain/sync/endpoints';
 import type { FastifyInstance, FastifyReply } from 'fastify';
 import type { ServerContext } from '../context';
+import { createDatabase } from '../database/database';
+import { SERVER_QUERY_TIMEOUTS } from '../database/pool';
 import type { Feature } from '../feature';
 import { registerEndpoint } from '../http/register-endpoint';
 import { applyMutations } from './apply-mutations';
 import { getSnapshotScope, loadSerializedHousehold } from './load-household';
 import { recordContact } from './record-contact';
 
-function registerRoutes(server: FastifyInstance, context: ServerContext): void {
-  const { database, clock } = context;
+const CONNECTION_COUNT = 8;
+
+function registerRoutes(server: FastifyInstance, serverContext: ServerContext): void {
+  const { config, clock, logger } = serverContext;
+  // Syncs have their own pool, so that an alert never waits behind a backlog of them.
+  const database = createDatabase(
+    config.databaseUrl,
+    { ...SERVER_QUERY_TIMEOUTS, max: CONNECTION_COUNT },
+    (error) => logger.warn({ err: error }, 'Database connection for sync failed'),
+  );
+  server.addHook('onClose', () => database.destroy());
+  const context = { ...serverContext, database };
 
   registerEndpoint(server, syncEndpoint, async ({ body, session, reply }) => {
     const hasMutations = body.mutations.length > 0;
