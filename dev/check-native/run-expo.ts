@@ -6,7 +6,8 @@ export const MOBILE_DIRECTORY = path.join(ROOT_DIRECTORY, 'apps/mobile');
 
 /** Runs the Expo CLI with no network access or prompts. Throws, with its output, if it fails. */
 export function runExpo(projectDirectory: string, cliArguments: string[]): void {
-  const { status, stdout, stderr } = spawnSync(getExecutablePath('expo'), cliArguments, {
+  const nodeArguments = [getExecutablePath('expo'), ...cliArguments];
+  const { status, stdout, stderr } = spawnSync(process.execPath, nodeArguments, {
     cwd: projectDirectory,
     env: { ...process.env, ...EXPO_ENVIRONMENT, CI: '1' },
     encoding: 'utf8',

@@ -1,5 +1,4 @@
 import { randomUUID } from 'node:crypto';
-import type { Alert } from '@daily-routine/domain/alerts/schemas';
 import type { Database } from '../database/database';
 import { publishHouseholdMessage } from '../realtime/notifications';
 
@@ -13,11 +12,10 @@ export async function lockHousehold(transaction: Database, householdId: string):
     .execute();
 }
 
-/** Sets a new `version` and announces it, with any new `alert`, once `transaction` commits. */
+/** Sets a new `version` and announces it once `transaction` commits. */
 export async function markHouseholdChanged(
   transaction: Database,
   householdId: string,
-  alert?: Alert,
 ): Promise<void> {
   // A random version cannot be mistaken for an earlier one after a restore from backup.
   const version = randomUUID();
@@ -30,6 +28,5 @@ export async function markHouseholdChanged(
     type: 'household_changed',
     householdId,
     version,
-    alert,
   });
 }
