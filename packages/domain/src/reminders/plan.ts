@@ -37,12 +37,18 @@ function listRemindersOn(state: HouseholdState, date: string): Reminder[] {
 /** Plans the earliest reminders after `startAt`, for as many days as fit. */
 export function planReminders(state: HouseholdState, startAt: string): ReminderPlan {
   const startDate = getHouseholdDate(state, startAt);
+  // The loop can run for hundreds of days after every tap, so it reads only the rows that matter.
+  const relevantState = {
+    ...state,
+    tasks: state.tasks.filter((task) => task.reminderMinutes !== null),
+    taskInstances: state.taskInstances.filter((instance) => instance.date >= startDate),
+  };
   const candidates: Reminder[] = [];
 
   for (let dayIndex = 0; dayIndex <= LOOKAHEAD_DAY_COUNT; dayIndex += 1) {
     // One more day is read after the plan is full, because an offset can cross midnight.
     const wasFull = candidates.length > MAX_REMINDER_COUNT;
-    const reminders = listRemindersOn(state, addDays(startDate, dayIndex));
+    const reminders = listRemindersOn(relevantState, addDays(startDate, dayIndex));
     candidates.push(...reminders.filter(({ remindAt }) => remindAt > startAt));
     if (wasFull) {
       break;
