@@ -52,6 +52,15 @@ async function setTestPin({ cryptography }: FakePlatform, server: MemoryServer):
   server.runAsParent('setPin', { key, salt, iterationCount: 1, length: TEST_PIN.length });
 }
 
+/** TanStack Query's five-minute timers would otherwise keep Jest from exiting. */
+function disableCacheExpiry({ queryClient }: Client): void {
+  const { queries, mutations } = queryClient.getDefaultOptions();
+  queryClient.setDefaultOptions({
+    queries: { ...queries, gcTime: Infinity },
+    mutations: { ...mutations, gcTime: Infinity },
+  });
+}
+
 /** Leaves in the phone's storage what an earlier run of the app would have left. */
 async function seedStorage(
   platform: FakePlatform,
@@ -81,6 +90,7 @@ export async function renderApp(options: RenderOptions = {}): Promise<RenderedAp
 
   async function startApp(platform: FakePlatform): Promise<RenderedApp> {
     const client = createClient(platform);
+    disableCacheExpiry(client);
     const stopRuntime = startRuntime(platform, client);
     stopApp = () => {
       stopRuntime();
