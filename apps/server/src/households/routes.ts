@@ -33,6 +33,10 @@ export function registerHouseholdRoutes(
       params: householdParamsSchema,
     },
     handler(request, reply) {
+      // For HEAD, Fastify would read the whole export from the database and discard it.
+      if (request.method === 'HEAD') {
+        return reply.send();
+      }
       const { householdId } = getHouseholdSession(request);
       const json = generateHouseholdExport(database, householdId, clock.getNow());
       return reply
