@@ -179,7 +179,9 @@ describe('faults', () => {
     lostRequest,
     emailSender,
     mapsClient,
+    server,
   }) => {
+    server.log.level = 'silent';
     emailSender.setMode('failing');
     mapsClient.setMode('failing');
 

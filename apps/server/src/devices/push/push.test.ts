@@ -89,7 +89,9 @@ describe('enqueuePush', () => {
     household,
     pushSender,
     runJobs,
+    server,
   }) => {
+    server.log.level = 'silent';
     pushSender.setMode('failing');
     await enqueuePush(database, buildPush(household));
     await runJobs();
