@@ -100,16 +100,16 @@ test.describe('on the child’s phone', () => {
   });
 });
 
-test.describe('with two children', () => {
-  test.use({ hasDemoData: true });
+test('a parent switches child on their own phone', async ({
+  household,
+  createHousehold,
+  openPhone,
+}) => {
+  await createHousehold({ name: 'Zoe’s household', childName: 'Zoe', parent: household.parent });
+  const phone = await openPhone(household.parent);
 
-  test('a parent switches child on their own phone', async ({ demo, openPhone }) => {
-    const siblingName = demo.siblingHousehold.child.displayName;
-    const phone = await openPhone(demo.parent);
+  await phone.getByRole('button', { name: 'Switch child' }).click();
+  await phone.getByRole('radio', { name: 'Zoe', checked: false }).click();
 
-    await phone.getByRole('button', { name: 'Switch child' }).click();
-    await phone.getByRole('radio', { name: siblingName }).click();
-
-    await expect(phone.getByRole('heading', { name: siblingName })).toBeVisible();
-  });
+  await expect(phone.getByRole('heading', { name: 'Zoe' })).toBeVisible();
 });

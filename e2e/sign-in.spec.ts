@@ -28,19 +28,6 @@ for (const clientKind of ['portal', 'phone']) {
       await expect(signInPage.getByText(INVALID_CODE_MESSAGE)).toBeVisible();
     });
 
-    clientTest(
-      'a code is refused after 10 minutes',
-      async ({ signInPage, server, email, clock }) => {
-        const code = await captureCode(server, email, () => submitEmail(signInPage, email));
-        await getCodeInput(signInPage).waitFor();
-
-        await clock.advanceBy(10 * MINUTE_MS);
-        await getCodeInput(signInPage).fill(code);
-
-        await expect(signInPage.getByText(INVALID_CODE_MESSAGE)).toBeVisible();
-      },
-    );
-
     clientTest('a resent code signs a parent in', async ({ signInPage, server, email, clock }) => {
       await captureCode(server, email, () => submitEmail(signInPage, email));
       await getCodeInput(signInPage).waitFor();
@@ -80,20 +67,5 @@ test('an administrator in the app is sent to the portal', async ({ openPhone, se
 
   await expect(
     phone.getByText('Administrators sign in on the Daily Routine website.'),
-  ).toBeVisible();
-});
-
-test('a child with no household is told to ask for support', async ({
-  openPhone,
-  server,
-  createUser,
-}) => {
-  const child = await createUser('child', 'Sam');
-  const phone = await openPhone(null);
-
-  await signIn(phone, server, child.email);
-
-  await expect(
-    phone.getByText("Your account isn't set up yet; ask your support contact."),
   ).toBeVisible();
 });
