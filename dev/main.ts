@@ -1,21 +1,12 @@
-import { createDatabaseIfMissing, getDatabaseUrl } from './database';
+import { getDatabaseUrl } from './database';
 import { loadEnvironment } from './environment';
-import { describeDatabaseError } from './runner/describe-database-error';
 import { formatSummary } from './runner/format-summary';
 import { assertPortsAvailable, getDevPorts } from './runner/ports';
+import { prepareDatabase } from './runner/prepare-database';
 import { waitUntilReady } from './runner/readiness';
 import { startServices, type Service } from './runner/services';
 import { waitForStopSignal } from './runner/signals';
 import { StartupError } from './runner/startup-error';
-
-async function prepareDatabase(): Promise<void> {
-  const databaseUrl = getDatabaseUrl();
-  try {
-    await createDatabaseIfMissing(databaseUrl);
-  } catch (error) {
-    throw new StartupError(describeDatabaseError(error, databaseUrl), { cause: error });
-  }
-}
 
 async function rejectOnExit({ name, exited }: Service): Promise<never> {
   await exited;
@@ -25,7 +16,7 @@ async function rejectOnExit({ name, exited }: Service): Promise<never> {
 async function runServices(): Promise<void> {
   const ports = getDevPorts(loadEnvironment().DEV_PORT_OFFSET);
   await assertPortsAvailable(ports);
-  await prepareDatabase();
+  await prepareDatabase(getDatabaseUrl());
 
   console.log('Starting Daily Routine. The first build of the phone preview takes about a minute.');
   const services = startServices(ports);
