@@ -6,8 +6,7 @@ import {
   buildPinInput,
   buildTaskFields,
 } from '@daily-routine/domain/testing/household-fixture';
-
-const UUID_PREFIX = '00000000-0000-4000-8000-';
+import { formatUuid } from './uuids';
 
 /** No command edits this place, so each of its transitions is due an alert. */
 export const WATCHED_PLACE_ID = formatUuid(99);
@@ -17,15 +16,6 @@ export const credentialKeys: Record<CredentialKind, [string, ...string[]]> = {
   pin: ['1'.repeat(64), '2'.repeat(64), '3'.repeat(64), '4'.repeat(64)],
   nfc: ['a'.repeat(64), 'b'.repeat(64)],
 };
-
-export function formatUuid(uuidNumber: number): string {
-  return UUID_PREFIX + String(uuidNumber).padStart(12, '0');
-}
-
-/** Replaces each result of `formatUuid` in `text` with `#<uuidNumber>`. */
-export function abbreviateUuids(text: string): string {
-  return text.replace(new RegExp(`${UUID_PREFIX}0*(\\d+)`, 'g'), '#$1');
-}
 
 /** Creates rows 0 and 1 of most collections, so that a short sequence has something to edit. */
 export function buildInitialParentEnvelopes(): Envelope[] {

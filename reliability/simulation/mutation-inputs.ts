@@ -4,7 +4,8 @@ import type { HouseholdState } from '@daily-routine/domain/household/state';
 import { buildPlaceFields } from '@daily-routine/domain/places/testing/build-place';
 import type { MutationInput, MutationName } from '@daily-routine/domain/sync/mutators';
 import { buildPinInput, buildTaskFields } from '@daily-routine/domain/testing/household-fixture';
-import { credentialKeys, formatUuid } from './initial-household';
+import { credentialKeys } from './initial-household';
+import { formatUuid } from './uuids';
 
 /** Few ids, so that the devices often change the same row. Row 2 does not exist at first. */
 const rowNumbers = [0, 1, 0, 1, 0, 2] as const;

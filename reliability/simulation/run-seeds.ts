@@ -2,10 +2,10 @@ import fc from 'fast-check';
 import { commandSequence } from './command-sequence';
 import type { Command } from './commands';
 import { listReachedCases } from './coverage';
-import { abbreviateUuids } from './initial-household';
 import { invariants, type Invariant } from './invariants';
 import { runSequence, type Observation } from './run-sequence';
 import type { SimulatedServer } from './simulated-server';
+import { abbreviateUuids } from './uuids';
 
 interface Failure {
   error: unknown;

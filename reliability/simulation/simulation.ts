@@ -6,14 +6,11 @@ import { insertHousehold, insertUser } from '@daily-routine/server/src/testing/a
 import type { FastifyInstance } from 'fastify';
 import type { DeviceName } from './commands';
 import { createDevice, type Device } from './device';
-import {
-  buildInitialChildEnvelopes,
-  buildInitialParentEnvelopes,
-  formatUuid,
-} from './initial-household';
+import { buildInitialChildEnvelopes, buildInitialParentEnvelopes } from './initial-household';
 import { createSimulatedNetwork, type SimulatedNetwork } from './network';
 import { createRecorder, type Recorder } from './recorder';
 import type { SimulatedServer } from './simulated-server';
+import { formatUuid } from './uuids';
 
 /** Lower numbers are reserved for the rows of the initial household. */
 const FIRST_UUID_NUMBER = 100;

@@ -37,7 +37,7 @@ export interface FakeNotifications extends Notifications {
   store: StoreApi<FakeNotificationsState>;
   setPermission(permission: NotificationPermission): void;
   /** Presents what is due. Runs when the clock is set; call it periodically if the clock is running. */
-  deliverDue(): void;
+  deliverDueNotifications(): void;
   /** Presents `push`, or wakes the app if it is data-only. */
   receivePush(push: IncomingPush): Promise<void>;
   /** Taps a presented notification, or its snooze button. */
@@ -84,7 +84,7 @@ export function createFakeNotifications({
     store.setState({ [list]: omitById(store.getState()[list], notificationId) });
   }
 
-  function deliverDue(): void {
+  function deliverDueNotifications(): void {
     const now = clock.getNow();
     for (const notification of store.getState().scheduled) {
       if (notification.triggerAt <= now) {
@@ -102,12 +102,12 @@ export function createFakeNotifications({
     }
   }
 
-  clock.subscribe(deliverDue);
-  deliverDue();
+  clock.subscribe(deliverDueNotifications);
+  deliverDueNotifications();
 
   return {
     store,
-    deliverDue,
+    deliverDueNotifications,
     setPermission: (permission) => store.setState({ permission }),
     async receivePush({ title, body = '', data = {} }) {
       if (title === undefined) {

@@ -18,7 +18,7 @@ export function AccountsCard({ controlClient, onAutofill }: AccountsCardProps): 
     .filter(({ email }) => !seededAccounts.some((account) => account.email === email))
     .map(({ email }) => ({ email, displayName: email.replace(/@.*/, ''), description: 'Invited' }));
 
-  function fillAndCopy(field: AutofillField, text: string): void {
+  function autofillAndCopyText(field: AutofillField, text: string): void {
     navigator.clipboard.writeText(text).catch(console.warn);
     onAutofill(field, text);
   }
@@ -46,7 +46,7 @@ export function AccountsCard({ controlClient, onAutofill }: AccountsCardProps): 
                 {getInitial(displayName)}
               </span>
               <div>
-                <button className="panel-link" onClick={() => fillAndCopy('email', email)}>
+                <button className="panel-link" onClick={() => autofillAndCopyText('email', email)}>
                   {email}
                 </button>
                 <p>{description}</p>
@@ -56,7 +56,7 @@ export function AccountsCard({ controlClient, onAutofill }: AccountsCardProps): 
                   className="panel-button"
                   data-variant="primary"
                   title={`Sign-in code for ${email}`}
-                  onClick={() => fillAndCopy('one-time-code', code)}
+                  onClick={() => autofillAndCopyText('one-time-code', code)}
                 >
                   {code}
                 </button>

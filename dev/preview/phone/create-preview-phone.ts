@@ -38,7 +38,7 @@ export function createPreviewPhone(
     },
   });
   controlClient.subscribeToPushes(createPushReceiver(fakes));
-  setInterval(fakes.notifications.deliverDue, SECOND_MS);
+  setInterval(fakes.notifications.deliverDueNotifications, SECOND_MS);
   // The portal's map component labels its markers in the portal's font.
   document.fonts.add(
     new FontFace('Lexend Variable', `url(${controlUrl}/lexend.woff2)`, { weight: '100 900' }),
