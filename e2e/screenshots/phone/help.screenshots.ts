@@ -10,7 +10,13 @@ defineFlow('calls, card and messages', async ({ startPhone, demo }) => {
   await phone.captureState('confirm-emergency-call', 'Call 999?');
   await phone.pressButtons('Do not call', 'Show my help card');
   await phone.captureState('help-card', 'My name is');
-  await phone.pressButtons('Back', 'Practise asking for help');
+  const fakes = await phone.device.getFakes();
+  await fakes.evaluate(({ linking }) => {
+    linking.openDialler = () => Promise.resolve(false);
+  });
+  await phone.pressButtons('Call Mum');
+  await phone.captureState('call-failed', 'The call did not start');
+  await phone.pressButtons('Close', 'Back', 'Practise asking for help');
   await phone.captureState('practice', 'Start the practice');
 
   await phone.pressButtons('Back', 'Send a message');

@@ -17,6 +17,11 @@ defineFlow('on the child’s phone', async ({ startPhone, demo }) => {
   await phone.captureState('confirm-approval', 'Approve “Get dressed”?');
 
   await phone.pressButtons('Close');
+  await phone.openTab('Alerts');
+  await phone.pressButtons(/^Get me home.*Safe now/);
+  await phone.captureState('closed-alert', 'What has happened');
+
+  await phone.pressButtons('Back');
   await phone.openTab('More');
   await phone.captureState('more', 'Support plan');
   await phone.pressButtons('Sign Sam out');

@@ -29,6 +29,9 @@ defineFlow('first use', async ({ startPhone, household }) => {
     systemState: { notifications: { permission: 'denied' } },
   });
   await phone.captureState('first-use-dashboard', 'This phone can’t get alerts');
+  await phone.pressButtons(/^Try a practice alert/);
+  await phone.captureState('practice-instructions', /^OK$/);
+  await phone.pressButtons('OK');
   await phone.openTab('Tasks');
   await phone.captureState('no-tasks', 'No tasks yet');
   await phone.openTab('Alerts');

@@ -38,7 +38,7 @@ defineFlow('from first use to a day off', async ({ startPhone, household, clock 
     fields: { label: 'School holiday', taskIds: null, ...dates },
   });
   await clock.setNow('2027-01-13T08:00:00.000Z');
-  await phone.captureState('day-off', 'From earlier days');
+  await phone.captureState('day-off', 'School holiday');
 });
 
 defineFlow('30 tasks and a 60-character title', async ({ startPhone, household }) => {

@@ -1,9 +1,9 @@
 import { alertMessages } from '@daily-routine/client/alerts/messages';
 import { useRecentAlerts } from '@daily-routine/client/alerts/use-alert-summaries';
 import type { ReactElement } from 'react';
-import { Card } from '../../components/Card';
-import { EmptyState } from '../../components/EmptyState';
 import { ListGroup } from '../../components/ListGroup';
+import { ListRow } from '../../components/ListRow';
+import { PictureTile } from '../../components/PictureTile';
 import { SectionHeader } from '../../components/SectionHeader';
 import { AlertRow } from './AlertRow';
 
@@ -14,17 +14,17 @@ export function RecentAlertsSection(): ReactElement {
   return (
     <>
       <SectionHeader title="Recent alerts" />
-      {summaries.length === 0 ? (
-        <Card>
-          <EmptyState size="section" picture="bell" title={alertMessages.noRecentAlerts} />
-        </Card>
-      ) : (
-        <ListGroup>
-          {summaries.map((summary) => (
-            <AlertRow key={summary.alert.id} summary={summary} />
-          ))}
-        </ListGroup>
-      )}
+      <ListGroup>
+        {summaries.map((summary) => (
+          <AlertRow key={summary.alert.id} summary={summary} />
+        ))}
+        {summaries.length === 0 && (
+          <ListRow
+            leading={<PictureTile picture="bell" size={44} />}
+            title={alertMessages.noRecentAlerts}
+          />
+        )}
+      </ListGroup>
     </>
   );
 }

@@ -93,13 +93,12 @@ export function RewardsScreen({ navigation }: ScreenProps<'Rewards'>): ReactElem
         ))}
       </Section>
       <Section title={rewardMessages.decisionsTitle}>
-        {decisions.map(({ redemption: { id, icon, title, cost, declineReason }, summary }) => (
+        {decisions.map(({ redemption: { id, icon, title, declineReason }, summary }) => (
           <ListRow
             key={id}
             leading={<PictureTile picture={icon} />}
             title={title}
             subtitle={declineReason ? `${summary}\n“${declineReason}”` : summary}
-            trailing={<StarBadge count={cost} variant="outline" />}
           />
         ))}
       </Section>

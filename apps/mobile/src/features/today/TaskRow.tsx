@@ -50,8 +50,8 @@ export function TaskRow({ instance, status = instance.state }: TaskRowProps): Re
               {dueText}
             </Text>
             {date <= today && <TaskStatus status={status} />}
+            {changeLabel !== null && <Badge label={changeLabel} background="blue" />}
           </Row>
-          {changeLabel !== null && <Badge label={changeLabel} background="blue" />}
           {parentAnswer && (
             <Badge label={parentAnswer.title} background="starContainer" color="onStarContainer" />
           )}

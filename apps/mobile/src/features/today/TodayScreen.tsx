@@ -81,10 +81,10 @@ export function TodayScreen(): ReactElement {
       footer={isLargeText && currentTask && <CurrentTaskFooter instance={currentTask.instance} />}
     >
       <OpenAlertBanner />
-      {currentTask && <CurrentTaskCard {...currentTask} hasLargePicture={showsOneTask} />}
+      {currentTask && <CurrentTaskCard {...currentTask} />}
+      {!currentTask && instances.length > 0 && <AllFinishedCard instances={instances} />}
       <ReminderBanner />
       <DayOffBanners date={today} />
-      {!currentTask && instances.length > 0 && <AllFinishedCard instances={instances} />}
       {instances.length === 0 && <EmptyDay date={today} title="Nothing planned today." />}
       {isCollapsible && (
         <Button

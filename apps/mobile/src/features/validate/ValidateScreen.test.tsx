@@ -3,6 +3,7 @@ import { deriveCardKey } from '@daily-routine/domain/credentials/keys';
 import { buildState, buildTask } from '@daily-routine/domain/testing/household-fixture';
 import { act, screen } from '@testing-library/react-native';
 import type { NfcStatus } from '../../platform/nfc-reader';
+import { resumeAppAt } from '../../testing/device-actions';
 import { renderApp, TEST_PIN, type RenderOptions } from '../../testing/render-app';
 import { enterPin, pressButton } from '../../testing/user-actions';
 
@@ -54,6 +55,15 @@ describe('PIN', () => {
     expect(platform.toast.store.getState().toasts).toEqual([
       { title: 'You earned 3 stars', kind: 'success' },
     ]);
+  });
+
+  test('the toast leaves out the stars while they are hidden', async () => {
+    const { platform } = await openValidate({ displaySettings: { hidesStars: true } });
+
+    await enterPin(TEST_PIN);
+    await findTaskRow('Done');
+
+    expect(platform.toast.store.getState().toasts).toMatchObject([{ title: 'The task is done' }]);
   });
 
   test('a wrong PIN shows the remaining attempts', async () => {
@@ -175,4 +185,13 @@ test('"I did it" reports a failed storage write', async () => {
   await pressButton('I did it');
 
   expect(screen.getByText(/This phone could not save/)).toBeOnTheScreen();
+});
+
+test('Not finished returns to Today after midnight', async () => {
+  const app = await openValidate();
+  await resumeAppAt(app, '2027-01-12T00:02:00.000Z');
+
+  await pressButton('Not finished');
+
+  expect(await findTaskRow('Next')).toBeOnTheScreen();
 });

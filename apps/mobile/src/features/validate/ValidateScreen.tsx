@@ -22,6 +22,7 @@ import { useHaptics } from '../../components/use-haptics';
 import type { ScreenProps } from '../../navigation/types';
 import { usePlatform } from '../../platform/platform-context';
 import { useDisplaySettings } from '../../theme/display-settings';
+import { useAppTheme } from '../../theme/theme';
 import { UnplannedTask } from '../steps/UnplannedTask';
 import { useReturnToToday } from '../today/use-return-to-today';
 import { useTaskInstance } from '../today/use-task-instance';
@@ -50,16 +51,18 @@ function useReturnWhenResolved({ state, stars }: TaskInstance): void {
 function TaskSummary({ instance }: { instance: TaskInstance }): ReactElement {
   const today = useToday();
   const { formatDate, formatTimeOf } = useFormatters();
+  // With large text, the time would push the PIN pad out of view.
+  const isTimeShown = !useAppTheme().isLargeText;
   const { date, completedAt } = instance;
   const details = [
     date !== today && formatDate(date),
-    completedAt !== null && `You finished at ${formatTimeOf(completedAt)}`,
+    isTimeShown && completedAt !== null && `You finished at ${formatTimeOf(completedAt)}`,
   ];
   return (
     <ListGroup>
       <ListRow
         title={instance.title}
-        subtitle={details.filter(Boolean).join(' · ')}
+        subtitle={details.filter(Boolean).join('\n') || undefined}
         leading={<PictureTile picture={instance.icon} />}
         trailing={<StarBadge count={instance.stars} isSigned />}
       />
@@ -72,9 +75,18 @@ function Validation({ instance }: { instance: TaskInstance }): ReactElement {
   const parentNames = formatList(useParentNames(), 'or') || 'A parent';
   const { submitMutation, errorMessage } = useMutationAction();
   const returnToToday = useReturnToToday();
+  const today = useToday();
   const canUseCard = useNfcStatus() === 'available' && card !== null;
   const { taskId, date, stars } = instance;
   useReturnWhenResolved(instance);
+
+  async function undoCompletion(): Promise<void> {
+    const outcome = await submitMutation('undoCompletion', { taskId, date });
+    // An earlier day's task becomes `missed`, a state in which this screen otherwise stays open.
+    if (outcome.status === 'applied' && date < today) {
+      returnToToday();
+    }
+  }
 
   function validateTask(parentKey: ParentKey): void {
     void submitMutation('validateTask', { taskId, date, stars }, parentKey);
@@ -111,7 +123,7 @@ function Validation({ instance }: { instance: TaskInstance }): ReactElement {
             icon="arrow-u-up-left"
             label="Not finished"
             style={{ flexGrow: 1 }}
-            onPress={() => submitMutation('undoCompletion', { taskId, date })}
+            onPress={undoCompletion}
           />
         )}
         <Button
