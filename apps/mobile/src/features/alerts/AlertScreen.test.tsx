@@ -41,8 +41,8 @@ test('keeps a typed reply that could not be sent', async () => {
   await fillField('Your reply', 'Wait in the library.');
 
   await pressButton('Send reply');
+  await screen.findByText('Your reply was not sent');
 
-  expect(await screen.findByText('Your reply was not sent')).toBeOnTheScreen();
   expect(screen.getByDisplayValue('Wait in the library.')).toBeOnTheScreen();
 });
 
@@ -62,20 +62,26 @@ test('retries a reply with the same id after a lost response', async () => {
   await waitFor(() => expect(replyIds).toEqual([replyIds[0], replyIds[0]]));
 });
 
-test("disables answering in parent mode on the child's phone, with the reason", async () => {
-  const { client } = await renderApp({
-    state: buildState({ alerts: [buildAlert()] }),
-    beforeStart: ({ server, platform }) => serveAlertEndpoints(server, platform.clock),
+describe("in parent mode on the child's phone", () => {
+  beforeEach(async () => {
+    const { client } = await renderApp({
+      state: buildState({ alerts: [buildAlert()] }),
+      beforeStart: ({ server, platform }) => serveAlertEndpoints(server, platform.clock),
+    });
+    const household = client.households.store.getState().selected;
+    await act(async () =>
+      household?.parentAccess.unlockParentMode({ kind: 'pin', key: '0'.repeat(64) }),
+    );
+    await pressControl('tab', /Alerts/);
+
+    await pressButton(/Get me home/);
   });
-  const household = client.households.store.getState().selected;
-  await act(async () =>
-    household?.parentAccess.unlockParentMode({ kind: 'pin', key: '0'.repeat(64) }),
-  );
-  await pressControl('tab', /Alerts/);
 
-  await pressButton(/Get me home/);
+  test.each(['Stay there. I am coming.', 'I have seen this'])('"%s" is disabled', (name) => {
+    expect(screen.getByRole('button', { name })).toBeDisabled();
+  });
 
-  expect(screen.getByRole('button', { name: 'Stay there. I am coming.' })).toBeDisabled();
-  expect(screen.getByRole('button', { name: 'I have seen this' })).toBeDisabled();
-  expect(screen.getByText(/use your own phone or the website/)).toBeOnTheScreen();
+  test('says where the alert can be answered', () => {
+    expect(screen.getByText(/use your own phone or the website/)).toBeOnTheScreen();
+  });
 });

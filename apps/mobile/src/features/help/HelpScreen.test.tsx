@@ -51,12 +51,24 @@ async function replyWithStay({ server, client }: RenderedApp): Promise<void> {
 }
 
 describe('Help', () => {
-  test('with no contacts, dials the emergency number only after a confirmation', async () => {
-    const app = await openHelp(buildState());
+  test('with no contacts, says whom to ask', async () => {
+    await openHelp(buildState());
+
     expect(screen.getByText('Ask your parent to add contacts.')).toBeOnTheScreen();
+  });
+
+  test('does not dial the emergency number on the first tap', async () => {
+    const app = await openHelp();
 
     await pressButton('Emergency: call 999');
+
     expect(listOpenedLinks(app)).toEqual([]);
+  });
+
+  test('dials the emergency number after a confirmation', async () => {
+    const app = await openHelp(buildState());
+
+    await pressButton('Emergency: call 999');
     await pressButton('Call 999');
 
     expect(listOpenedLinks(app)).toEqual([{ kind: 'dialler', phoneNumber: '999' }]);
@@ -172,15 +184,26 @@ describe('Get me home', () => {
 
     expect(await screen.findByText('The app told Mum that you are safe.')).toBeOnTheScreen();
   });
+});
 
-  test('marks a practice on the phone and in the alert', async () => {
-    const { server } = await openHelp();
-
+describe('a practice', () => {
+  async function startPractice(): Promise<RenderedApp> {
+    const app = await openHelp();
     await pressButton('Practise asking for help');
     await pressButton('Start the practice');
-
     await screen.findByText('Sent to Mum');
+    return app;
+  }
+
+  test('is labelled on the phone', async () => {
+    await startPractice();
+
     expect(screen.getByText('This is a practice.')).toBeOnTheScreen();
+  });
+
+  test('is marked in the alert', async () => {
+    const { server } = await startPractice();
+
     expect(server.getState().alerts).toMatchObject([{ isPractice: true }]);
   });
 });

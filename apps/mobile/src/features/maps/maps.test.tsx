@@ -11,24 +11,16 @@ import { buildState } from '@daily-routine/domain/testing/household-fixture';
 import { fireEvent, renderHook, screen, waitFor } from '@testing-library/react-native';
 import { renderApp, renderScreen } from '../../testing/render-app';
 import { pressButton, pressControl } from '../../testing/user-actions';
+import { tileConfig } from './testing/tile-config';
 
 const home = buildPlace();
 
 describe('HouseholdMap', () => {
-  const tileUrl = 'https://maps.invalid/{z}/{x}/{y}.png';
-  const attributionUrl = 'https://maps.invalid/copyrights';
-
   function renderMap() {
     return renderScreen('Places', {
       role: 'parent',
       state: buildState({ places: [home] }),
-      beforeStart: ({ server }) =>
-        server.handleEndpoint(getTileConfigEndpoint, () => ({
-          tileUrl,
-          darkTileUrl: tileUrl,
-          attribution: '©TomTom',
-          attributionUrl,
-        })),
+      beforeStart: ({ server }) => server.handleEndpoint(getTileConfigEndpoint, () => tileConfig),
     });
   }
 
@@ -37,7 +29,9 @@ describe('HouseholdMap', () => {
 
     await pressControl('link', '©TomTom');
 
-    expect(platform.linking.store.getState().openedLinks).toMatchObject([{ url: attributionUrl }]);
+    expect(platform.linking.store.getState().openedLinks).toMatchObject([
+      { url: tileConfig.attributionUrl },
+    ]);
   });
 
   test('a map that failed to load can be retried', async () => {

@@ -9,23 +9,18 @@ import { buildState } from '@daily-routine/domain/testing/household-fixture';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { renderScreen, type RenderedApp } from '../../testing/render-app';
 import { fillField, pressButton, pressControl } from '../../testing/user-actions';
+import { tileConfig } from '../maps/testing/tile-config';
 
 const home = buildPlace();
 const school = buildPlace({ name: 'School', isHome: false });
 const coordinates = { lat: 51.505, lng: -0.11 };
-const tileUrl = 'https://maps.invalid/{z}/{x}/{y}.png';
 
 function renderPlaces(places: Place[]): Promise<RenderedApp> {
   return renderScreen('Places', {
     role: 'parent',
     state: buildState({ places }),
     beforeStart({ server }) {
-      server.handleEndpoint(getTileConfigEndpoint, () => ({
-        tileUrl,
-        darkTileUrl: tileUrl,
-        attribution: '©TomTom',
-        attributionUrl: 'https://maps.invalid',
-      }));
+      server.handleEndpoint(getTileConfigEndpoint, () => tileConfig);
       server.handleEndpoint(findAddressEndpoint, () => ({ address: '3 Mill Lane' }));
       server.handleEndpoint(searchAddressesEndpoint, () => ({
         addresses: [{ id: '1', name: 'Oakfield School', text: '2 School Lane', coordinates }],
