@@ -164,7 +164,7 @@ export const parentPages = {
 export const setupPage: PortalPage = {
   name: 'checklist',
   heading: /^Ella/,
-  controls: listButtons(/Switch child/, /^Ella/),
+  controls: [...listButtons(/Switch child/, /^Ella/), ...listLinks('Dashboard')],
   overlays: { 'practice-guide': listButtons(/practice alert/) },
 };
 

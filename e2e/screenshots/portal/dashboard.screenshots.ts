@@ -21,7 +21,9 @@ test('other widths, success and offline', async ({ openPortal, demo }) => {
   await portal.getByRole('button', { name: 'Approve both tasks' }).click();
   await portal.getByRole('button', { name: 'Dismiss' }).hover();
   await capturePortal(portal, 'approved');
+  await portal.mouse.move(0, 0);
 
+  await portal.getByRole('button', { name: 'Dismiss' }).waitFor({ state: 'detached' });
   await portal.context().setOffline(true);
   await portal.getByText('You are not connected').waitFor();
   await capturePortal(portal, 'offline');

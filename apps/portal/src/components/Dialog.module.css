@@ -24,6 +24,13 @@
   }
 }
 
+/* In a short window, a sticky banner would cover the form. */
+@media (height < 40em) {
+  .header:has(.banner:not(:empty)) {
+    position: static;
+  }
+}
+
 .title {
   min-width: 0;
   font-size: var(--mantine-font-size-xl);

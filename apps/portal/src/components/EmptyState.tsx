@@ -24,7 +24,7 @@ export function EmptyState({
     <Stack
       align="center"
       justify="center"
-      flex="auto"
+      flex={isCompact ? 'auto' : 'none'}
       ta="center"
       style={{ textWrap: 'balance' }}
       gap="xs"

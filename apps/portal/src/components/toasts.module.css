@@ -6,6 +6,11 @@
   box-shadow: var(--mantine-shadow-md);
 }
 
+[data-mantine-color-scheme='dark'] .toast {
+  border-color: var(--color-outline);
+  background: var(--color-surface-muted);
+}
+
 .icon {
   background: none;
 }

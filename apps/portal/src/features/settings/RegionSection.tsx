@@ -30,6 +30,7 @@ function RegionDialog({ onClose }: { onClose: () => void }): ReactElement {
         {...country.field}
         description={messages.countryHint}
         error={country.fieldState.error?.message}
+        data-autofocus
       />
       <TimeZoneSelect
         {...timeZone.field}

@@ -48,7 +48,7 @@ export function WeekDayColumn({ day, onOpenTask }: { day: WeekDay } & OpenTaskPr
         <EntryButton key={entry.instance.id} {...entry} onOpenTask={onOpenTask} />
       ))}
       {entries.length === 0 && (
-        <Text size="sm" c="dimmed" ta="center" py="sm">
+        <Text size="sm" c="dimmed" ta="center" py="md" className={classes.emptyDay}>
           No tasks
         </Text>
       )}

@@ -12,8 +12,10 @@
 }
 
 .heading {
+  align-self: start;
   margin: 0;
-  padding: var(--mantine-spacing-sm);
+  padding: var(--mantine-spacing-sm) var(--mantine-spacing-lg);
+  background: var(--color-surface-muted);
   border-radius: var(--mantine-radius-xl);
   color: var(--color-text-muted);
   font-size: 0.9375rem;
@@ -34,6 +36,11 @@
   color: var(--color-on-star-container);
   font-size: var(--mantine-font-size-sm);
   text-align: center;
+}
+
+.emptyDay {
+  border: 1px dashed var(--color-divider);
+  border-radius: var(--mantine-radius-md);
 }
 
 .entry {
@@ -78,6 +85,11 @@
   .week {
     grid-template-columns: repeat(7, minmax(0, 1fr));
     gap: 0.375rem;
+  }
+
+  .heading {
+    align-self: stretch;
+    background: none;
   }
 
   .entry {
