@@ -80,7 +80,7 @@ test.describe('with the demo data', () => {
   test.beforeEach(({ server, demo }) => addPortalData(server, demo));
 
   test('every page and dialog of a parent is accessible', async ({ openPortal, demo }) => {
-    const portal = await openPortal(demo.parent);
+    const portal = await openPortal(demo.parent, { viewport: { width: 1280, height: 720 } });
     // axe cannot inspect a canvas, and drawing map tiles with no GPU is slow.
     await portal.route(/tileSize=/, (route) => route.abort());
 

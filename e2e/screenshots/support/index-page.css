@@ -83,9 +83,9 @@ article {
 
   img {
     display: block;
-    height: 20rem;
+    height: 16rem;
     /* A very tall image is cropped to its top. */
-    min-width: 9.25rem;
+    min-width: 7.5rem;
     margin-bottom: 0.375rem;
     border: 1px solid var(--divider);
     border-radius: 10px;

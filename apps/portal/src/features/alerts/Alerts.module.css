@@ -41,7 +41,7 @@
 
 /* The label holds the child's name, so it must be able to wrap. */
 .callButton {
-  max-width: min(24rem, 100%);
+  max-width: 100%;
   height: auto;
   min-height: var(--button-height);
 }
