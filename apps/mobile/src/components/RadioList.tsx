@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import type { FieldOption } from './Field';
-import { Icon } from './Icon';
 import { ListGroup } from './ListGroup';
 import { ListRow } from './ListRow';
+import { SelectionMark } from './SelectionMark';
 
 interface RadioListProps<Value> {
   /** The accessible name of the group. */
@@ -29,13 +29,7 @@ export function RadioList<Value>({
             aria-checked={option.value === value}
             title={option.label}
             subtitle={option.description}
-            trailing={
-              option.value === value ? (
-                <Icon name="check-circle" weight="fill" color="primary" />
-              ) : (
-                <Icon name="circle" color="outline" />
-              )
-            }
+            trailing={<SelectionMark isSelected={option.value === value} />}
             onPress={() => onChange(option.value)}
           />
         ))}

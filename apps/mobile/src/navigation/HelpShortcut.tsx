@@ -19,6 +19,8 @@ export function HelpShortcut(): ReactElement | null {
     <IconButton
       icon="lifebuoy"
       label="Help"
+      color="primary"
+      background="primaryContainer"
       onPress={() => navigation.popTo('ChildTabs', { screen: 'Help' })}
     />
   );

@@ -75,7 +75,7 @@ export function BreathingScreen(): ReactElement {
   return (
     <StackScreen
       title="Breathe slowly"
-      action={!step && <ReadAloudButton text={`${title}. ${detail}`} />}
+      action={<ReadAloudButton text={`${title}. ${detail}`} />}
       footer={footer}
     >
       <Column align="center" justify="center" gap="lg" style={styles.content}>

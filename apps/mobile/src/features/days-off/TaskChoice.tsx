@@ -9,7 +9,7 @@ import { ListGroup } from '../../components/ListGroup';
 import { ListRow } from '../../components/ListRow';
 import { PictureTile } from '../../components/PictureTile';
 import { SegmentedControl } from '../../components/SegmentedControl';
-import { SelectionMark } from '../parent-mode/SelectionMark';
+import { SelectionMark } from '../../components/SelectionMark';
 
 const scopeOptions = [
   { value: 'all', label: 'All tasks' },

@@ -120,6 +120,7 @@ interface UnsureSheetProps {
 
 /** Asks two questions, then suggests emotions. It is open while it is mounted. */
 export function UnsureSheet({ onSelect, onClose }: UnsureSheetProps): ReactElement {
+  const { isLargeText } = useAppTheme();
   const [energy, setEnergy] = useState<EnergyLevel | null>(null);
   const [comfort, setComfort] = useState<ComfortLevel | null>(null);
 
@@ -133,14 +134,15 @@ export function UnsureSheet({ onSelect, onClose }: UnsureSheetProps): ReactEleme
     }
   }
 
-  const footer = (
+  // With large text these scroll with the content, because as a footer they would hide an answer.
+  const buttons = (
     <EqualColumns>
       <Button variant="surface" icon="arrow-left" label="Back" onPress={goBack} />
       <Button variant="tonal" label="Still not sure" onPress={() => onSelect('unsure')} />
     </EqualColumns>
   );
   return (
-    <Sheet isOpen title="Find the feeling" footer={footer} onClose={onClose}>
+    <Sheet isOpen title="Find the feeling" footer={!isLargeText && buttons} onClose={onClose}>
       <StepIndicator stepIndex={[energy, comfort].filter(Boolean).length} stepCount={3} />
       <Column gap="md" style={styles.step}>
         {!energy && <QuestionStep question={energyQuestion} onAnswer={setEnergy} />}
@@ -149,6 +151,7 @@ export function UnsureSheet({ onSelect, onClose }: UnsureSheetProps): ReactEleme
           <SuggestionStep emotions={suggestEmotions(energy, comfort)} onSelect={onSelect} />
         )}
       </Column>
+      {isLargeText && buttons}
     </Sheet>
   );
 }

@@ -28,7 +28,7 @@ export function useOnboardingPages(): [OnboardingPage, ...OnboardingPage[]] {
   const notifications = useNotificationPermission();
   const location = useLocationPermission();
   const notificationRequest = {
-    message: 'Tap “Turn on reminders”. Then allow notifications.',
+    message: 'Your phone will ask a question. Choose “Allow”.',
     label: 'Turn on reminders',
     runStep: notifications.turnOnNotifications,
   };

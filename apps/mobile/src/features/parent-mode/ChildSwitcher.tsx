@@ -7,8 +7,8 @@ import { Button } from '../../components/Button';
 import { IconButton } from '../../components/IconButton';
 import { ListGroup } from '../../components/ListGroup';
 import { ListRow } from '../../components/ListRow';
+import { SelectionMark } from '../../components/SelectionMark';
 import { Sheet } from '../../components/Sheet';
-import { SelectionMark } from './SelectionMark';
 
 export interface ChildSwitcherProps {
   /** For a screen whose title is already the child's name. */

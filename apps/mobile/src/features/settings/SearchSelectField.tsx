@@ -5,9 +5,9 @@ import type { FieldProps } from '../../components/Field';
 import { ListGroupItem } from '../../components/ListGroup';
 import { ListRow } from '../../components/ListRow';
 import { PickerField } from '../../components/PickerField';
+import { SelectionMark } from '../../components/SelectionMark';
 import { Sheet } from '../../components/Sheet';
 import { TextField } from '../../components/TextField';
-import { SelectionMark } from '../parent-mode/SelectionMark';
 import type { SearchOption } from './region-options';
 
 interface OptionListProps {

@@ -63,7 +63,7 @@ export function SignInScreen(): ReactElement {
         align="center"
         justify="center"
         gap="xxl"
-        style={{ flexGrow: 1, padding: spacing.sm }}
+        style={{ flexGrow: 1, paddingHorizontal: spacing.sm }}
       >
         {!isLargeText && <WelcomeArtwork />}
         <Column gap="sm">

@@ -7,10 +7,10 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
-import { Icon } from '../../components/Icon';
 import { ListGroup } from '../../components/ListGroup';
 import { ListRow } from '../../components/ListRow';
 import { PictureTile } from '../../components/PictureTile';
+import { SelectionMark } from '../../components/SelectionMark';
 import { Sheet } from '../../components/Sheet';
 import { Text } from '../../components/Text';
 
@@ -45,13 +45,7 @@ export function GoalSheet({ onClose }: { onClose: () => void }): ReactElement {
               leading={<PictureTile picture={icon} />}
               title={title}
               subtitle={formatCount(cost, 'star')}
-              trailing={
-                id === goalId ? (
-                  <Icon name="check-circle" weight="fill" color="primary" />
-                ) : (
-                  <Icon name="circle" color="outline" />
-                )
-              }
+              trailing={<SelectionMark isSelected={id === goalId} />}
               onPress={() => setGoal(id)}
             />
           ))}

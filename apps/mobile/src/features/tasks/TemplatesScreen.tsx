@@ -9,11 +9,11 @@ import { ListGroup } from '../../components/ListGroup';
 import { ListRow } from '../../components/ListRow';
 import { PictureTile } from '../../components/PictureTile';
 import { SectionHeader } from '../../components/SectionHeader';
+import { SelectionMark } from '../../components/SelectionMark';
 import { StackScreen } from '../../components/StackScreen';
 import { Text } from '../../components/Text';
 import type { ScreenProps } from '../../navigation/types';
 import { usePlatform } from '../../platform/platform-context';
-import { SelectionMark } from '../parent-mode/SelectionMark';
 
 export function TemplatesScreen({ navigation }: ScreenProps<'TaskTemplates'>): ReactElement {
   const { toast } = usePlatform();

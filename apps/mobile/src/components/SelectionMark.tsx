@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { Icon } from '../../components/Icon';
+import { Icon } from './Icon';
 
 /** Decorative: the row that shows it carries `aria-checked`. */
 export function SelectionMark({ isSelected }: { isSelected: boolean }): ReactElement {
