@@ -1,8 +1,14 @@
-/* On a phone, scrollbars take no space and a multiline input grows with its text. */
+/* On a phone, scrollbars take no space. */
 body:has(> .system-status-bar) * {
   scrollbar-width: none;
 }
 
+/* A double tap selects no text on a phone. Inputs stay selectable. */
+body:has(> .system-status-bar) {
+  user-select: none;
+}
+
+/* A multiline input grows with its text. */
 textarea {
   field-sizing: content;
 }
