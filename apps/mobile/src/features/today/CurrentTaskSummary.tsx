@@ -21,7 +21,7 @@ export function CurrentTaskSummary({ instance, timing }: CurrentTask): ReactElem
 
   const timeLabel = (
     <Text variant="caption" weight={600} color="primary">
-      {taskStatuses[timing].label} · {dueTimeText}
+      {[taskStatuses[timing].label, dueTimeText].join(isLargeText ? '\n' : ' · ')}
     </Text>
   );
   const title = (
