@@ -11,6 +11,7 @@ import { registerHttpPlugins } from './http/plugins';
 import { registerPortal } from './http/portal';
 import { registerSchemaCompilers } from './http/validation';
 import { createJobRunner, type JobRunner } from './jobs/job-runner';
+import { RequestLogController } from './logging/request-log-controller';
 import { logSerializers } from './logging/serializers';
 import { registerRealtime } from './realtime/register-realtime';
 
@@ -32,6 +33,7 @@ export async function createServer(dependencies: ServerDependencies): Promise<Fa
   const { config, clock } = dependencies;
   const server: FastifyInstance = Fastify({
     logger: { level: config.logLevel, serializers: logSerializers },
+    logController: new RequestLogController(),
     trustProxy: config.trustedProxies ?? false,
     bodyLimit: BODY_LIMIT_BYTES,
     requestTimeout: REQUEST_TIMEOUT_MS,

@@ -11,32 +11,42 @@ import { recordContact } from './record-contact';
 
 const CONNECTION_COUNT = 8;
 
-function registerRoutes(server: FastifyInstance, serverContext: ServerContext): void {
-  const { config, clock, logger } = serverContext;
+function registerRoutes(server: FastifyInstance, context: ServerContext): void {
+  const { config, clock, logger } = context;
   // Syncs have their own pool, so that an alert never waits behind a backlog of them.
-  const database = createDatabase(
+  const pool = createDatabase(
     config.databaseUrl,
     { ...SERVER_QUERY_TIMEOUTS, max: CONNECTION_COUNT },
     (error) => logger.warn({ err: error }, 'Database connection for sync failed'),
   );
-  server.addHook('onClose', () => database.destroy());
-  const context = { ...serverContext, database };
+  server.addHook('onClose', () => pool.destroy());
 
   registerEndpoint(server, syncEndpoint, async ({ body, session, reply }) => {
     const hasMutations = body.mutations.length > 0;
-    const results = hasMutations ? await applyMutations(context, session, body.mutations) : [];
-
-    const now = clock.getNow();
-    const isUpToDate = !hasMutations && body.version === session.householdVersion;
-    const { version, state } = isUpToDate
-      ? { version: session.householdVersion, state: undefined }
-      : await loadSerializedHousehold(database, session.householdId, getSnapshotScope(now));
-
-    await recordContact(database, session, version, now);
-    if (state !== undefined && version !== body.version) {
-      appendState(reply, state);
+    if (!hasMutations && body.version === session.householdVersion) {
+      const now = clock.getNow();
+      await recordContact(pool, session, body.version, now);
+      return { version: body.version, serverTime: now, results: [] };
     }
-    return { version, serverTime: now, results };
+
+    // One connection for all steps, so that a sync does not queue again while it holds a snapshot.
+    return pool.connection().execute(async (database) => {
+      const results = hasMutations
+        ? await applyMutations({ ...context, database }, session, body.mutations)
+        : [];
+      const now = clock.getNow();
+      const scope = getSnapshotScope(now);
+      const { version, state } = await loadSerializedHousehold(
+        database,
+        session.householdId,
+        scope,
+      );
+      await recordContact(database, session, version, now);
+      if (version !== body.version) {
+        appendState(reply, state);
+      }
+      return { version, serverTime: now, results };
+    });
   });
 }
 
