@@ -28,7 +28,12 @@ export function createPool(
     keepAliveInitialDelayMillis: 10 * SECOND_MS,
     ...config,
   });
-  const handleError = (error: Error): void => onConnectionError?.(error);
+  function handleError(error: Error): void {
+    // `end` resolves before the connections have closed, and their errors no longer matter.
+    if (!pool.ending) {
+      onConnectionError?.(error);
+    }
+  }
   // The pool emits the errors of idle clients only. A checked-out client emits its own.
   pool.on('error', handleError);
   pool.on('connect', (client) => client.on('error', handleError));
