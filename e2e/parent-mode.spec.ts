@@ -3,7 +3,6 @@ import { expect, test } from './support/fixtures';
 import { enterPin, type Phone } from './support/phone';
 
 const PIN = '0042';
-const TAG_ID = '04A1B2C3D4E5F6';
 
 async function openUnlockScreen(phone: Phone): Promise<void> {
   await phone.getByRole('tab', { name: 'Help' }).click();
@@ -75,28 +74,6 @@ test.describe('on the child’s phone', () => {
     await clock.advanceBy(5 * MINUTE_MS);
 
     await expect(phone.getByRole('tab', { name: 'Today' })).toBeVisible();
-  });
-
-  test('a card registered with two scans validates a task', async ({ household, openPhone }) => {
-    await household.createTask({ stars: 3 });
-    const phone = await openPhone(household.child);
-    await unlockParentMode(phone);
-    await phone.getByRole('tab', { name: 'More' }).click();
-    await phone.getByRole('button', { name: 'PIN and card' }).click();
-    await phone.getByRole('button', { name: 'Register card' }).click();
-    for (const name of ['Scan card', 'Scan it again']) {
-      await phone.getByRole('button', { name }).click();
-      await phone.device.tapCard(TAG_ID);
-    }
-    await phone.getByText('A card is registered').waitFor();
-    await phone.getByRole('button', { name: 'Back' }).click();
-    await phone.getByRole('button', { name: 'Lock' }).click();
-
-    await phone.getByRole('button', { name: 'I did it' }).click();
-    await phone.getByRole('button', { name: 'Parent taps card' }).click();
-    await phone.device.tapCard(TAG_ID);
-
-    await expect(phone.getByRole('img', { name: 'You have 3 stars' })).toBeVisible();
   });
 });
 

@@ -1,5 +1,5 @@
 import { addMilliseconds, SECOND_MS } from '@daily-routine/domain/common/dates';
-import { START_TIME } from '@daily-routine/domain/testing/household-fixture';
+import { buildState, buildTask, START_TIME } from '@daily-routine/domain/testing/household-fixture';
 import { act, screen } from '@testing-library/react-native';
 import {
   renderApp,
@@ -68,6 +68,19 @@ describe('card', () => {
     await scanTags(await openCredentials(), TAG_ID, TAG_ID);
 
     expect(screen.getByText('A card is registered')).toBeOnTheScreen();
+  });
+
+  test('it validates a task once it is registered', async () => {
+    const app = await openCredentials({ state: buildState({ tasks: [buildTask({ stars: 3 })] }) });
+    await scanTags(app, TAG_ID, TAG_ID);
+    await pressButton('Back');
+    await pressButton('Lock');
+
+    await pressButton('I did it');
+    await pressButton('Parent taps card');
+    await act(async () => app.platform.nfcReader.presentTag(TAG_ID));
+
+    expect(await screen.findByLabelText('You have 3 stars')).toBeOnTheScreen();
   });
 
   test('two different scans are refused', async () => {
