@@ -47,6 +47,7 @@ test('a place can be edited while the maps provider is down', async ({
     placeId: crypto.randomUUID(),
     fields: buildPlaceFields(),
   });
+  server.apiServer.log.level = 'error';
   server.tomTom.setMode('failing');
   const portal = await openPortal(household.parent, { path: '/places' });
 

@@ -160,7 +160,9 @@ test.describe('with a task, a PIN and a card', () => {
       },
       { times: 1 },
     );
+    const syncResponse = phone.waitForResponse('**/sync');
     await phone.device.setNetworkMode('online');
+    await syncResponse;
     await expect(phone.getByText('No internet')).toBeHidden();
 
     expect((await household.getState()).ledgerEntries).toMatchObject([{ delta: 3 }]);

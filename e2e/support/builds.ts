@@ -57,7 +57,7 @@ async function runBuildIfOutdated({
     return;
   }
   const startedAt = new Date();
-  await promisify(execFile)(getExecutablePath(executable), args, {
+  await promisify(execFile)(process.execPath, [getExecutablePath(executable), ...args], {
     cwd: join(ROOT_DIRECTORY, workspacePath),
     env: { ...process.env, ...EXPO_ENVIRONMENT },
   });
