@@ -2,7 +2,6 @@ import { randomUUID } from 'node:crypto';
 import { test as baseTest } from '@playwright/test';
 import { getLocalUrl } from '../../dev/environment';
 import { createFakeClock } from '../../dev/fakes/clock';
-import { probePort } from '../../dev/runner/ports';
 import { insertActor, type Actor, type NewUser } from '../../dev/seed/actors';
 import { openDemoHousehold, type DemoHousehold } from '../../dev/seed/demo-households';
 import {
@@ -13,6 +12,7 @@ import {
 import { startDevServer, type DevServer } from '../../dev/server';
 import { PORTAL_BUILD_DIRECTORY } from './builds';
 import { createDatabaseTemplates, type DatabaseTemplates } from './database-templates';
+import { findFreePort } from './free-port';
 
 interface HouseholdOptions extends Partial<HouseholdSettings> {
   childName?: string;
@@ -37,7 +37,7 @@ interface ServerFixtures {
 
 const defaultSettings = { name: 'Taylor family', timeZone: 'Europe/London', countryCode: 'GB' };
 
-/** Gives each test its own server, fakes and database, on ephemeral ports. */
+/** Gives each test its own server, fakes and database, on free ports. */
 export const serverTest = baseTest.extend<ServerFixtures, { databaseTemplates: DatabaseTemplates }>(
   {
     startTime: ['2027-01-11T07:00:00.000Z', { option: true }],
@@ -55,7 +55,7 @@ export const serverTest = baseTest.extend<ServerFixtures, { databaseTemplates: D
     server: async ({ databaseTemplates, hasDemoData, startTime }, use) => {
       const database = await databaseTemplates.createDatabase(hasDemoData ? startTime : null);
       try {
-        const apiPort = await probePort(0);
+        const apiPort = await findFreePort();
         const server = await startDevServer({
           config: {
             databaseUrl: database.url,
