@@ -52,3 +52,19 @@ const fallbackPicture: Picture = {
 export function getPicture(pictureId: string): Picture {
   return picturesById.get(pictureId) ?? fallbackPicture;
 }
+
+const darkPictureIds = new Set<PictureId>([
+  'bed',
+  'cooking',
+  'electric-plug',
+  'graduation-cap',
+  'mobile-phone',
+  'musical-notes',
+  'paw-prints',
+  'sunglasses',
+]);
+
+/** True for artwork that is mostly near black, and would disappear on a tint of the dark theme. */
+export function isDarkPicture(pictureId: PictureId): boolean {
+  return darkPictureIds.has(pictureId);
+}

@@ -1,5 +1,6 @@
 import { pictureSvgs } from '@daily-routine/design/picture-svgs.generated';
-import { getPicture, type PictureId } from '@daily-routine/design/pictures';
+import { getPicture, isDarkPicture } from '@daily-routine/design/pictures';
+import { parsePhotoId } from '@daily-routine/domain/photos/references';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SvgXml } from 'react-native-svg';
@@ -7,21 +8,8 @@ import { PhotoImage } from '../features/photos/PhotoImage';
 import { desaturateSvg } from '../theme/desaturate-svg';
 import { useAppTheme, type ColorName } from '../theme/theme';
 
-const PHOTO_PREFIX = 'photo:';
 const ARTWORK_RATIO = 0.62;
 const CORNER_RATIO = 0.29;
-
-/** Artwork that is mostly near black, and would disappear on a tint of the dark theme. */
-const darkPictureIds = new Set<PictureId>([
-  'bed',
-  'cooking',
-  'electric-plug',
-  'graduation-cap',
-  'mobile-phone',
-  'musical-notes',
-  'paw-prints',
-  'sunglasses',
-]);
 
 interface PictureTileProps {
   /** A catalog id, or `photo:<uuid>`. */
@@ -41,18 +29,19 @@ export const PictureTile = memo(function PictureTile({
 }: PictureTileProps): ReactElement {
   const { colors, dark, isMuted } = useAppTheme();
   const { id, tint } = getPicture(picture);
+  const photoId = parsePhotoId(picture);
   const artworkSize = Math.round(size * ARTWORK_RATIO);
   const tileStyle = {
     width: size,
     height: size,
     borderRadius: shape === 'circle' ? size / 2 : size * CORNER_RATIO,
-    backgroundColor: dark && darkPictureIds.has(id) ? colors.outline : colors[background ?? tint],
+    backgroundColor: dark && isDarkPicture(id) ? colors.outline : colors[background ?? tint],
   };
 
   return (
     <View aria-hidden style={[styles.tile, tileStyle]}>
-      {picture.startsWith(PHOTO_PREFIX) ? (
-        <PhotoImage photoId={picture.slice(PHOTO_PREFIX.length)} size={size} />
+      {photoId !== null ? (
+        <PhotoImage photoId={photoId} size={size} />
       ) : (
         <SvgXml
           xml={isMuted ? desaturateSvg(pictureSvgs[id]) : pictureSvgs[id]}

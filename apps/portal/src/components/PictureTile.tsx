@@ -1,5 +1,5 @@
 import spriteUrl from '@daily-routine/design/assets/pictures.generated.svg';
-import { getPicture } from '@daily-routine/design/pictures';
+import { getPicture, isDarkPicture } from '@daily-routine/design/pictures';
 import { parsePhotoId } from '@daily-routine/domain/photos/references';
 import { Center } from '@mantine/core';
 import type { ReactElement } from 'react';
@@ -23,6 +23,7 @@ export function PictureTile({
   const { id, tint } = getPicture(picture);
   const artworkSize = shape === 'circle' ? '54%' : '64%';
   const photoId = parsePhotoId(picture);
+  const color = background ?? `var(--tint-${tint})`;
   const artwork = (
     <svg width={artworkSize} height={artworkSize}>
       <use href={`${spriteUrl}#${id}`} />
@@ -35,7 +36,7 @@ export function PictureTile({
       w={size}
       h={size}
       flex="none"
-      bg={background ?? `var(--tint-${tint})`}
+      bg={isDarkPicture(id) ? `light-dark(${color}, var(--color-outline))` : color}
       style={{ borderRadius: shape === 'circle' ? '50%' : '29%', overflow: 'hidden' }}
       aria-hidden
     >
