@@ -89,7 +89,6 @@ describe('enqueuePush', () => {
     household,
     pushSender,
     runJobs,
-    server,
   }) => {
     server.log.level = 'silent';
     pushSender.setMode('failing');
