@@ -6,6 +6,7 @@ import { loadEnvironment } from './environment';
 
 const DEBIAN_SOCKET_DIRECTORY = '/var/run/postgresql';
 const DATABASE_MISSING_CODE = '3D000';
+const INSUFFICIENT_PRIVILEGE_CODE = '42501';
 
 export interface ThrowawayDatabase {
   name: string;
@@ -58,8 +59,20 @@ export async function createThrowawayDatabase(
   return {
     name,
     url: replaceDatabaseName(databaseUrl, name),
-    drop: () => executeStatement(maintenanceUrl, `DROP DATABASE IF EXISTS ${name} WITH (FORCE)`),
+    drop: () => dropDatabase(maintenanceUrl, name),
   };
+}
+
+async function dropDatabase(maintenanceUrl: string, name: string): Promise<void> {
+  try {
+    await executeStatement(maintenanceUrl, `DROP DATABASE IF EXISTS ${name} WITH (FORCE)`);
+  } catch (error) {
+    if (!(error instanceof pg.DatabaseError) || error.code !== INSUFFICIENT_PRIVILEGE_CODE) {
+      throw error;
+    }
+    // An ordinary role may not terminate an autovacuum worker, but a plain DROP cancels it.
+    await executeStatement(maintenanceUrl, `DROP DATABASE IF EXISTS ${name}`);
+  }
 }
 
 function replaceDatabaseName(databaseUrl: string, name: string): string {
