@@ -2,7 +2,7 @@ import { mkdir, mkdtemp, rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { expect } from 'vitest';
-import { test } from '../testing/fixtures';
+import { test as serverTest } from '../testing/fixtures';
 
 const INDEX_HTML = '<!doctype html>';
 
@@ -11,7 +11,7 @@ await mkdir(path.join(portalDirectory, 'assets'));
 await writeFile(path.join(portalDirectory, 'index.html'), INDEX_HTML);
 await writeFile(path.join(portalDirectory, 'assets/index-1a2b.js'), '');
 
-test.override('configOverrides', { portalDirectory, maxRequestsPerMinute: 1 });
+const test = serverTest.extend('configOverrides', { portalDirectory, maxRequestsPerMinute: 1 });
 test.afterAll(() => rm(portalDirectory, { recursive: true }));
 
 test.for(['/', '/admin/households?search=a.b'])(
