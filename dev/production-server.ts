@@ -4,7 +4,7 @@ import { join } from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { promisify } from 'node:util';
 import { LOOPBACK_HOST, ROOT_DIRECTORY } from './environment';
-import { probePort } from './runner/ports';
+import { findFreePort } from './free-port';
 
 export const SERVER_OUTPUT_DIRECTORY = join(ROOT_DIRECTORY, 'apps/server/dist');
 
@@ -62,7 +62,7 @@ function isReady(url: string): Promise<boolean> {
 
 /** Runs the file that `npm start` runs, on an ephemeral loopback port, and waits for readiness. */
 export async function startProductionServer(urls: ServiceUrls): Promise<ProductionServer> {
-  const url = `http://${LOOPBACK_HOST}:${await probePort(0)}`;
+  const url = `http://${LOOPBACK_HOST}:${await findFreePort()}`;
   const childProcess = spawn(process.execPath, ['main.js'], {
     // The server reads the `.env` of its working directory, and the root's may hold real keys.
     cwd: SERVER_OUTPUT_DIRECTORY,

@@ -12,7 +12,7 @@ import {
 import { startDevServer, type DevServer } from '../../dev/server';
 import { PORTAL_BUILD_DIRECTORY } from './builds';
 import { createDatabaseTemplates, type DatabaseTemplates } from './database-templates';
-import { findFreePort } from './free-port';
+import { findFreePort } from '../../dev/free-port';
 
 interface HouseholdOptions extends Partial<HouseholdSettings> {
   childName?: string;

@@ -27,7 +27,7 @@ export async function startNotificationListener(
   let heartbeatTimer: NodeJS.Timeout | undefined;
   let reconnectTimer: NodeJS.Timeout | undefined;
 
-  async function connect(): Promise<void> {
+  async function startListening(): Promise<void> {
     const client = new pg.Client({
       connectionString: options.databaseUrl,
       connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
@@ -51,7 +51,7 @@ export async function startNotificationListener(
     }
   }
 
-  async function disconnect(): Promise<void> {
+  async function stopListening(): Promise<void> {
     const client = currentClient;
     currentClient = null;
     isListening = false;
@@ -62,12 +62,12 @@ export async function startNotificationListener(
 
   function scheduleReconnect(failedClient: pg.Client, error: unknown): void {
     if (failedClient === currentClient) {
-      void disconnect();
+      void stopListening();
       options.onDisconnect(error);
-      reconnectTimer = setTimeout(() => void connect(), RECONNECT_DELAY_MS);
+      reconnectTimer = setTimeout(() => void startListening(), RECONNECT_DELAY_MS);
     }
   }
 
-  await connect();
-  return { isListening: () => isListening, stop: disconnect };
+  await startListening();
+  return { isListening: () => isListening, stop: stopListening };
 }

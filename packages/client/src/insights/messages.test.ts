@@ -39,7 +39,7 @@ describe('tags', () => {
 });
 
 describe('the summary of the time grid', () => {
-  function summarize(logEntries: LogEntry[]) {
+  function summarizeEntries(logEntries: LogEntry[]) {
     return buildTimeGrid(computeWeek(logEntries).timeSlots, 'worried').summary;
   }
 
@@ -49,7 +49,7 @@ describe('the summary of the time grid', () => {
       ...buildLogEntries(1, { date: '2027-01-12', time: '16:59' }),
     ];
 
-    expect(summarize(logEntries)).toBe(
+    expect(summarizeEntries(logEntries)).toBe(
       '5 of 5 worried entries were in the afternoon. 4 of 5 worried entries were on a Monday.',
     );
   });
@@ -60,11 +60,11 @@ describe('the summary of the time grid', () => {
       ...buildLogEntries(3, { date: '2027-01-12', time: '18:00' }),
     ];
 
-    expect(summarize(logEntries)).toMatch(/no one day or time of day had the most/);
+    expect(summarizeEntries(logEntries)).toMatch(/no one day or time of day had the most/);
   });
 
   test('says when there are too few entries', () => {
-    expect(summarize(buildLogEntries(4))).toMatch(/too few to compare/);
+    expect(summarizeEntries(buildLogEntries(4))).toMatch(/too few to compare/);
   });
 });
 

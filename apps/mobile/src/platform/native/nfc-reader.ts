@@ -54,10 +54,10 @@ async function requestTag(promptMessage: string): Promise<TagReadResult> {
   return tagId ? { status: 'success', tagId } : { status: 'unreadable' };
 }
 
-/** A read ends with the first result given to `finish`: a tag, a cancellation or the timeout. */
+/** A read ends with the first result given to `finishRead`: a tag, a cancellation or the timeout. */
 interface PendingRead {
   result: Promise<TagReadResult>;
-  finish(result: TagReadResult): void;
+  finishRead(result: TagReadResult): void;
   isFinished(): boolean;
 }
 
@@ -68,15 +68,15 @@ function createPendingRead(timeoutMs: number): PendingRead {
   const result = new Promise<TagReadResult>((resolve) => {
     resolveResult = resolve;
   });
-  const timer = setTimeout(() => finish({ status: 'timeout' }), timeoutMs);
+  const timer = setTimeout(() => finishRead({ status: 'timeout' }), timeoutMs);
 
-  function finish(finalResult: TagReadResult): void {
+  function finishRead(finalResult: TagReadResult): void {
     isFinished = true;
     clearTimeout(timer);
     resolveResult(finalResult);
   }
 
-  return { result, finish, isFinished: () => isFinished };
+  return { result, finishRead, isFinished: () => isFinished };
 }
 
 export function createNativeNfcReader(): NfcReader {
@@ -97,7 +97,7 @@ export function createNativeNfcReader(): NfcReader {
   }
 
   function cancelRead(): void {
-    currentRead?.finish({ status: 'cancelled' });
+    currentRead?.finishRead({ status: 'cancelled' });
   }
 
   return {
@@ -108,7 +108,7 @@ export function createNativeNfcReader(): NfcReader {
       const read = createPendingRead(timeoutMs);
       currentRead = read;
       readerReleased = readerReleased.then(async () => {
-        void scanTag(read, promptMessage).catch(convertError).then(read.finish);
+        void scanTag(read, promptMessage).catch(convertError).then(read.finishRead);
         const { status } = await read.result;
         await NfcManager.cancelTechnologyRequest({
           delayMsAndroid: status === 'success' ? CARD_REMOVAL_DELAY_MS : undefined,

@@ -1,5 +1,5 @@
 import { randomInt } from 'node:crypto';
-import { probePort } from '../../dev/runner/ports';
+import { probePort } from './runner/ports';
 
 const MIN_PORT = 20_000;
 const FIRST_EPHEMERAL_PORT = 32_768;
