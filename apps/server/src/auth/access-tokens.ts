@@ -1,10 +1,11 @@
 import { subtle } from 'node:crypto';
 import type { Clock } from '@daily-routine/domain/common/clock';
-import { addMilliseconds, MINUTE_MS } from '@daily-routine/domain/common/dates';
+import { addMilliseconds, MINUTE_MS, SECOND_MS } from '@daily-routine/domain/common/dates';
 import { jwtVerify, SignJWT } from 'jose';
 import { UnauthorizedError } from '../http/errors';
 
 const ACCESS_TOKEN_LIFETIME_MS = 15 * MINUTE_MS;
+const MAX_CACHED_TOKEN_COUNT = 10_000;
 
 export interface AccessTokenClaims {
   userId: string;
@@ -23,6 +24,8 @@ export async function createAccessTokens(secret: string, clock: Clock): Promise<
     'sign',
     'verify',
   ]);
+  // A device sends one token many times, and each check of its signature uses the thread pool.
+  const verifiedTokens = new Map<string, { claims: AccessTokenClaims; expiryMs: number }>();
 
   return {
     sign({ userId, sessionId }) {
@@ -33,12 +36,22 @@ export async function createAccessTokens(secret: string, clock: Clock): Promise<
     },
 
     async verify(accessToken) {
+      const currentDate = new Date(clock.getNow());
+      const verifiedToken = verifiedTokens.get(accessToken);
+      if (verifiedToken !== undefined && currentDate.getTime() < verifiedToken.expiryMs) {
+        return verifiedToken.claims;
+      }
+      if (verifiedTokens.size >= MAX_CACHED_TOKEN_COUNT) {
+        verifiedTokens.clear();
+      }
       try {
         const { payload } = await jwtVerify<{ sub: string; sid: string }>(accessToken, key, {
           algorithms: ['HS256'],
-          currentDate: new Date(clock.getNow()),
+          currentDate,
         });
-        return { userId: payload.sub, sessionId: payload.sid };
+        const claims = { userId: payload.sub, sessionId: payload.sid };
+        verifiedTokens.set(accessToken, { claims, expiryMs: (payload.exp ?? 0) * SECOND_MS });
+        return claims;
       } catch {
         throw new UnauthorizedError(
           'The access token is missing, invalid or expired.',
