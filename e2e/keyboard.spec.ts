@@ -36,6 +36,32 @@ test('a task with a step is created by keyboard alone', async ({ openPortal, hou
   ]);
 });
 
+test('a menu focuses its first enabled item', async ({ openPortal, household }) => {
+  const portal = await openPortal(household.parent, { path: '/tasks' });
+
+  await activateControls(portal, [
+    ['button', 'New task'],
+    ['button', 'Add a step'],
+    ['button', 'Options for step 1'],
+  ]);
+
+  await expect(portal.getByRole('menuitem', { name: 'Remove' })).toBeFocused();
+});
+
+test('the arrow keys select a date', async ({ openPortal, household }) => {
+  const portal = await openPortal(household.parent, { path: '/tasks' });
+  await activateControls(portal, [
+    ['button', 'New task'],
+    ['button', 'Starts'],
+  ]);
+  await expect(portal.getByRole('button', { name: '11 January 2027' })).toBeFocused();
+
+  await portal.keyboard.press('ArrowRight');
+  await portal.keyboard.press('Enter');
+
+  await expect(portal.getByRole('button', { name: 'Starts' })).toHaveText('12 Jan 2027');
+});
+
 test('navigation moves the focus to the content', async ({ openPortal, household }) => {
   const portal = await openPortal(household.parent, { path: '/tasks' });
 

@@ -12,6 +12,8 @@ interface ActionMenuProps {
 /** The three-dot menu of a row. */
 export function ActionMenu({ label, actions }: ActionMenuProps): ReactElement {
   const buttonRef = useRef<HTMLButtonElement>(null);
+  // Mantine focuses the first item even if it is disabled, which leaves the focus outside the menu.
+  const firstEnabledAction = actions.find((action) => !action.isDisabled);
 
   function runAction(action: MenuAction): void {
     // The menu item unmounts, so a dialog that `action` opens must return focus to the button.
@@ -32,6 +34,7 @@ export function ActionMenu({ label, actions }: ActionMenuProps): ReactElement {
             key={action.label}
             c={action.isDestructive ? 'urgent' : undefined}
             disabled={action.isDisabled}
+            data-autofocus={action === firstEnabledAction || undefined}
             leftSection={<Icon name={action.icon} />}
             onClick={() => runAction(action)}
           >
