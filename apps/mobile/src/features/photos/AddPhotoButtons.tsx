@@ -13,10 +13,15 @@ const sourceOptions = [
 
 interface AddPhotoButtonsProps {
   isUploading: boolean;
+  uploadErrorMessage: string | null;
   onPick: (bytes: Uint8Array<ArrayBuffer>) => void;
 }
 
-export function AddPhotoButtons({ isUploading, onPick }: AddPhotoButtonsProps): ReactElement {
+export function AddPhotoButtons({
+  isUploading,
+  uploadErrorMessage,
+  onPick,
+}: AddPhotoButtonsProps): ReactElement {
   const { photoPicker, linking } = usePlatform();
   const [pickStatus, setPickStatus] = useState<PhotoPickResult['status'] | null>(null);
 
@@ -44,6 +49,9 @@ export function AddPhotoButtons({ isUploading, onPick }: AddPhotoButtonsProps): 
         ))}
       </EqualColumns>
       {isUploading && <Banner tone="info" icon="upload-simple" title={photoMessages.uploading} />}
+      {pickStatus === 'success' && uploadErrorMessage !== null && (
+        <Banner tone="urgent" title={uploadErrorMessage} />
+      )}
       {pickStatus === 'permission_denied' && (
         <Banner
           title="The camera is turned off for this app."

@@ -25,11 +25,9 @@ export function PhotoLibrary({ value, onSelect }: PhotoLibraryProps): ReactEleme
       <SectionHeader title={photoMessages.title} />
       <AddPhotoButtons
         isUploading={library.isUploading}
+        uploadErrorMessage={library.uploadErrorMessage}
         onPick={(bytes) => library.addPhoto(bytes, bytes.byteLength)}
       />
-      {library.uploadErrorMessage !== null && (
-        <Banner tone="urgent" title={library.uploadErrorMessage} />
-      )}
       {library.hasLoadFailed && (
         <Banner
           tone="neutral"

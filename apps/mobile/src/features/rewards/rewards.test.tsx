@@ -98,4 +98,19 @@ describe("a reward's photo", () => {
 
     expect(await screen.findByText(/bigger than 15 MB/)).toBeOnTheScreen();
   });
+
+  test('has its refusal cleared by the next attempt', async () => {
+    const { platform } = await renderScreen('RewardEditor', { role: 'parent', beforeStart });
+    const bytes = new Uint8Array(MAX_PHOTO_BYTES + 1);
+    platform.photoPicker.store.setState({ result: { status: 'success', bytes } });
+    await pressButton('Choose a picture');
+    await pressButton('Add photo');
+    await screen.findByText(/bigger than 15 MB/);
+
+    platform.photoPicker.store.setState({ result: { status: 'permission_denied' } });
+    await pressButton('Take photo');
+    await screen.findByText(/camera is turned off/);
+
+    expect(screen.queryByText(/bigger than 15 MB/)).not.toBeOnTheScreen();
+  });
 });
