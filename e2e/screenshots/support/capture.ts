@@ -68,7 +68,7 @@ export async function captureVariants(
   }
 }
 
-export async function waitForPaint(page: Page): Promise<void> {
+async function waitForPaint(page: Page): Promise<void> {
   await page.evaluate(async () => {
     await document.fonts.ready;
     // The first frame delivers resize and media events, and the second paints their result.

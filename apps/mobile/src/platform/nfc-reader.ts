@@ -6,7 +6,7 @@ export type TagReadResult =
   /** `unreadable`: a tag was detected, but it gave no ID or was moved away too soon. */
   | { status: 'timeout' | 'cancelled' | 'unreadable' | 'unavailable' };
 
-export interface TagReadOptions {
+interface TagReadOptions {
   timeoutMs: number;
   /** Displayed in the system's scanning sheet on iOS. Android displays nothing. */
   promptMessage: string;
