@@ -54,7 +54,7 @@ async function addTemplates(portal: Page): Promise<void> {
 }
 
 async function signChildIn(portal: Page, phone: Phone): Promise<void> {
-  await pressButton(portal, 'Sign in Arun’s phone');
+  await pressButton(portal, "Sign in Arun's phone");
   const code = await portal.getByRole('status', { name: 'Sign-in code' }).innerText();
   await pressButton(phone, 'I have a code from my parent');
   await phone.getByLabel("Your parent's email").fill(PARENT_EMAIL);
@@ -118,7 +118,7 @@ test('the checklist ends for good once its last step is done', async ({
   await expect.poll(async () => (await household.getState()).household.isSetupFinished).toBe(true);
 });
 
-test('a parent downloads the household’s data from Settings', async ({ household, openPortal }) => {
+test("a parent downloads the household's data from Settings", async ({ household, openPortal }) => {
   await household.createTask();
   const portal = await openPortal(household.parent, { path: '/settings' });
 

@@ -16,7 +16,7 @@ async function unlockParentMode(phone: Phone): Promise<void> {
   await phone.getByRole('tab', { name: 'Dashboard' }).waitFor();
 }
 
-test.describe('on the child’s phone', () => {
+test.describe("on the child's phone", () => {
   test.beforeEach(({ household }) => household.setPin(PIN));
 
   test('a task created offline later appears in the portal', async ({
@@ -82,7 +82,7 @@ test('a parent switches child on their own phone', async ({
   createHousehold,
   openPhone,
 }) => {
-  await createHousehold({ name: 'Zoe’s household', childName: 'Zoe', parent: household.parent });
+  await createHousehold({ name: "Zoe's household", childName: 'Zoe', parent: household.parent });
   const phone = await openPhone(household.parent);
 
   await phone.getByRole('button', { name: 'Switch child' }).click();

@@ -104,7 +104,7 @@ test("the portal's banner opens an urgent alert of the parent's other child", as
   openPortal,
 }) => {
   const sibling = await createHousehold({
-    name: 'Zoe’s household',
+    name: "Zoe's household",
     childName: 'Zoe',
     parent: household.parent,
   });

@@ -12,7 +12,7 @@ const statusLabels: Record<NfcStatus, string> = {
 };
 
 const tags = [
-  { label: 'Parent’s card', getTagId: () => demoTagIds.parentCard },
+  { label: "Parent's card", getTagId: () => demoTagIds.parentCard },
   { label: 'Another card', getTagId: () => demoTagIds.otherCard },
   // Passports and phones give a new four-byte ID that starts with 08 on every read.
   { label: 'Random ID', getTagId: () => `08${crypto.randomUUID().slice(0, 6).toUpperCase()}` },

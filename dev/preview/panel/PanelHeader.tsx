@@ -20,7 +20,7 @@ export function PanelHeader({ options, controlClient }: PanelHeaderProps): React
       <Logo size={44} />
       <div>
         <h1>Daily Routine</h1>
-        <p>Preview of the {options.deviceName}’s phone</p>
+        <p>Preview of the {options.deviceName}'s phone</p>
       </div>
       <nav className="panel-row">
         <a
@@ -28,7 +28,7 @@ export function PanelHeader({ options, controlClient }: PanelHeaderProps): React
           href={createPreviewUrl('device', otherDeviceName)}
           target="_blank"
         >
-          <Icon name="device-mobile" /> Open the {otherDeviceName}’s phone
+          <Icon name="device-mobile" /> Open the {otherDeviceName}'s phone
         </a>
         <a className="panel-button" href={options.controlUrl} target="_blank">
           <Icon name="envelope-simple" /> Mail inbox

@@ -22,7 +22,7 @@ export const demoPlaces: PlaceFields[] = [
   { ...getLocationFields('school'), name: 'School', icon: 'school', radiusM: 250, alertOn: 'both' },
   {
     ...getLocationFields('grandparents'),
-    name: 'Grandma’s house',
+    name: "Grandma's house",
     icon: 'old-woman',
     radiusM: 150,
     alertOn: 'enter',

@@ -1,6 +1,6 @@
 import { defineFlow } from './support/define-flow';
 
-defineFlow('the child’s settings', async ({ startPhone, demo }) => {
+defineFlow("the child's settings", async ({ startPhone, demo }) => {
   const phone = await startPhone(demo.child);
   await phone.openTab('Help');
   await phone.pressButtons('Settings');

@@ -4,7 +4,7 @@ import { defineFlow } from './support/define-flow';
 
 const RANDOM_TAG_ID = '08A1B2C3';
 
-defineFlow('on the child’s phone', async ({ startPhone, demo }) => {
+defineFlow("on the child's phone", async ({ startPhone, demo }) => {
   const phone = await startPhone(demo.child);
   await phone.openTab('Help');
   await phone.pressButtons('Settings', /^Parent mode/);

@@ -28,7 +28,7 @@ defineFlow('first use', async ({ startPhone, household }) => {
   const phone = await startPhone(household.parent, {
     systemState: { notifications: { permission: 'denied' } },
   });
-  await phone.captureState('first-use-dashboard', 'This phone can’t get alerts');
+  await phone.captureState('first-use-dashboard', "This phone can't get alerts");
   await phone.pressButtons(/^Try a practice alert/);
   await phone.captureState('practice-instructions', /^OK$/);
   await phone.pressButtons('OK');

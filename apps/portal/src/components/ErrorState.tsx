@@ -12,7 +12,7 @@ interface ErrorStateProps {
 }
 
 export function ErrorState({
-  title = 'This didn’t load',
+  title = "This didn't load",
   description = 'Check your internet connection, then try again.',
   onRetry,
   isRetrying,

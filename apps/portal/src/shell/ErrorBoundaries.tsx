@@ -7,7 +7,7 @@ import { CenteredLayout } from './CenteredLayout';
 function ReloadPrompt(): ReactElement {
   return (
     <ErrorState
-      title="This page couldn’t be shown"
+      title="This page couldn't be shown"
       description="Everything you saved is safe. Check your internet connection, then try again."
       onRetry={() => window.location.reload()}
     />

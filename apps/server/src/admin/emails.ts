@@ -32,7 +32,7 @@ export function createInvitationEmail(
         subject: 'Your invitation to Daily Routine',
         heading: `Welcome, ${displayName}`,
         paragraphs: [
-          `Your support organisation has added you as a parent in ${householdName ?? 'Daily Routine'}. You can plan your child’s day, give stars and get an alert when they need help.`,
+          `Your support organisation has added you as a parent in ${householdName ?? 'Daily Routine'}. You can plan your child's day, give stars and get an alert when they need help.`,
           signInText,
           'To get alerts on your phone, also sign in to the Daily Routine app.',
         ],
@@ -44,7 +44,7 @@ export function createInvitationEmail(
         subject: 'Your invitation to manage Daily Routine',
         heading: `Welcome, ${displayName}`,
         paragraphs: [
-          'You are now an administrator of Daily Routine. You can set up households and manage their accounts. You cannot see any family’s tasks, feelings, places or alerts.',
+          "You are now an administrator of Daily Routine. You can set up households and manage their accounts. You cannot see any family's tasks, feelings, places or alerts.",
           signInText,
         ],
         action: portalAction,
@@ -75,7 +75,7 @@ export function createAddressChangedEmail(
   { displayName, email }: Person,
   householdName: string,
 ): EmailContent {
-  const title = `${displayName}’s email address has changed`;
+  const title = `${displayName}'s email address has changed`;
   return {
     subject: title,
     heading: title,

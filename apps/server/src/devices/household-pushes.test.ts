@@ -204,7 +204,7 @@ describe("settings changed on the child's phone", () => {
     await collectPushes('settings_changed');
 
     expect(emailSender.sentEmails).toMatchObject([
-      { to: household.parent.email, subject: 'Settings were changed on Sam’s phone' },
+      { to: household.parent.email, subject: "Settings were changed on Sam's phone" },
     ]);
   });
 });

@@ -29,21 +29,21 @@ export function createAwaitingTasksNotice(childName: string, taskTitles: string[
 
 export function createSettingsChangedNotice(childName: string, settingNames: string[]): Notice {
   return {
-    title: `Settings were changed on ${childName}’s phone`,
+    title: `Settings were changed on ${childName}'s phone`,
     body: `Someone used the PIN to change ${listFormat.format(settingNames)}. If it was not a parent, check the changes and set a new PIN.`,
   };
 }
 
 export function createSilentPhoneNotice(childName: string): Notice {
   return {
-    title: `${childName}’s phone has not connected for ${SILENCE_THRESHOLD_HOURS} hours`,
+    title: `${childName}'s phone has not connected for ${SILENCE_THRESHOLD_HOURS} hours`,
     body: 'Its location alerts may not reach you. Check that it is charged and online, then open the app on it.',
   };
 }
 
 export function createSignOutNotice(childName: string): Notice {
   return {
-    title: `${childName}’s phone was signed out`,
+    title: `${childName}'s phone was signed out`,
     body: 'Reminders and alerts have stopped on that phone. If it was not a parent, sign it in again and set a new PIN.',
   };
 }

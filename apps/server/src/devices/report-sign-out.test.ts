@@ -21,7 +21,7 @@ test("parents are told when the child's phone signs out", async ({
   await runJobs();
 
   expect(pushSender.sentMessages).toMatchObject([
-    { notification: { title: 'Sam’s phone was signed out' } },
+    { notification: { title: "Sam's phone was signed out" } },
   ]);
 });
 

@@ -40,7 +40,7 @@ function requestExport(user: TestUser, householdId: string) {
 }
 
 describe('renaming a member', () => {
-  test('the child’s new name is in the next snapshot', async ({ household }) => {
+  test("the child's new name is in the next snapshot", async ({ household }) => {
     const { child, params } = household;
     const { version } = await child.call(syncEndpoint, {
       params,

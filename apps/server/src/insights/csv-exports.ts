@@ -12,7 +12,7 @@ const stateLabels = {
   done: 'done',
   missed: 'missed',
 };
-const validationLabels = { nfc: 'card', pin: 'PIN', account: 'parent’s account' };
+const validationLabels = { nfc: 'card', pin: 'PIN', account: "parent's account" };
 
 /** Yields every page of a keyset query, whose cursor is the last row of the previous page. */
 async function* readPages<Row>(

@@ -32,7 +32,7 @@ export const publicLandmarks = {
 export const landmarks = {
   ...publicLandmarks,
   home: createLandmark('Home', '14 Orchard Road', [0, 0]),
-  grandparents: createLandmark('Grandma’s house', '5 Willow Drive', [-1010, 780]),
+  grandparents: createLandmark("Grandma's house", '5 Willow Drive', [-1010, 780]),
   /** A street corner about 10 minutes' walk from home, outside every other landmark's geofence. */
   millLane: createLandmark('Mill Lane', 'Mill Lane', [-270, -520]),
 };

@@ -22,8 +22,8 @@ export const alertMessages = {
   loadOlder: 'Show older alerts',
   olderAlertsFailed: 'Older alerts did not load.',
   getOwnSessionReason: (childName: string) =>
-    `To reply or mark an alert as seen, use your own phone or the website. This keeps alerts from being silenced on ${childName}’s phone.`,
-  getAddPhoneLabel: (childName: string) => `Add ${childName}’s phone number`,
+    `To reply or mark an alert as seen, use your own phone or the website. This keeps alerts from being silenced on ${childName}'s phone.`,
+  getAddPhoneLabel: (childName: string) => `Add ${childName}'s phone number`,
 };
 
 export const alertErrorMessages = {

@@ -66,7 +66,7 @@ function getNoLocationReason(alert: Alert, childName: string, now: string): stri
     return alertMessages.retention;
   }
   return alert.kind === 'lost' && alert.safeAt === null
-    ? `${childName}’s phone has not found where it is. A map appears here if it does.`
+    ? `${childName}'s phone has not found where it is. A map appears here if it does.`
     : 'This alert was sent without a location.';
 }
 

@@ -6,7 +6,7 @@ export function getErrorMessage(
   messagesByCode: Record<string, string> = {},
 ): string {
   if (error instanceof NetworkError) {
-    return 'Can’t connect right now. Check the internet connection, then try again.';
+    return "Can't connect right now. Check the internet connection, then try again.";
   }
   const apiMessage =
     error instanceof ApiError

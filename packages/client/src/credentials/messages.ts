@@ -15,7 +15,7 @@ export const credentialMessages = {
   listPinFacts: (childName: string): { icon: IconName; text: string }[] => [
     {
       icon: 'check-circle',
-      text: `Type it on ${childName}’s phone to approve a task. It works without the internet.`,
+      text: `Type it on ${childName}'s phone to approve a task. It works without the internet.`,
     },
     {
       icon: 'lock-simple',

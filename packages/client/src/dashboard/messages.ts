@@ -12,7 +12,7 @@ export const instanceStateLabels: Record<TaskInstance['state'], string> = {
 export const returnReasonSuggestions = [
   'One step is left.',
   'Please try again.',
-  'Let’s do it together.',
+  "Let's do it together.",
 ];
 
 export const nothingWaitingMessages = {
@@ -51,7 +51,7 @@ export function getApproveAllLabel(taskCount: number): string {
 export function describeReturn(instance: TaskInstance, childName: string, today: string): string {
   return instance.date < today
     ? `That day has ended, so “${instance.title}” will count as missed. You can still approve it later.`
-    : `“${instance.title}” goes back on today’s list. ${childName} will see your reason.`;
+    : `“${instance.title}” goes back on today's list. ${childName} will see your reason.`;
 }
 
 /** Explains the approval of a `todo` or `missed` instance before the parent confirms it. */

@@ -21,7 +21,7 @@ interface WarningContext {
 const noParentPushWarning: DeviceWarning = {
   id: 'no_parent_push',
   icon: 'bell-slash',
-  title: 'No parent’s phone can get alerts',
+  title: "No parent's phone can get alerts",
   message:
     'Sign in to the Daily Routine app on your own phone and allow notifications. Urgent alerts are also emailed.',
 };
@@ -36,7 +36,7 @@ function findSilenceWarning(
   return {
     id: 'phone_silent',
     icon: 'device-mobile-slash',
-    title: `${childName}’s phone last connected ${formatAge(lastContactAt, now)}`,
+    title: `${childName}'s phone last connected ${formatAge(lastContactAt, now)}`,
     message:
       'Its alerts may not reach you. Check that it is charged and online, then open the app on it.',
   };
@@ -56,7 +56,7 @@ function findLocationWarning(
     id: 'location_off',
     icon: 'gps-slash',
     title: 'Location alerts are off',
-    message: `On ${childName}’s phone, ${locationAdviceByStatus[locationStatus]}`,
+    message: `On ${childName}'s phone, ${locationAdviceByStatus[locationStatus]}`,
   };
 }
 
@@ -71,7 +71,7 @@ function findReminderWarning(
     id: 'reminders_off',
     icon: 'alarm',
     title: 'Reminders are off',
-    message: `On ${childName}’s phone, open Today and tap “Turn on”.`,
+    message: `On ${childName}'s phone, open Today and tap “Turn on”.`,
   };
 }
 

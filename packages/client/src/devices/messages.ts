@@ -7,17 +7,17 @@ import type {
 export const deviceMessages = {
   devicesTitle: 'Signed-in devices',
   devicesDescription: 'Sign out a phone or computer that is lost or no longer used.',
-  devicesLoadFailed: 'The devices didn’t load',
+  devicesLoadFailed: "The devices didn't load",
   currentDevice: 'This device',
   signOut: 'Sign out',
   preferencesTitle: 'Your notifications',
   preferencesDescription: 'These go to the app on your own phone. Alerts are always sent.',
-  preferencesLoadFailed: 'Your choices didn’t load',
+  preferencesLoadFailed: "Your choices didn't load",
   formatSignOutTitle: ({ deviceName }: Device): string => `Sign out ${deviceName}?`,
   formatSignedOut: ({ deviceName }: Device): string => `${deviceName} is signed out`,
   formatSignOutEffect: ({ role, userName }: Device): string =>
     role === 'child'
-      ? `Reminders and location alerts will stop on that phone, and ${userName} can’t send you an alert from it. Calling and the help card will still work.`
+      ? `Reminders and location alerts will stop on that phone, and ${userName} can't send you an alert from it. Calling and the help card will still work.`
       : 'It will get no more alerts. To use it again, sign in with a new code.',
 };
 
@@ -36,7 +36,7 @@ export const preferenceMessages: Record<
 };
 
 export const locationAdviceByStatus: Record<Exclude<LocationStatus, 'always'>, string> = {
-  switched_off: 'switch location on in the phone’s settings.',
+  switched_off: "switch location on in the phone's settings.",
   not_asked: 'open Help in the app and allow location.',
   denied: 'allow the app to use location all the time.',
   approximate: 'allow the app to use precise location.',

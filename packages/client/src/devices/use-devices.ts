@@ -33,7 +33,7 @@ function describeDevice(device: Device, now: string): string {
     return `${contact} · ${device.hasLatestChanges ? 'Up to date' : 'Changes waiting'}`;
   }
   if (device.clientKind === 'phone') {
-    return `${contact} · ${device.canReceivePush ? 'Gets alerts' : 'Can’t get alerts'}`;
+    return `${contact} · ${device.canReceivePush ? 'Gets alerts' : "Can't get alerts"}`;
   }
   return contact;
 }

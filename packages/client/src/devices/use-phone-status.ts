@@ -24,7 +24,7 @@ export function usePhoneStatus(): PhoneStatus {
       icon: 'device-mobile',
       value: isError ? 'Not known' : 'Checking…',
       label: 'phone last connected',
-      sentence: isError ? 'Can’t check the phone right now' : 'Checking the phone…',
+      sentence: isError ? "Can't check the phone right now" : 'Checking the phone…',
     };
   }
   if (summary.childPhone === null) {
@@ -45,6 +45,6 @@ export function usePhoneStatus(): PhoneStatus {
     sentence: `Phone last connected ${age}`,
     detail: hasLatestChanges
       ? 'It has the latest changes.'
-      : 'It doesn’t have the latest changes yet.',
+      : "It doesn't have the latest changes yet.",
   };
 }

@@ -19,7 +19,7 @@ export const logMessages = {
 
 export const customTagMessages = {
   getDescription: (childName: string) =>
-    `${childName} can add tags to a feeling. Add your family’s own words, such as Swimming or Supply teacher.`,
+    `${childName} can add tags to a feeling. Add your family's own words, such as Swimming or Supply teacher.`,
   limitReached: `You have ${MAX_CUSTOM_TAG_COUNT} tags of your own. Delete one to add another.`,
   getDeleteTitle: (label: string) => `Delete “${label}”?`,
   deleteHint: 'It will not be offered any more. Entries that have this tag keep it.',

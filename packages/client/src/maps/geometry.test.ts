@@ -16,7 +16,7 @@ test('a circle ends where it starts', () => {
   expect(points.at(-1)).toEqual(points[0]);
 });
 
-test('bounds reach the edge of a marker’s circle', () => {
+test("bounds reach the edge of a marker's circle", () => {
   const [, , , north] = getMapBounds([{ coordinates: home, radiusM: 1000 }]);
 
   expect(getDistance(home, { ...home, lat: north })).toBe(1000);

@@ -39,7 +39,7 @@ export const redemptionMessages = {
     suggestions: [
       'Not today. Ask again tomorrow.',
       'We can do this at the weekend.',
-      'Let’s choose together.',
+      "Let's choose together.",
     ],
     getTitle: ({ title }: Redemption) => `Decline “${title}”?`,
     getDescription: ({ cost }: Redemption, childName: string) =>

@@ -20,7 +20,7 @@ const MAX_DECISION_COUNT = 6;
 
 export interface RewardItem {
   reward: Reward;
-  /** Such as "Sam’s goal · 6 stars to go". */
+  /** Such as "Sam's goal · 6 stars to go". */
   progressText: string;
 }
 
@@ -52,7 +52,7 @@ export function useRewards(): RewardOverview {
     const text =
       missingCount > 0 ? `${formatCount(missingCount, 'star')} to go` : 'Enough stars now';
     const isGoal = reward.id === savingsGoalRewardId;
-    return { reward, progressText: isGoal ? `${childName}’s goal · ${text}` : text };
+    return { reward, progressText: isGoal ? `${childName}'s goal · ${text}` : text };
   }
 
   function createDecisionItem(redemption: DecidedRedemption): DecisionItem {

@@ -13,12 +13,12 @@ export const settingsMessages = {
     title: 'Country and time zone',
     countryHint: 'Sets the emergency number and how phone numbers are read.',
     getTimeZoneHint: (childName: string): string =>
-      `Sets when the day begins and ends. It changes when ${childName}’s phone moves to another zone.`,
+      `Sets when the day begins and ends. It changes when ${childName}'s phone moves to another zone.`,
   },
   childCode: {
     label: 'Sign-in code',
     getDescription: (childName: string): string => `Signs ${childName} in with no email address`,
-    getTitle: (childName: string): string => `Sign in ${childName}’s phone`,
+    getTitle: (childName: string): string => `Sign in ${childName}'s phone`,
     getSignedInTitle: (childName: string): string => `${childName} is signed in`,
     signedInDescription: 'The phone now explains the app, and asks to use reminders and location.',
     loadFailed: 'There is no code yet',

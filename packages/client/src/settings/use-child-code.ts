@@ -29,7 +29,7 @@ const errorMessages = {
 
 function listInstructions(childName: string, email: string | null): DisplayedCode['instructions'] {
   return [
-    { icon: 'device-mobile', text: `Open Daily Routine on ${childName}’s phone.` },
+    { icon: 'device-mobile', text: `Open Daily Routine on ${childName}'s phone.` },
     { icon: 'hand-tap', text: 'Tap “I have a code from my parent”.' },
     { icon: 'envelope-simple', text: `Type your own email address, ${email}, and then this code.` },
   ];

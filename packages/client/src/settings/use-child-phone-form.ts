@@ -39,5 +39,5 @@ export function useChildPhoneForm(
       }),
     onSaved: () => onSaved('Phone number saved'),
   });
-  return { ...mutationForm, title: `${childName}’s number` };
+  return { ...mutationForm, title: `${childName}'s number` };
 }

@@ -38,7 +38,7 @@ export function useNameForm(member: Member, onSaved: (message: string) => void):
   });
 
   return member.role === 'child'
-    ? { ...mutationForm, title: 'Your child’s name', hint: 'The name that they like to be called.' }
+    ? { ...mutationForm, title: "Your child's name", hint: 'The name that they like to be called.' }
     : {
         ...mutationForm,
         title: 'Your name',

@@ -12,12 +12,12 @@ export const setupMessages = {
   listPracticeInstructions: (childName: string): { icon: IconName; text: string }[] => [
     {
       icon: 'lifebuoy',
-      text: `On ${childName}’s phone, open Help and tap “Practise asking for help”.`,
+      text: `On ${childName}'s phone, open Help and tap “Practise asking for help”.`,
     },
     {
       icon: 'bell-ringing',
       text: 'Open the alert on your own phone or on the website, and send a reply.',
     },
-    { icon: 'thumbs-up', text: `${childName} reads your reply, then taps “I’m safe now”.` },
+    { icon: 'thumbs-up', text: `${childName} reads your reply, then taps “I'm safe now”.` },
   ],
 };

@@ -218,7 +218,7 @@ const teenagerTemplates: TaskTemplate[] = [
     stars: 2,
     weekdays: everyDay,
     steps: [
-      { title: 'Look at tomorrow’s plan', icon: 'spiral-calendar' },
+      { title: "Look at tomorrow's plan", icon: 'spiral-calendar' },
       { title: 'Choose your clothes', icon: 't-shirt' },
       { title: 'Set your alarm', icon: 'alarm-clock' },
       { title: 'Plug in your phone', icon: 'electric-plug' },

@@ -16,7 +16,7 @@ const authoritiesByRole: Record<RequiredRole, Authority[]> = {
 };
 
 const forbiddenMessages: Record<RequiredRole, string> = {
-  child: 'This can only be done on the young person’s own phone.',
+  child: "This can only be done on the young person's own phone.",
   member: 'The card can only check tasks.',
   validator: 'A parent needs to check this.',
   parent: 'A parent needs to do this.',

@@ -11,7 +11,7 @@ const instanceKeyEntries = { taskId: uuidSchema, date: dateSchema };
 const unknownTaskRejection = rejectMutation('not_found', 'This task is not there any more.');
 const futureDateRejection = rejectMutation(
   'future_date',
-  'That day has not started yet. Check the phone’s date and time.',
+  "That day has not started yet. Check the phone's date and time.",
 );
 
 const completeTask = defineMutator({

@@ -16,7 +16,7 @@ import { CredentialCard } from './CredentialCard';
 const { cardRemoval } = credentialMessages;
 
 const unavailableReasons = {
-  switched_off: 'To register a card, turn on NFC in the phone’s settings.',
+  switched_off: "To register a card, turn on NFC in the phone's settings.",
   unsupported: 'This phone cannot read cards, because it has no NFC.',
 };
 

@@ -19,7 +19,7 @@ export function DeviceWarnings(): ReactElement {
       {isOffOnOwnPhone && (
         <Banner
           icon="bell-slash"
-          title="This phone can’t get alerts"
+          title="This phone can't get alerts"
           message={`Turn on notifications to be told at once when ${childName} needs help.`}
           action={{ label: 'Turn on notifications', onPress: turnOnNotifications }}
         />

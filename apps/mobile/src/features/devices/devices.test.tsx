@@ -84,7 +84,7 @@ test("a parent sees when the child's phone last connected", async () => {
 test('a parent is warned when no parent can receive a push', async () => {
   await renderSections();
 
-  expect(await screen.findByText('No parent’s phone can get alerts')).toBeOnTheScreen();
+  expect(await screen.findByText("No parent's phone can get alerts")).toBeOnTheScreen();
 });
 
 test("a parent can sign the child's phone out", async () => {

@@ -61,7 +61,7 @@ export function SignOutRow(): ReactElement {
         title={`${label} of this phone?`}
         message={
           isChildPhone
-            ? `Reminders and location alerts will stop, and ${childName} can’t send you an alert. Calling and the help card will still work.`
+            ? `Reminders and location alerts will stop, and ${childName} can't send you an alert. Calling and the help card will still work.`
             : 'This phone will get no more alerts until you sign in again.'
         }
         confirmLabel={unsentCount > 0 ? 'Sign out anyway' : 'Sign out now'}

@@ -31,7 +31,7 @@ test.each<[string, (platform: Platform) => unknown]>([
   ['photo picker', (platform) => platform.photoPicker.pickPhoto('library')],
   ['location dialog', (platform) => platform.location.requestForegroundPermission()],
   ['notification dialog', (platform) => platform.notifications.requestPermission()],
-])('going to the background behind the app’s own %s does not lock', (_name, openDialog) => {
+])("going to the background behind the app's own %s does not lock", (_name, openDialog) => {
   const { autoLock, onLock, appState } = startAutoLock();
 
   openDialog(autoLock.platform);

@@ -53,7 +53,7 @@ describe('unlocking', () => {
 });
 
 describe('locking', () => {
-  test('Lock returns to the child’s tabs', async () => {
+  test("Lock returns to the child's tabs", async () => {
     await renderParentMode();
 
     await pressButton('Lock');
@@ -92,7 +92,7 @@ describe('locking', () => {
     expect(screen.getByText('Put on socks')).toBeOnTheScreen();
   });
 
-  test('a parent’s own phone has no Lock button', async () => {
+  test("a parent's own phone has no Lock button", async () => {
     await renderApp({ role: 'parent' });
 
     expect(screen.queryByRole('button', { name: 'Lock' })).toBeNull();
@@ -157,7 +157,7 @@ describe('dashboard', () => {
     return app;
   }
 
-  test('Approve pays the task’s stars', async () => {
+  test("Approve pays the task's stars", async () => {
     const { server } = await renderAwaitingTasks('Feed the dog');
 
     await pressButton('Approve Feed the dog');

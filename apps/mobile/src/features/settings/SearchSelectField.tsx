@@ -44,7 +44,7 @@ function OptionList({ options, value, onChange }: OptionListProps): ReactElement
             size="section"
             picture="magnifying-glass-tilted-left"
             title="Nothing matches"
-            message="Try the country’s full name, in English."
+            message="Try the country's full name, in English."
           />
         }
         renderItem={({ item: option, index }) => (

@@ -61,7 +61,7 @@ function ChildPhoneSection(): ReactElement {
 
   return (
     <>
-      <SectionHeader title={`${childName}’s phone`} />
+      <SectionHeader title={`${childName}'s phone`} />
       <ListGroup>
         <ListRow
           hasChevron

@@ -33,7 +33,7 @@ async function renameChild(displayName: string) {
   await pressButton('Save name');
 }
 
-test('the child’s number is accepted as people type it', async () => {
+test("the child's number is accepted as people type it", async () => {
   const { server } = await renderSettings();
 
   await savePhoneNumber('07400 123456');
@@ -49,7 +49,7 @@ test('an incomplete number is refused with its cause', async () => {
   expect(screen.getByText(/This number is too short/)).toBeOnTheScreen();
 });
 
-test('an empty field removes the child’s number', async () => {
+test("an empty field removes the child's number", async () => {
   const { server } = await renderSettings({
     state: buildState({ household: { childPhone: '+447400123456' } }),
   });

@@ -36,7 +36,7 @@ export function AddMemberDialog({
         submitLabel="Send invitation"
         schema={adultInputSchema}
         nameDescription="What the child calls them, such as Mum or Grandad."
-        emailDescription="Check it carefully: whoever has this address will see the child’s feelings and alerts. A parent of two children uses the same address for both."
+        emailDescription="Check it carefully: whoever has this address will see the child's feelings and alerts. A parent of two children uses the same address for both."
         onSave={(values) => submitRequest({ params, body: { role, ...values } })}
         onClose={onClose}
       />

@@ -22,7 +22,7 @@ export function DeleteHouseholdCard({ household }: { household: ManagedHousehold
   return (
     <SectionCard
       title="When a family leaves"
-      description="Deleting erases all of the household’s data. A parent can download it first, in their Settings."
+      description="Deleting erases all of the household's data. A parent can download it first, in their Settings."
     >
       <Button
         variant="light"

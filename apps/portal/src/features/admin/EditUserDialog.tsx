@@ -33,7 +33,7 @@ export function EditUserDialog({ user, onClose }: EditUserDialogProps): ReactEle
       emailDescription={
         user.role === 'admin'
           ? 'We send an invitation to a new address.'
-          : 'We send an invitation to a new address, and tell the household’s parents.'
+          : "We send an invitation to a new address, and tell the household's parents."
       }
       emailChangeWarning={
         endsSessions && (

@@ -30,7 +30,7 @@ export function HouseholdPage(): ReactElement {
           {isMissing ? (
             <EmptyState
               picture="compass"
-              title="This household isn’t here"
+              title="This household isn't here"
               description="It may have been deleted. The audit log shows who deleted it and when."
             />
           ) : (

@@ -14,7 +14,7 @@ const messagesByRole = {
     title: 'Parents',
     addLabel: 'Add parent',
     emptyTitle: 'No parent yet',
-    emptyDescription: 'Without a parent, nobody gets the child’s alerts.',
+    emptyDescription: "Without a parent, nobody gets the child's alerts.",
   },
   child: {
     title: 'Child',

@@ -61,7 +61,7 @@ export function NewHouseholdDialog({
         render={({ field }) => (
           <TimeZoneSelect
             {...field}
-            description="Sets when the child’s day begins and ends."
+            description="Sets when the child's day begins and ends."
             error={errors.timeZone?.message}
           />
         )}

@@ -50,11 +50,11 @@ export function DisableUserDialog({
     <ConfirmActionDialog
       endpoint={setUserActiveEndpoint}
       request={{ params: { userId: user.id }, body: { active: false } }}
-      title={`Disable ${user.displayName}’s account?`}
+      title={`Disable ${user.displayName}'s account?`}
       description={`They are signed out of ${scope} at once. ${signOutEffects[user.role]}. You can enable the account again.`}
       warning={isLastParent && lastParentWarning}
       confirmLabel="Disable account"
-      successMessage={`${user.displayName}’s account is disabled`}
+      successMessage={`${user.displayName}'s account is disabled`}
       isDestructive
       onClose={onClose}
     />
@@ -66,7 +66,7 @@ export function EnableUserDialog({ user, onClose }: UserDialogProps): ReactEleme
     <ConfirmActionDialog
       endpoint={setUserActiveEndpoint}
       request={{ params: { userId: user.id }, body: { active: true } }}
-      title={`Enable ${user.displayName}’s account?`}
+      title={`Enable ${user.displayName}'s account?`}
       description="They can sign in again, and see everything that they could before."
       confirmLabel="Enable account"
       successMessage={`${user.displayName} can sign in again`}

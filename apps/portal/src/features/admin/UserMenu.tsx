@@ -49,7 +49,7 @@ export function UserMenu({ user, peers, household }: UserMenuProps): ReactElemen
       onClick: () => setOpenDialog('enable'),
     },
     isEnabled && {
-      label: isLastAdmin ? 'Can’t disable the only administrator' : 'Disable account',
+      label: isLastAdmin ? "Can't disable the only administrator" : 'Disable account',
       icon: 'prohibit',
       isDestructive: !isLastAdmin,
       isDisabled: isLastAdmin,

@@ -75,7 +75,7 @@ export function AlertsPage(): ReactElement {
     <>
       <PageHeader
         title="Alerts"
-        subtitle={`From ${childName}’s phone. ${alertMessages.retention}`}
+        subtitle={`From ${childName}'s phone. ${alertMessages.retention}`}
         actions={
           unseenRoutineAlertIds.length > 1 && (
             <AcknowledgeButton

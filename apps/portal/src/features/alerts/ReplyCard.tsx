@@ -21,7 +21,7 @@ export function ReplyCard({ alert }: { alert: Alert }): ReactElement {
   return (
     <SectionCard
       title={`Reply to ${childName}`}
-      description={`It shows on ${childName}’s phone, which can read it aloud.`}
+      description={`It shows on ${childName}'s phone, which can read it aloud.`}
     >
       <Stack gap="sm">
         {errorMessage !== null && (

@@ -52,7 +52,7 @@ export function CardSection(): ReactElement {
         items={[
           {
             icon: 'device-mobile',
-            text: `Open the app on your own phone. Or, on ${childName}’s phone, open Help, then Settings, then Parent mode.`,
+            text: `Open the app on your own phone. Or, on ${childName}'s phone, open Help, then Settings, then Parent mode.`,
           },
           { icon: 'key', text: 'Choose More, then PIN and card, then Register card.' },
           {

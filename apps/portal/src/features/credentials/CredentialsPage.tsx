@@ -12,7 +12,7 @@ export function CredentialsPage(): ReactElement {
     <>
       <PageHeader
         title="PIN and card"
-        subtitle={`How you approve a task on ${childName}’s phone`}
+        subtitle={`How you approve a task on ${childName}'s phone`}
       />
       <SimpleGrid cols={{ base: 1, lg: 2 }} spacing="var(--page-gap)">
         <PinSection />

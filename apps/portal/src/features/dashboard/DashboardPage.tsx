@@ -22,7 +22,7 @@ export function DashboardPage(): ReactElement {
   return (
     <>
       <PageHeader
-        title={`${childName}’s day`}
+        title={`${childName}'s day`}
         subtitle={formatLongDate(today)}
         actions={<NewTaskButton />}
       />

@@ -46,7 +46,7 @@ export function ReportPage(): ReactElement {
           <RangePicker range={range} onChange={setRange} />
           <Switch
             mt="lg"
-            label={`Include ${childName}’s notes`}
+            label={`Include ${childName}'s notes`}
             description={`Notes can be personal. Ask ${childName} before you share them.`}
             checked={hasNotes}
             onChange={(event) => setHasNotes(event.currentTarget.checked)}

@@ -47,7 +47,7 @@ export function ChildPhoneSection(): ReactElement {
   const closeDialog = (): void => setOpenDialog(null);
 
   return (
-    <SectionCard title={`${childName}’s phone`}>
+    <SectionCard title={`${childName}'s phone`}>
       <RowList>
         <ListRow
           leading={<IconTile name="phone" />}

@@ -46,7 +46,7 @@ export function BalanceCard(): ReactElement {
 
   return (
     <SectionCard
-      title={`${childName}’s stars`}
+      title={`${childName}'s stars`}
       action={
         <Button variant="subtle" size="sm" onClick={historyDialog.open}>
           Open history

@@ -33,7 +33,7 @@ export function TasksPage(): ReactElement {
     <>
       <PageHeader
         title="Tasks"
-        subtitle={`${childName}’s routine`}
+        subtitle={`${childName}'s routine`}
         actions={
           <>
             <Button variant="default" onClick={openTemplates}>

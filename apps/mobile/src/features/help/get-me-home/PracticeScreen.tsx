@@ -23,7 +23,7 @@ export function PracticeScreen({ navigation }: ScreenProps<'Practice'>): ReactEl
     { picture: 'world-map', title: 'You see the way home', subtitle: 'Replies show at the top.' },
     {
       picture: 'thumbs-up',
-      title: 'You tap “I’m safe now”',
+      title: "You tap “I'm safe now”",
       subtitle: 'Then the practice is finished.',
     },
   ];

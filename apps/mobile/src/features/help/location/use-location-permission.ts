@@ -18,7 +18,7 @@ interface LocationPermission extends StepText {
   runStep(): Promise<void>;
 }
 
-const OPEN_SETTINGS_LABEL = 'Open the phone’s settings';
+const OPEN_SETTINGS_LABEL = "Open the phone's settings";
 
 const stepTexts: Record<Step, StepText> = {
   not_asked: {
@@ -49,7 +49,7 @@ const stepTexts: Record<Step, StepText> = {
   },
   switched_off: {
     title: 'Location is off on this phone',
-    message: 'In the phone’s main settings, search for Location. Turn it on.',
+    message: "In the phone's main settings, search for Location. Turn it on.",
     label: OPEN_SETTINGS_LABEL,
   },
   always: {

@@ -122,7 +122,7 @@ export function ReportSheet({ insights, hasNotes }: ReportSheetProps): ReactElem
       </ReportSection>
       <CalmPlanSummary />
       {hasNotes && (
-        <ReportSection isBreakable title="Notes" description={`In ${childName}’s own words.`}>
+        <ReportSection isBreakable title="Notes" description={`In ${childName}'s own words.`}>
           <ReportNotes range={insights.range} />
         </ReportSection>
       )}
