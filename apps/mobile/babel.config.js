@@ -1,8 +1,4 @@
-const appConfig = {
-  presets: ['babel-preset-expo'],
-  // Metro does no tree shaking. The plugin imports only the Paper components that the app uses.
-  env: { production: { plugins: ['react-native-paper/babel'] } },
-};
+const appConfig = { presets: ['babel-preset-expo'] };
 
 // Metro selects this profile for Hermes. The default one also rewrites classes and async functions.
 const hermesOptions = { unstable_transformProfile: 'hermes-stable' };
