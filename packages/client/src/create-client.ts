@@ -63,6 +63,10 @@ export function createClient(dependencies: ClientDependencies): Client {
       all.forEach(invalidateQueries);
     } else if (message.type === 'household_changed') {
       const household = all.find(({ householdId }) => householdId === message.householdId);
+      // A child's phone shows its alerts from its own queue.
+      if (message.alert !== undefined && household?.role === 'parent') {
+        household.addAnnouncedAlert(message.alert);
+      }
       if (household?.store.getState().version !== message.version) {
         void household?.syncNow();
       }

@@ -23,7 +23,7 @@ export type SubmitMutation = <Name extends MutationName>(
 export interface HouseholdClient
   extends
     Pick<HouseholdContext, 'householdId' | 'userId' | 'role' | 'keyPrefix'>,
-    Pick<Replica, 'store' | 'dismissRejection'>,
+    Pick<Replica, 'store' | 'addAnnouncedAlert' | 'dismissRejection'>,
     Pick<SyncEngine, 'connectionStore' | 'syncNow'> {
   submitMutation: SubmitMutation;
   parentAccess: ParentAccess;
@@ -79,6 +79,7 @@ export function createHouseholdClient(context: HouseholdContext): HouseholdClien
     role,
     keyPrefix,
     store: replica.store,
+    addAnnouncedAlert: replica.addAnnouncedAlert,
     dismissRejection: replica.dismissRejection,
     connectionStore: syncEngine.connectionStore,
     syncNow: syncEngine.syncNow,

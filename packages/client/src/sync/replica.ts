@@ -1,6 +1,8 @@
+import type { Alert } from '@daily-routine/domain/alerts/schemas';
 import type { EndpointResponse } from '@daily-routine/domain/api/endpoint';
 import type { Clock } from '@daily-routine/domain/common/clock';
-import { getHouseholdDate } from '@daily-routine/domain/household/selectors';
+import { applyChanges, putRow } from '@daily-routine/domain/household/changes';
+import { findRow, getHouseholdDate } from '@daily-routine/domain/household/selectors';
 import type { HouseholdState } from '@daily-routine/domain/household/state';
 import type { syncEndpoint } from '@daily-routine/domain/sync/endpoints';
 import { rejectMutation, type MutatorResult } from '@daily-routine/domain/sync/mutator';
@@ -44,6 +46,8 @@ export interface Replica {
   /** Stores `entry`, then shows its effect. A rejected entry is not stored. */
   enqueueMutation(entry: OutboxEntry): Outcome;
   applySyncResponse(response: EndpointResponse<typeof syncEndpoint>): void;
+  /** Adds an alert from the socket to the snapshot in memory, until the next sync replaces it. */
+  addAnnouncedAlert(alert: Alert): void;
   /** Closes the previous day if the household's date has changed. */
   updateToday(): void;
   dismissRejection(mutationId: string): void;
@@ -168,6 +172,13 @@ export function createReplica({ storage, keyPrefix, clock, userId }: ReplicaOpti
         }
       }
       store.setState(computeReplicaState());
+    },
+
+    addAnnouncedAlert(alert) {
+      if (snapshot !== null && findRow(snapshot.state, 'alerts', alert.id) === undefined) {
+        snapshot = { ...snapshot, state: applyChanges(snapshot.state, [putRow('alerts', alert)]) };
+        store.setState(computeReplicaState());
+      }
     },
 
     dismissRejection(mutationId) {

@@ -1,4 +1,5 @@
 import { createFakeClock } from '@daily-routine/dev/fakes/clock';
+import { buildAlert } from '@daily-routine/domain/alerts/testing/builders';
 import { syncEndpoint } from '@daily-routine/domain/sync/endpoints';
 import {
   buildState,
@@ -219,6 +220,22 @@ test('a change on another device arrives through the socket', async () => {
   device.server.runAsParent('validateTask', validation);
 
   await vi.waitFor(() => expect(getVisibleBalance()).toBe(3));
+});
+
+test('a parent sees an alert from the socket while syncs fail', async () => {
+  device.client.enterForeground();
+  await vi.advanceTimersByTimeAsync(100);
+  device.server.setFailureMode('drop_requests');
+  const alert = buildAlert();
+
+  device.server.broadcastMessage({
+    type: 'household_changed',
+    householdId: state.household.id,
+    version: crypto.randomUUID(),
+    alert,
+  });
+
+  await vi.waitFor(() => expect(device.getVisibleState().alerts).toEqual([alert]));
 });
 
 describe('in the portal', () => {
