@@ -7,7 +7,7 @@ export default defineConfig({
   tsconfig: 'e2e/tsconfig.paths.json',
   globalSetup: './e2e/support/global-setup.ts',
   fullyParallel: true,
-  // Three keep two cores busy. The server of each holds up to 21 database connections.
+  // Three keep two cores busy. More could exceed the 100 connections that PostgreSQL allows.
   workers: 3,
   forbidOnly: process.env.CI !== undefined,
   timeout: 120_000,

@@ -6,7 +6,7 @@ export default defineConfig({
     globalSetup: 'global-setup.ts',
     reporters: 'verbose',
     hookTimeout: 300_000,
-    // A scenario holds up to 46 database connections, and PostgreSQL allows 100 by default.
-    maxWorkers: 2,
+    // A scenario holds about 60 database connections, and PostgreSQL allows 100 by default.
+    maxWorkers: 1,
   },
 });
