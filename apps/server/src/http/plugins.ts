@@ -1,7 +1,6 @@
 import { constants as zlibConstants } from 'node:zlib';
 import { MINUTE_MS } from '@daily-routine/domain/common/dates';
 import fastifyCompress from '@fastify/compress';
-import fastifyCookie from '@fastify/cookie';
 import fastifyRateLimit, { normalizeIP } from '@fastify/rate-limit';
 import fastifySwagger from '@fastify/swagger';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
@@ -27,7 +26,6 @@ export async function registerHttpPlugins(
   server.addHook('onRequest', (request, reply, done) => {
     setSecurityHeaders(request.raw, reply.raw, () => done());
   });
-  await server.register(fastifyCookie);
   await server.register(fastifySwagger, openApiOptions);
   await server.register(fastifyCompress, {
     encodings: ['br', 'gzip'],
@@ -40,6 +38,12 @@ export async function registerHttpPlugins(
   await server.register(fastifyRateLimit, {
     max: context.config.maxRequestsPerMinute ?? DEFAULT_MAX_REQUESTS_PER_MINUTE,
     timeWindow: MINUTE_MS,
+    // No client reads these on a successful response.
+    addHeadersOnExceeding: {
+      'x-ratelimit-limit': false,
+      'x-ratelimit-remaining': false,
+      'x-ratelimit-reset': false,
+    },
     allowList: (request) => !isApiRequest(request),
     // Counting per session keeps the users behind one IP address from limiting each other.
     keyGenerator: (request) => request.session?.id ?? normalizeIP(request.ip),

@@ -41,6 +41,8 @@
 
 /* The label holds the child's name, so it must be able to wrap. */
 .callButton {
+  display: inline-flex;
+  align-items: center;
   max-width: 100%;
   height: auto;
   min-height: var(--button-height);
