@@ -1,7 +1,6 @@
 import type { ClientKind, Role } from '@daily-routine/domain/accounts/schemas';
-import { sql } from 'kysely';
 import type { Database } from '../database/database';
-import { executePrepared } from '../database/prepared-statements';
+import { executePreparedText } from '../database/prepared-statements';
 import { UnauthorizedError } from '../http/errors';
 
 /** The signed-in device that made a request. */
@@ -37,19 +36,22 @@ export async function loadSession(
   sessionId: string,
   householdId: string | null,
 ): Promise<Session> {
-  const query = sql<Omit<Session, 'householdId'>>`
+  const sql = `
     select sessions.id, user_id, role, client_kind, last_contact_at, synced_version, (
       select version from households
-      where id = ${householdId} and exists (
+      where id = $2 and exists (
         select from household_members
-        where household_id = ${householdId} and user_id = sessions.user_id
+        where household_id = $2 and user_id = sessions.user_id
       )
     ) as household_version
     from sessions join users on users.id = sessions.user_id
-    where sessions.id = ${sessionId} and users.active
+    where sessions.id = $1 and users.active
   `;
 
-  const [session] = await executePrepared(database, query);
+  const [session] = await executePreparedText<Omit<Session, 'householdId'>>(database, {
+    sql,
+    parameters: [sessionId, householdId],
+  });
   if (session === undefined) {
     throw new UnauthorizedError(`The session has ended: sessionId=${sessionId}`, 'session_ended');
   }

@@ -1,4 +1,4 @@
-import type { PostgresPool, PostgresPoolClient, RawBuilder } from 'kysely';
+import { CompiledQuery, type PostgresPool, type PostgresPoolClient, type RawBuilder } from 'kysely';
 import type pg from 'pg';
 import type { Database } from './database';
 
@@ -8,15 +8,19 @@ const statementNamesByText = new Map<string, string>();
  * Runs `query` as a prepared statement, which PostgreSQL parses and plans once per connection. Its
  * text must not vary with its input, and must not `select *`, whose columns a migration can change.
  */
-export async function executePrepared<Row>(
+export function executePrepared<Row>(database: Database, query: RawBuilder<Row>): Promise<Row[]> {
+  return executePreparedText(database, query.compile(database));
+}
+
+/** `executePrepared` for SQL text with `$1` parameters, which needs no compilation on each call. */
+export async function executePreparedText<Row>(
   database: Database,
-  query: RawBuilder<Row>,
+  { sql, parameters }: Pick<CompiledQuery, 'sql' | 'parameters'>,
 ): Promise<Row[]> {
-  const compiledQuery = query.compile(database);
-  if (!statementNamesByText.has(compiledQuery.sql)) {
-    statementNamesByText.set(compiledQuery.sql, `statement_${statementNamesByText.size}`);
+  if (!statementNamesByText.has(sql)) {
+    statementNamesByText.set(sql, `statement_${statementNamesByText.size}`);
   }
-  const { rows } = await database.executeQuery(compiledQuery);
+  const { rows } = await database.executeQuery<Row>(CompiledQuery.raw(sql, [...parameters]));
   return rows;
 }
 

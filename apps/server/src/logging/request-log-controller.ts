@@ -1,4 +1,16 @@
+import { syncEndpoint } from '@daily-routine/domain/sync/endpoints';
 import { LogController, type FastifyReply, type FastifyRequest } from 'fastify';
+
+const SLOW_SYNC_THRESHOLD_MS = 250;
+
+/** Every device syncs after every change, so these would be most of the log. */
+function isRoutineSync(request: FastifyRequest, reply: FastifyReply): boolean {
+  return (
+    request.routeOptions.url === syncEndpoint.path &&
+    reply.statusCode === 200 &&
+    reply.elapsedTime < SLOW_SYNC_THRESHOLD_MS
+  );
+}
 
 /** Logs each request once, when it ends. Fastify's default also logs its start. */
 export class RequestLogController extends LogController {
@@ -14,6 +26,8 @@ export class RequestLogController extends LogController {
     const fields = { req: request, res: reply, responseTime: reply.elapsedTime };
     if (error) {
       reply.log.error({ ...fields, err: error }, 'request errored');
+    } else if (isRoutineSync(request, reply)) {
+      reply.log.debug(fields, 'request completed');
     } else {
       reply.log.info(fields, 'request completed');
     }
